@@ -1,0 +1,34 @@
+import type { Entry } from "@/api/types";
+import type { DayRange } from "@/lib/time/dayRange";
+
+import { type AuthorShare, computeAuthorShares } from "./authorShares";
+import { computeDayBuckets, type DayBucket } from "./dayBuckets";
+import { computeHourCounts } from "./hourCounts";
+import { type IntervalSummary, summarizeIntervals } from "./intervals";
+import { listOccurrenceTimes, selectEntriesInRange } from "./selectEntries";
+import { computeTotals, type Totals } from "./totals";
+
+export interface TrackerInsights {
+  days: DayBucket[];
+  totals: Totals;
+  intervals: IntervalSummary | null;
+  authorShares: AuthorShare[];
+  hourCounts: number[];
+}
+
+/** Summarizes one tracker's `entries`, sorted newest first, over `range` in `timeZone`. */
+export function computeTrackerInsights(
+  entries: readonly Entry[],
+  range: DayRange,
+  timeZone: string,
+): TrackerInsights {
+  const entriesInRange = selectEntriesInRange(entries, range, timeZone);
+  const times = listOccurrenceTimes(entriesInRange);
+  return {
+    days: computeDayBuckets(entriesInRange, range, timeZone),
+    totals: computeTotals(entriesInRange),
+    intervals: summarizeIntervals(times),
+    authorShares: computeAuthorShares(entriesInRange),
+    hourCounts: computeHourCounts(times, timeZone),
+  };
+}

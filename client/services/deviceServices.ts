@@ -1,0 +1,24 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { createServerBillingGateway } from "@/services/billingGateway";
+import { createId } from "@/services/createId";
+import { DeviceDatePicker } from "@/services/DatePicker";
+import { deviceEvents } from "@/services/deviceEvents";
+import { devicePhotoFiles } from "@/services/photoFiles";
+import { secureSessionStore } from "@/services/sessionStore";
+import { deviceTextSharing } from "@/services/textSharing";
+import type { Services } from "@/services/types";
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    createBillingGateway: createServerBillingGateway,
+    createId,
+    DatePicker: DeviceDatePicker,
+    deviceEvents,
+    photoFiles: devicePhotoFiles,
+    sessionStore: secureSessionStore,
+    storage: AsyncStorage,
+    textSharing: deviceTextSharing,
+  };
+}

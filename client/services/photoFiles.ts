@@ -1,0 +1,36 @@
+import { File, Paths } from "expo-file-system";
+
+/**
+ * The JPEG files of photos that are not uploaded yet. They are addressed by id,
+ * because iOS changes the document directory's path when the app is updated.
+ */
+export interface PhotoFiles {
+  /** Copies `sourceUri` out of the cache directory, which the system may purge. */
+  save(photoId: string, sourceUri: string): Promise<void>;
+  getUri(photoId: string): string;
+  createUploadForm(photoId: string): Promise<FormData>;
+  remove(photoId: string): Promise<void>;
+}
+
+function getFile(photoId: string): File {
+  return new File(Paths.document, `photo-${photoId}.jpg`);
+}
+
+export const devicePhotoFiles: PhotoFiles = {
+  async save(photoId, sourceUri) {
+    await new File(sourceUri).copy(getFile(photoId));
+  },
+  getUri: (photoId) => getFile(photoId).uri,
+  async createUploadForm(photoId) {
+    const { uri, name } = getFile(photoId);
+    const form = new FormData();
+    form.append("id", photoId);
+    // React Native streams a part that has a `uri`; the DOM types do not declare that.
+    form.append("file", { uri, name, type: "image/jpeg" } as unknown as Blob);
+    return form;
+  },
+  async remove(photoId) {
+    const file = getFile(photoId);
+    if (file.exists) file.delete();
+  },
+};

@@ -1,0 +1,23 @@
+import type { ComponentType } from "react";
+
+import type { ApiClient } from "@/api/client";
+import type { BillingGateway } from "@/services/billingGateway";
+import type { DatePickerProps } from "@/services/DatePicker";
+import type { DeviceEvents } from "@/services/deviceEvents";
+import type { KeyValueStorage } from "@/services/keyValueStorage";
+import type { PhotoFiles } from "@/services/photoFiles";
+import type { SessionStore } from "@/services/sessionStore";
+import type { TextSharing } from "@/services/textSharing";
+
+/** The device capabilities that an entry point hands to the app. */
+export interface Services {
+  apiUrl: string;
+  createBillingGateway: (api: ApiClient) => BillingGateway;
+  createId: () => string;
+  DatePicker: ComponentType<DatePickerProps>;
+  deviceEvents: DeviceEvents;
+  photoFiles: PhotoFiles;
+  sessionStore: SessionStore;
+  storage: KeyValueStorage;
+  textSharing: TextSharing;
+}

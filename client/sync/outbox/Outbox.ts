@@ -1,0 +1,150 @@
+import pLimit from "p-limit";
+
+import type { RequestErrorCode } from "@/api/errors";
+import {
+  selectEntryItems,
+  type OutboxChange,
+  type OutboxItem,
+} from "@/sync/outbox/items";
+import { OutboxStorage } from "@/sync/outbox/OutboxStorage";
+import { tolerateFailure } from "@/sync/tolerateFailure";
+import type { SyncContext } from "@/sync/types";
+
+/**
+ * The queue of unsent changes. Writes are serial, and each reaches storage
+ * before it reaches the state; if storage fails, it rejects and changes nothing.
+ */
+export class Outbox {
+  private readonly storage: OutboxStorage;
+  private readonly enqueueWrite = pLimit(1);
+  private nextSequence = 0;
+  /** Ids of deletes that can still be undone. Not stored, since a restart ends the undo. */
+  readonly heldItemIds = new Set<string>();
+
+  constructor(private readonly context: SyncContext) {
+    this.storage = new OutboxStorage(context.storage, context.userId);
+  }
+
+  get items(): OutboxItem[] {
+    return this.context.store.getState().outbox;
+  }
+
+  async load(): Promise<void> {
+    const items = await this.storage.loadItems();
+    this.nextSequence = (items[items.length - 1]?.sequence ?? -1) + 1;
+    this.publish(items);
+  }
+
+  createItem(nestId: string, change: OutboxChange): OutboxItem {
+    return {
+      ...change,
+      id: this.context.createId(),
+      nestId,
+      sequence: this.nextSequence++,
+      failureCode: null,
+    };
+  }
+
+  addItems(items: OutboxItem[]): Promise<void> {
+    return this.enqueueWrite(async () => {
+      await this.storage.saveItems(items);
+      this.publish([...this.items, ...items]);
+    });
+  }
+
+  /** `revise` receives the entry's current items and returns new versions of those that change. */
+  reviseEntryItems(
+    entryId: string,
+    revise: (items: OutboxItem[]) => OutboxItem[],
+  ): Promise<void> {
+    return this.enqueueWrite(() =>
+      this.replaceItems(revise(selectEntryItems(this.items, entryId))),
+    );
+  }
+
+  removeItems(isRemoved: (item: OutboxItem) => boolean): Promise<void> {
+    return this.enqueueWrite(() =>
+      this.deleteItems(this.items.filter(isRemoved)),
+    );
+  }
+
+  /** Removes the entry's items that match. A routine run's create loses only this entry. */
+  removeEntryItems(
+    entryId: string,
+    isRemoved: (item: OutboxItem) => boolean,
+  ): Promise<void> {
+    return this.enqueueWrite(async () => {
+      const items = selectEntryItems(this.items, entryId).filter(isRemoved);
+      const run = items.find(
+        (item) => item.type === "create" && item.entries.length > 1,
+      );
+      await this.deleteItems(items.filter((item) => item !== run));
+      if (run?.type === "create") {
+        await this.replaceItems([
+          { ...run, entries: run.entries.filter(({ id }) => id !== entryId) },
+        ]);
+      }
+    });
+  }
+
+  /** Records the server's acceptance. If storage fails, the items are sent again after a restart, harmlessly. */
+  acknowledgeItems(items: OutboxItem[]): Promise<void> {
+    return this.enqueueWrite(async () => {
+      await tolerateFailure(
+        "remove sent outbox items",
+        this.deleteItems(items),
+      );
+      this.unpublish(items);
+    });
+  }
+
+  /** Records the server's rejection. If storage fails, the item is sent and rejected again after a restart. */
+  markFailed(itemId: string, failureCode: RequestErrorCode): Promise<void> {
+    return this.enqueueWrite(async () => {
+      const failedItems = this.items
+        .filter(({ id }) => id === itemId)
+        .map((item) => ({ ...item, failureCode }));
+      await tolerateFailure(
+        "store an outbox failure",
+        this.storage.saveItems(failedItems),
+      );
+      this.publishReplacements(failedItems);
+    });
+  }
+
+  private async replaceItems(items: OutboxItem[]): Promise<void> {
+    await this.storage.saveItems(items);
+    this.publishReplacements(items);
+  }
+
+  private async deleteItems(items: OutboxItem[]): Promise<void> {
+    await this.storage.removeItems(items);
+    this.unpublish(items);
+    for (const item of items) {
+      if (item.type === "photoUpload") {
+        await tolerateFailure(
+          "remove a photo file",
+          this.context.photoFiles.remove(item.photo.id),
+        );
+      }
+    }
+  }
+
+  private publishReplacements(replacements: OutboxItem[]): void {
+    this.publish(
+      this.items.map(
+        (item) => replacements.find(({ id }) => id === item.id) ?? item,
+      ),
+    );
+  }
+
+  private unpublish(items: OutboxItem[]): void {
+    const removedIds = new Set(items.map(({ id }) => id));
+    const remainingItems = this.items.filter(({ id }) => !removedIds.has(id));
+    if (remainingItems.length < this.items.length) this.publish(remainingItems);
+  }
+
+  private publish(outbox: OutboxItem[]): void {
+    this.context.store.setState({ outbox });
+  }
+}

@@ -1,0 +1,66 @@
+import pLimit from "p-limit";
+
+import { isRejection } from "@/api/errors";
+import { omitKey } from "@/sync/omitKey";
+import type { Delivery } from "@/sync/outbox/Delivery";
+import type { ItemOfType } from "@/sync/outbox/items";
+import type { Outbox } from "@/sync/outbox/Outbox";
+import { selectUploadableItems } from "@/sync/outbox/selectBatch";
+import type { SyncContext } from "@/sync/types";
+
+const MAX_CONCURRENT_UPLOADS = 2;
+/** The usual request timeout is too short for a megabyte on a slow network. */
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** Uploads the photos of entries that the server already has. */
+export class PhotoUploader {
+  private readonly limitConcurrency = pLimit(MAX_CONCURRENT_UPLOADS);
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly outbox: Outbox,
+    private readonly delivery: Delivery,
+  ) {}
+
+  /** Attempts each photo once, and rejects if one failed transiently. Calls must not overlap. */
+  async uploadAll(): Promise<void> {
+    const uploads = selectUploadableItems(this.outbox.items).map((item) =>
+      this.limitConcurrency(() => this.uploadPhoto(item)),
+    );
+    await Promise.allSettled(uploads);
+    await Promise.all(uploads);
+  }
+
+  private async uploadPhoto(item: ItemOfType<"photoUpload">): Promise<void> {
+    const { api, photoFiles, store, signal } = this.context;
+    if (signal.aborted || !this.outbox.items.includes(item)) return;
+    const photoId = item.photo.id;
+    const setProgress = (fraction: number) =>
+      store.setState(({ uploadProgress }) => ({
+        uploadProgress: { ...uploadProgress, [photoId]: fraction },
+      }));
+
+    setProgress(0);
+    try {
+      const { entry } = await api.post("/entries/{entryId}/photos", {
+        path: { entryId: item.entryId },
+        body: await photoFiles.createUploadForm(photoId),
+        timeoutMs: UPLOAD_TIMEOUT_MS,
+        signal,
+        // axios throttles progress events, so one can arrive after the response.
+        onUploadProgress: (fraction) =>
+          photoId in store.getState().uploadProgress && setProgress(fraction),
+      });
+      await this.delivery.acceptItems(item.nestId, [item], [entry]);
+    } catch (error) {
+      if (!isRejection(error)) throw error;
+      if (error.code === "entry_deleted")
+        await this.delivery.acceptItems(item.nestId, [item], []);
+      else await this.delivery.rejectItem(item, error.code);
+    } finally {
+      store.setState(({ uploadProgress }) => ({
+        uploadProgress: omitKey(uploadProgress, photoId),
+      }));
+    }
+  }
+}

@@ -1,0 +1,27 @@
+import psycopg
+from psycopg import sql
+from sqlalchemy import make_url
+
+from tended.config import DATABASE_CONNECT_TIMEOUT_SECONDS
+
+
+def create_database_if_missing(database_url: str) -> None:
+    name = str(make_url(database_url).database)
+    with connect_to_server(database_url) as connection:
+        if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+
+
+def drop_database(database_url: str) -> None:
+    name = sql.Identifier(str(make_url(database_url).database))
+    with connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+def connect_to_server(database_url: str) -> psycopg.Connection:
+    return psycopg.connect(
+        database_url,
+        dbname="postgres",
+        autocommit=True,
+        connect_timeout=DATABASE_CONNECT_TIMEOUT_SECONDS,
+    )

@@ -1,0 +1,87 @@
+"""A session token is a JWT that names a revocable row. Use extends the row's expiry."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from flask import current_app, g, request
+from sqlalchemy import bindparam, delete, select, update
+
+from tended.auth import schemas
+from tended.auth.models import Session
+from tended.clock import get_current_time
+from tended.database import db
+from tended.errors import ErrorCode, RequestError
+from tended.users.models import User
+
+JWT_ALGORITHM = "HS256"
+SESSION_LIFETIME = timedelta(days=180)
+SESSION_EXTENSION_INTERVAL = timedelta(days=1)
+
+SELECT_SESSION = (
+    select(Session.user_id, Session.expires_at, User.display_name)
+    .join(User)
+    .where(Session.id == bindparam("session_id"))
+)
+
+
+@dataclass(frozen=True)
+class Caller:
+    user_id: UUID
+    session_id: UUID
+    display_name: str | None
+
+
+def create_session(user: User) -> schemas.Session:
+    session = Session(user_id=user.id, expires_at=get_current_time() + SESSION_LIFETIME)
+    db.session.add(session)
+    db.session.commit()
+    token = jwt.encode({"sid": str(session.id)}, current_app.config["SECRET_KEY"], JWT_ALGORITHM)
+    return schemas.Session.model_validate({"session_token": token, "user": user})
+
+
+def authenticate_request() -> None:
+    # A CORS preflight carries no credentials and reaches no handler.
+    if request.method == "OPTIONS":
+        return
+    session_id = read_session_id()
+    session = db.session.execute(SELECT_SESSION, {"session_id": session_id}).first()
+    now = get_current_time()
+    if session is None or session.expires_at <= now:
+        raise RequestError(ErrorCode.UNAUTHORIZED, "Session is expired or revoked")
+    if session.expires_at < now + SESSION_LIFETIME - SESSION_EXTENSION_INTERVAL:
+        extension = update(Session).values(expires_at=now + SESSION_LIFETIME)
+        db.session.execute(extension.where(Session.id == session_id))
+        db.session.commit()
+    g.caller = Caller(session.user_id, session_id, session.display_name)
+
+
+def read_session_id() -> UUID:
+    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
+    if scheme.lower() != "bearer":
+        raise RequestError(ErrorCode.UNAUTHORIZED, "Authorization header has no bearer token")
+    try:
+        claims = jwt.decode(token, current_app.config["SECRET_KEY"], [JWT_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise RequestError(ErrorCode.UNAUTHORIZED, "Bearer token is invalid") from error
+    return UUID(claims["sid"])
+
+
+def get_caller() -> Caller:
+    caller: Caller = g.caller
+    return caller
+
+
+def get_user_id() -> UUID:
+    return get_caller().user_id
+
+
+def delete_session(session_id: UUID) -> None:
+    db.session.execute(delete(Session).where(Session.id == session_id))
+    db.session.commit()
+
+
+def delete_all_sessions(user_id: UUID) -> None:
+    db.session.execute(delete(Session).where(Session.user_id == user_id))
+    db.session.commit()

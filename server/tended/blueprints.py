@@ -1,0 +1,37 @@
+from flask_openapi3 import OpenAPI
+
+from tended import health
+from tended.auth import pages as auth_pages
+from tended.auth import routes as auth_routes
+from tended.entries import routes as entry_routes
+from tended.invites import pages as invite_pages
+from tended.invites import routes as invite_routes
+from tended.nests import routes as nest_routes
+from tended.reminders import routes as reminder_routes
+from tended.routines import routes as routine_routes
+from tended.subjects import routes as subject_routes
+from tended.subscriptions import commands as subscription_commands
+from tended.subscriptions import routes as subscription_routes
+from tended.trackers import routes as tracker_routes
+from tended.users import routes as user_routes
+
+
+def register_blueprints(app: OpenAPI) -> None:
+    # All methods of one path belong in one blueprint: flask-openapi3 does not merge path items.
+    app.register_api(auth_routes.public_api)
+    app.register_api(auth_routes.api)
+    app.register_api(entry_routes.api)
+    app.register_api(health.public_api)
+    app.register_api(invite_routes.api)
+    app.register_api(nest_routes.api)
+    app.register_api(reminder_routes.api)
+    app.register_api(routine_routes.api)
+    app.register_api(subject_routes.api)
+    app.register_api(subscription_routes.api)
+    app.register_api(tracker_routes.api)
+    app.register_api(user_routes.api)
+
+    app.register_blueprint(auth_pages.pages)
+    app.register_blueprint(invite_pages.pages)
+
+    app.cli.add_command(subscription_commands.commands)

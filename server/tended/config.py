@@ -1,0 +1,51 @@
+from pathlib import Path
+from typing import Annotated, Any
+
+from pydantic import AfterValidator, Field
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+
+from tended import limits
+
+DATABASE_CONNECT_TIMEOUT_SECONDS = 5
+
+BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+
+
+class Settings(BaseSettings):
+    """The environment variables that the server reads. Each is also a key of `app.config`."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
+    DATABASE_URL: str = Field(pattern=r"^postgres(ql)?://")
+    SECRET_KEY: str = Field(min_length=32)
+    PUBLIC_URL: BaseUrl
+    MEDIA_DIRECTORY: Path = Path("instance/media")
+    TRUSTED_PROXY_COUNT: int = Field(default=0, ge=0)
+    CELERY_BROKER_URL: str | None = None
+    RATELIMIT_STORAGE_URI: str = "memory://"
+
+    MAIL_SERVER: str = "localhost"
+    MAIL_PORT: int = 25
+    MAIL_USE_TLS: bool = False
+    MAIL_USE_SSL: bool = False
+    MAIL_USERNAME: str | None = None
+    MAIL_PASSWORD: str | None = None
+    MAIL_DEFAULT_SENDER: str = "Tended <tended@localhost>"
+    MAIL_TIMEOUT_SECONDS: float = Field(default=10, gt=0)
+
+    def build_flask_config(self) -> dict[str, Any]:
+        database_url = make_url(self.DATABASE_URL).set(drivername="postgresql+psycopg")
+        database_uri = database_url.render_as_string(hide_password=False)
+        return {
+            **self.model_dump(),
+            "MEDIA_DIRECTORY": self.MEDIA_DIRECTORY.resolve(),
+            "CELERY_BROKER_URL": self.CELERY_BROKER_URL or f"sqla+{database_uri}",
+            "MAX_CONTENT_LENGTH": limits.JSON_BODY_MAX_BYTES,
+            "SQLALCHEMY_DATABASE_URI": database_uri,
+            "SQLALCHEMY_ENGINE_OPTIONS": {
+                "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
+                # Parameters hold addresses and notes, which must not reach a logged exception.
+                "hide_parameters": True,
+            },
+        }

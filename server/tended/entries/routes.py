@@ -1,0 +1,39 @@
+from tended.api import create_api_blueprint
+from tended.auth.sessions import get_caller, get_user_id
+from tended.entries import changes, creation, editing, history, schemas
+from tended.nests.schemas import NestPath
+from tended.users.service import DEFAULT_DISPLAY_NAME
+
+api = create_api_blueprint("entries")
+
+
+@api.post("/entries", responses={200: schemas.EntryBatchResults})
+def create_entries(body: schemas.EntryBatch) -> schemas.EntryBatchResults:
+    """Create a batch of entries. A repeated id returns the stored entry."""
+    caller = get_caller()
+    author = creation.Author(caller.display_name or DEFAULT_DISPLAY_NAME, user_id=caller.user_id)
+    return creation.create_entries(author, body.entries)
+
+
+@api.patch("/entries/<entryId>", responses={200: schemas.Entry, 409: schemas.EditConflict})
+def edit_entry(path: schemas.EntryPath, body: schemas.EntryEdit) -> schemas.Entry:
+    """Change the given fields, unless the entry is deleted or has a later `updatedAt`."""
+    return editing.edit_entry(get_user_id(), path.entry_id, body)
+
+
+@api.delete("/entries/<entryId>", responses={200: schemas.Entry})
+def delete_entry(path: schemas.EntryPath) -> schemas.Entry:
+    """Replace the entry with its tombstone. Repeatable."""
+    return editing.delete_entry(get_user_id(), path.entry_id)
+
+
+@api.get("/nests/<nestId>/entries", responses={200: schemas.EntryChanges})
+def list_entry_changes(path: NestPath, query: schemas.ChangesQuery) -> schemas.EntryChanges:
+    """List the entries that changed after a cursor, tombstones included."""
+    return changes.list_changes(get_user_id(), path.nest_id, query.since)
+
+
+@api.get("/nests/<nestId>/history", responses={200: schemas.HistoryPage})
+def get_history_page(path: NestPath, query: schemas.HistoryQuery) -> schemas.HistoryPage:
+    """List entries by `occurredAt`, newest first."""
+    return history.get_history_page(get_user_id(), path.nest_id, query)

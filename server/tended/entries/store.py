@@ -1,0 +1,114 @@
+"""Set-based reads and writes of entries. Every write needs the lock on the entry's nest."""
+
+from collections.abc import Mapping, Sequence
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import (
+    CTE,
+    JSON,
+    ColumnElement,
+    Executable,
+    Text,
+    Update,
+    bindparam,
+    cast,
+    func,
+    insert,
+    literal_column,
+    select,
+    update,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+
+from tended.database import build_not_found_error, db
+from tended.entries import schemas
+from tended.entries.models import Entry
+from tended.nests.models import Nest
+from tended.photos.models import Photo
+from tended.trackers.models import Tracker
+
+ENTRY_LIST = TypeAdapter(list[schemas.Entry])
+COLUMN_NAMES = [name for name in schemas.Entry.model_fields if name != "photos"]
+
+PHOTO_JSON = func.json_build_object("id", Photo.id, "width", Photo.width, "height", Photo.height)
+PHOTO_LIST_JSON = func.json_agg(aggregate_order_by(PHOTO_JSON, Photo.created_at, Photo.id))
+SELECT_ENTRIES = select(
+    *(Entry.__table__.c[name] for name in COLUMN_NAMES),
+    select(func.coalesce(PHOTO_LIST_JSON, func.json_build_array()))
+    .where(Photo.entry_id == Entry.id)
+    .correlate_except(Photo)
+    .label("photos"),
+)
+"""The columns of `schemas.Entry`. Add conditions and pass the result to `fetch_entries`."""
+
+# One JSON parameter instead of 16 a row keeps the statement's text, and so its plan, constant.
+NEW_ROWS = func.json_populate_recordset(
+    literal_column("NULL::entries"), cast(bindparam("entries_json", type_=Text), JSON)
+).table_valued(*COLUMN_NAMES)
+INSERTED_ROWS = (
+    insert(Entry)
+    .from_select(
+        [*COLUMN_NAMES, "kind"],
+        select(NEW_ROWS, Tracker.kind).join(Tracker, Tracker.id == NEW_ROWS.c.tracker_id),
+    )
+    .returning(Entry.nest_id, Entry.revision)
+    .cte("inserted_rows")
+)
+
+
+def build_revision_update(written_rows: CTE) -> Update:
+    """Advance each nest's revision to the highest one among `written_rows`."""
+    newest = (
+        select(written_rows.c.nest_id, func.max(written_rows.c.revision).label("revision"))
+        .group_by(written_rows.c.nest_id)
+        .subquery()
+    )
+    return update(Nest).where(Nest.id == newest.c.nest_id).values(revision=newest.c.revision)
+
+
+INSERT_ENTRIES = build_revision_update(INSERTED_ROWS)
+
+
+def fetch_entries(
+    statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> list[schemas.Entry]:
+    result = db.session.connection().execute(statement, parameters)
+    column_names = list(result.keys())
+    return ENTRY_LIST.validate_python([dict(zip(column_names, row, strict=True)) for row in result])
+
+
+def get_entry(entry_id: UUID) -> schemas.Entry:
+    entries = fetch_entries(SELECT_ENTRIES.where(Entry.id == entry_id))
+    if not entries:
+        raise build_not_found_error(Entry, entry_id)
+    return entries[0]
+
+
+def insert_entries(entries: list[schemas.Entry]) -> None:
+    """Insert entries whose revisions continue their nest's, and advance the nest's revision."""
+    entries_json = ENTRY_LIST.dump_json(entries).decode()
+    db.session.connection().execute(INSERT_ENTRIES, {"entries_json": entries_json})
+
+
+def update_entries(nest_ids: Sequence[UUID], condition: ColumnElement[bool], **values: Any) -> None:
+    """Set `values` on the nests' matching entries and give each a new revision of its own.
+
+    Without `values` it only publishes the entries again, as a change to their photos requires.
+    """
+    position = func.row_number().over(partition_by=Entry.nest_id, order_by=Entry.revision)
+    targets = (
+        select(Entry.id, (Nest.revision + position).label("revision"))
+        .join(Nest, Nest.id == Entry.nest_id)
+        .where(Entry.nest_id.in_(nest_ids), condition)
+        .subquery()
+    )
+    updated_rows = (
+        update(Entry)
+        .where(Entry.id == targets.c.id)
+        .values(revision=targets.c.revision, **values)
+        .returning(Entry.nest_id, Entry.revision)
+        .cte("updated_rows")
+    )
+    db.session.connection().execute(build_revision_update(updated_rows))

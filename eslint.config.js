@@ -1,9 +1,92 @@
 const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier");
+const globals = require("globals");
+
+const TEST_FILES = ["**/*.test.{ts,tsx}", "client/testing/**"];
+
+// A layer imports values only from the layers after it. Types may be imported from any layer.
+const LAYERS = [
+  ["screens"],
+  ["hooks"],
+  ["stores"],
+  ["sync"],
+  ["api", "services"],
+];
+
+function forbidDirectories(names, message) {
+  return {
+    regex: `^(@/|(\\.\\./)+)(${names.join("|")})(/|$)`,
+    allowTypeImports: true,
+    message,
+  };
+}
+
+function restrictImports(files, patterns) {
+  const developmentCode = {
+    regex: "^(@/|(\\.\\./)+)(dev|testing)(/|$)",
+    message: "Production code imports neither dev/ nor test helpers.",
+  };
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        { patterns: [developmentCode, ...patterns] },
+      ],
+    },
+  };
+}
+
+const layerConfigs = LAYERS.slice(1).map((names, index) =>
+  restrictImports(
+    names.map((name) => `client/${name}/**/*.{ts,tsx}`),
+    [
+      forbidDirectories(
+        LAYERS.slice(0, index + 1).flat(),
+        "Imports run screens → hooks → stores → sync → api, services.",
+      ),
+    ],
+  ),
+);
 
 module.exports = defineConfig([
+  {
+    ignores: [
+      "{android,ios,server,test-results}/",
+      "**/{dist,.build,.expo}/",
+      "client/api/schema.d.ts",
+    ],
+  },
   expoConfig,
   prettierConfig,
-  { ignores: ["server", "dist", "client/api/schema.d.ts"] },
+  { files: ["**/*.js"], languageOptions: { globals: globals.node } },
+  // Playwright fixtures take a callback named `use`, which is not React's hook.
+  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  restrictImports(["client/**/*.{ts,tsx}"], []),
+  layerConfigs,
+  restrictImports(
+    ["client/components/**/*.{ts,tsx}"],
+    [
+      forbidDirectories(
+        ["screens", "stores", "sync", "api"],
+        "Shared components have no store or API access.",
+      ),
+    ],
+  ),
+  restrictImports(
+    ["client/lib/**/*.ts"],
+    [
+      forbidDirectories(
+        [...LAYERS.flat(), "components", "navigation"],
+        "client/lib is pure: it imports only the types of other layers.",
+      ),
+      {
+        regex: "^(react-native|expo)",
+        allowTypeImports: true,
+        message: "client/lib is pure: it imports no native module.",
+      },
+    ],
+  ),
 ]);

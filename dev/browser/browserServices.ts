@@ -1,0 +1,16 @@
+import type { Services } from "@/services/types";
+
+import { BrowserDatePicker } from "./DatePicker";
+import { createBrowserPhotoFiles } from "./photoFiles";
+import { browserSessionStore } from "./sessionStore";
+import { browserTextSharing } from "./textSharing";
+
+/** Fakes for the device services that a browser lacks. */
+export function createBrowserServices(): Partial<Services> {
+  return {
+    DatePicker: BrowserDatePicker,
+    photoFiles: createBrowserPhotoFiles(),
+    sessionStore: browserSessionStore,
+    textSharing: browserTextSharing,
+  };
+}

@@ -1,0 +1,9 @@
+import type { TextSharing } from "@/services/textSharing";
+
+const copyText = (text: string) => navigator.clipboard.writeText(text);
+
+/** A desktop browser has no share sheet, so shared text goes to the clipboard. */
+export const browserTextSharing: TextSharing = {
+  shareText: copyText,
+  copyText,
+};

@@ -1,0 +1,23 @@
+import { create } from "zustand";
+
+/** The values that each setting can take. The dev panel draws one row for each. */
+export const DEV_SETTING_OPTIONS = {
+  billingResult: ["success", "failure", "cancellation", "unreachable"],
+  storePurchase: ["none", "restorable"],
+  notificationPermission: ["granted", "denied"],
+  photoPermission: ["granted", "denied"],
+} as const;
+
+export type DevSettings = {
+  [
+    Name in keyof typeof DEV_SETTING_OPTIONS
+  ]: (typeof DEV_SETTING_OPTIONS)[Name][number];
+};
+
+/** How the fakes respond. They read it on every call. */
+export const useDevSettings = create<DevSettings>(() => ({
+  billingResult: "success",
+  storePurchase: "none",
+  notificationPermission: "granted",
+  photoPermission: "granted",
+}));

@@ -1,0 +1,94 @@
+import { type ChildProcess, execFile, spawn } from "node:child_process";
+import { randomBytes } from "node:crypto";
+import { once } from "node:events";
+import { mkdirSync, mkdtempSync, openSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { promisify } from "node:util";
+
+import { expect } from "@playwright/test";
+import getPort from "get-port";
+
+import { getServerExecutable, SERVER_DIRECTORY } from "../../scripts/paths";
+import type { Environment } from "./environment";
+
+const START_TIMEOUT_MS = 60_000;
+
+interface Backend extends Omit<Environment, "appUrl"> {
+  stop: () => Promise<void>;
+}
+
+function createDatabaseUrl(): string {
+  const url = new URL(process.env.TEST_DATABASE_URL ?? "postgresql:///");
+  url.pathname = `/tended_e2e_${randomBytes(6).toString("hex")}`;
+  return url.href;
+}
+
+async function stopProcess(child: ChildProcess): Promise<void> {
+  if (child.kill("SIGINT")) await once(child, "exit");
+}
+
+/** Starts the API, the worker and the mail catcher on free ports, with a new database. */
+export async function startBackend(logPath: string): Promise<Backend> {
+  const dataDirectory = mkdtempSync(path.join(tmpdir(), "tended-e2e-"));
+  const mailDirectory = path.join(dataDirectory, "mail");
+  mkdirSync(mailDirectory);
+  const apiPort = await getPort();
+  const apiUrl = `http://127.0.0.1:${apiPort}`;
+  const databaseUrl = createDatabaseUrl();
+  const options = {
+    cwd: SERVER_DIRECTORY,
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      PUBLIC_URL: apiUrl,
+      MEDIA_DIRECTORY: path.join(dataDirectory, "media"),
+      MAIL_DIRECTORY: mailDirectory,
+      MAIL_PORT: String(await getPort()),
+      // Every test's requests come from one address.
+      RATELIMIT_ENABLED: "false",
+      PYTHONUNBUFFERED: "1",
+    },
+  };
+  const runDevCommand = (name: string) =>
+    promisify(execFile)(
+      getServerExecutable("flask"),
+      ["--app", "dev.app", "dev", name],
+      options,
+    );
+
+  await runDevCommand("prepare-database");
+
+  mkdirSync(path.dirname(logPath), { recursive: true });
+  const logFile = openSync(logPath, "w");
+  const children = [
+    `flask --app dev.app run --port ${apiPort}`,
+    "celery --app dev.worker worker --pool solo",
+    "dev.mail_catcher",
+  ].map((moduleCommand) =>
+    spawn(getServerExecutable("python"), ["-m", ...moduleCommand.split(" ")], {
+      ...options,
+      stdio: ["ignore", logFile, logFile],
+    }),
+  );
+
+  async function stop(): Promise<void> {
+    await Promise.all(children.map(stopProcess));
+    await runDevCommand("drop-database");
+    rmSync(dataDirectory, { recursive: true });
+  }
+
+  try {
+    await expect(
+      () => fetch(`${apiUrl}/health`),
+      `API start (see ${logPath})`,
+    ).toPass({
+      intervals: [100],
+      timeout: START_TIMEOUT_MS,
+    });
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { apiUrl, databaseUrl, mailDirectory, stop };
+}

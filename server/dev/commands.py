@@ -6,7 +6,7 @@ import psycopg
 from flask import current_app
 from flask.cli import AppGroup
 
-from dev.databases import create_database_if_missing
+from dev.databases import create_database_if_missing, drop_database
 from dev.settings import DevSettings
 from tended import create_app
 
@@ -25,6 +25,12 @@ def prepare_database() -> None:
             f" for a role that may create databases ({reason})"
         ) from error
     flask_migrate.upgrade()
+
+
+@commands.command("drop-database")
+def drop_configured_database() -> None:
+    """Drop the DATABASE_URL database."""
+    drop_database(current_app.config["DATABASE_URL"])
 
 
 @commands.command("export-openapi")

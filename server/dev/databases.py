@@ -1,3 +1,6 @@
+import os
+import secrets
+
 import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
@@ -25,3 +28,10 @@ def connect_to_server(database_url: str) -> psycopg.Connection:
         autocommit=True,
         connect_timeout=DATABASE_CONNECT_TIMEOUT_SECONDS,
     )
+
+
+def build_scratch_database_url(name_prefix: str) -> str:
+    """Name a new database on the server of TEST_DATABASE_URL, by default the local one."""
+    server_url = make_url(os.environ.get("TEST_DATABASE_URL") or "postgresql:///postgres")
+    url = server_url.set(database=f"{name_prefix}_{secrets.token_hex(4)}")
+    return url.render_as_string(hide_password=False)

@@ -23,6 +23,7 @@ class Settings(BaseSettings):
     MEDIA_DIRECTORY: Path = Path("instance/media")
     TRUSTED_PROXY_COUNT: int = Field(default=0, ge=0)
     CELERY_BROKER_URL: str | None = None
+    RATELIMIT_ENABLED: bool = True
     RATELIMIT_STORAGE_URI: str = "memory://"
 
     MAIL_SERVER: str = "localhost"

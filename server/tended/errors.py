@@ -1,6 +1,6 @@
 import logging
 from enum import StrEnum
-from typing import NoReturn
+from typing import Any, NoReturn
 
 from kombu.exceptions import OperationalError as BrokerError
 from psycopg.errors import UniqueViolation
@@ -85,11 +85,12 @@ ERROR_CODES_BY_HTTP_STATUS = {
 }
 
 
-def handle_error(error: Exception) -> tuple[ApiError, int]:
+def handle_error(error: Exception) -> tuple[dict[str, Any], int]:
     request_error = convert_error(error)
     if request_error.code.status_code >= 500:
         logger.error("Request failed with code=%s", request_error.code, exc_info=error)
-    return request_error.build_body(), request_error.code.status_code
+    body = request_error.build_body().model_dump(mode="json", by_alias=True)
+    return body, request_error.code.status_code
 
 
 def convert_error(error: Exception) -> RequestError:

@@ -25,6 +25,13 @@ def send_sign_in_mail(request_id: str) -> None:
         db.session.commit()
 
 
+@shared_task
+def send_overdue_sign_in_mails() -> None:
+    """Queue again what a killed worker, a broker outage or a long SMTP outage left unsent."""
+    for request_id in db.session.scalars(select(SignInRequest.id).where(is_mail_due())).all():
+        send_sign_in_mail.delay(str(request_id))
+
+
 def is_mail_due() -> ColumnElement[bool]:
     return and_(SignInRequest.mailed_at.is_(None), SignInRequest.expires_at > get_current_time())
 

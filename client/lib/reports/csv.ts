@@ -1,4 +1,4 @@
-import { unparse } from "papaparse";
+import Papa from "papaparse";
 
 import type { Entry } from "@/api/types";
 import { MINUTE_MS } from "@/lib/time/durations";
@@ -27,7 +27,7 @@ export function buildCsv(rows: readonly ReportRow[], timeZone: string): string {
         compareRecords(first.record, second.record),
     )
     .map(({ record }) => record);
-  const content = unparse([HEADER, ...records], {
+  const content = Papa.unparse([HEADER, ...records], {
     escapeFormulae: FORMULA_PATTERN,
     newline: LINE_BREAK,
   });

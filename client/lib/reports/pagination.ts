@@ -22,7 +22,7 @@ export interface PrintColumn {
 
 export interface PrintRow {
   cells: string[];
-  /** The tracker's colour, drawn as a dot before its name. */
+  /** The colour of the tracker's name. */
   color: string;
 }
 

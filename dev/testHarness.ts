@@ -1,4 +1,4 @@
-import i18next from "i18next";
+import { getI18n } from "react-i18next";
 
 import { type DevSettings, useDevSettings } from "./devSettings";
 
@@ -23,7 +23,7 @@ declare global {
 export function connectTestHarness(): TestOptions | undefined {
   globalThis.testControls = {
     setDevSettings: (settings) => useDevSettings.setState(settings),
-    changeLanguage: (language) => i18next.changeLanguage(language),
+    changeLanguage: (language) => getI18n().changeLanguage(language),
   };
   useDevSettings.setState({ ...globalThis.testOptions?.devSettings });
   return globalThis.testOptions;

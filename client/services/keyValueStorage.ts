@@ -2,7 +2,13 @@ import type { AsyncStorageStatic } from "@react-native-async-storage/async-stora
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
-  "getAllKeys" | "getItem" | "multiGet" | "multiRemove" | "multiSet" | "setItem"
+  | "getAllKeys"
+  | "getItem"
+  | "multiGet"
+  | "multiRemove"
+  | "multiSet"
+  | "removeItem"
+  | "setItem"
 >;
 
 export async function listKeys(

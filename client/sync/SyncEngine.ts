@@ -13,7 +13,7 @@ import { OutboxSender } from "@/sync/outbox/OutboxSender";
 import { PhotoUploader } from "@/sync/outbox/PhotoUploader";
 import type { SyncContext, SyncNotice, SyncState } from "@/sync/types";
 
-const INITIAL_STATE: SyncState = {
+export const INITIAL_SYNC_STATE: SyncState = {
   nests: null,
   currentNestId: null,
   cachedNests: {},
@@ -29,7 +29,7 @@ const INITIAL_STATE: SyncState = {
  * network never reject: they resolve to whether they succeeded.
  */
 export class SyncEngine {
-  readonly store = createStore<SyncState>(() => INITIAL_STATE);
+  readonly store = createStore<SyncState>(() => INITIAL_SYNC_STATE);
   readonly entries: EntryCommands;
   /** Sends the outbox, and retries with backoff after a failure. Photos follow in the background. */
   readonly sendOutbox: () => Promise<boolean>;

@@ -1,4 +1,12 @@
-import type { Entry, Member, Nest, Subject, Tracker } from "@/api/types";
+import type {
+  Entry,
+  Member,
+  Nest,
+  Session,
+  Subject,
+  Tracker,
+  User,
+} from "@/api/types";
 
 export function buildNest(overrides: Partial<Nest> = {}): Nest {
   return {
@@ -79,4 +87,16 @@ export function buildEntry(overrides: Partial<Entry> = {}): Entry {
     photos: [],
     ...overrides,
   };
+}
+
+export function buildSession(overrides: Partial<User> = {}): Session {
+  const user = {
+    id: "user-1",
+    email: "alex@example.com",
+    displayName: "Alex",
+    avatarPhotoId: null,
+    createdAt: "2026-01-01T00:00:00.000Z",
+    ...overrides,
+  };
+  return { sessionToken: `token-of-${user.id}`, user };
 }

@@ -1,0 +1,16 @@
+import { createServerBillingGateway } from "@/services/billingGateway";
+import { createSyncServices } from "@/testing/createTestRuntime";
+
+export function createTestServices(session) {
+  return {
+    ...createSyncServices(session),
+    createBillingGateway: createServerBillingGateway,
+    DatePicker: jest.fn(() => null),
+    deviceEvents: {
+      isForeground: () => true,
+      onForegroundChange: jest.fn(() => () => {}),
+      onReconnect: jest.fn(() => () => {}),
+    },
+    textSharing: { shareText: jest.fn(), copyText: jest.fn() },
+  };
+}

@@ -1,0 +1,36 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { OverlayProvider } from "@/components/OverlayProvider";
+import { useServices } from "@/hooks/useServices";
+import { useTheme } from "@/hooks/useTheme";
+import { createLinking } from "@/navigation/linking";
+import { RootNavigator } from "@/navigation/RootNavigator";
+
+interface AppNavigationProps {
+  /** Rendered beside the navigator, with access to navigation, sheets and toasts. */
+  children?: ReactNode;
+}
+
+export function AppNavigation({ children }: AppNavigationProps) {
+  const { apiUrl } = useServices();
+  const { colors, scheme } = useTheme();
+  const theme: Theme = {
+    ...DefaultTheme,
+    dark: scheme === "dark",
+    colors: { ...DefaultTheme.colors, ...colors, card: colors.background },
+  };
+
+  return (
+    <NavigationContainer theme={theme} linking={createLinking(apiUrl)}>
+      <OverlayProvider>
+        <RootNavigator />
+        {children}
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from "react";
+import { useStore } from "zustand";
+
+import { DesignProvider } from "@/components/DesignProvider";
+import {
+  PreferencesContext,
+  RuntimeContext,
+  ServicesContext,
+} from "@/hooks/contexts";
+import { SessionProvider } from "@/providers/SessionProvider";
+import type { Services } from "@/services/types";
+import type { AppRuntime } from "@/stores/AppRuntime";
+import { createPreferencesStore } from "@/stores/preferencesStore";
+
+interface AppProvidersProps {
+  services: Services;
+  runtime: AppRuntime;
+  children: ReactNode;
+}
+
+export function AppProviders({
+  services,
+  runtime,
+  children,
+}: AppProvidersProps) {
+  const [preferencesStore] = useState(() =>
+    createPreferencesStore(services.storage),
+  );
+  const themePreference = useStore(preferencesStore, ({ theme }) => theme);
+  return (
+    <ServicesContext value={services}>
+      <RuntimeContext value={runtime}>
+        <PreferencesContext value={preferencesStore}>
+          <DesignProvider preference={themePreference}>
+            <SessionProvider>{children}</SessionProvider>
+          </DesignProvider>
+        </PreferencesContext>
+      </RuntimeContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,27 @@
+import "@/polyfills";
+
+import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import type { ComponentType } from "react";
+
+import { App } from "@/App";
+import { i18n } from "@/locales/i18n";
+import type { Services } from "@/services/types";
+import { AppRuntime } from "@/stores/AppRuntime";
+
+/** Called once by an entry point. `Overlay` is rendered above the navigator. */
+export function registerApp(
+  services: Services,
+  Overlay?: ComponentType,
+): AppRuntime {
+  const runtime = new AppRuntime(services, {
+    getLanguage: () => i18n.language,
+  });
+  void preventAutoHideAsync();
+  registerRootComponent(() => (
+    <App services={services} runtime={runtime}>
+      {Overlay && <Overlay />}
+    </App>
+  ));
+  return runtime;
+}

@@ -1,0 +1,3 @@
+export function EntryDetailScreen() {
+  return null;
+}

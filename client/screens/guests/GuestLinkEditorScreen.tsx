@@ -1,0 +1,3 @@
+export function GuestLinkEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GuestLogScreen() {
+  return null;
+}

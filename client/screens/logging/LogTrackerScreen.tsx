@@ -1,0 +1,3 @@
+export function LogTrackerScreen() {
+  return null;
+}

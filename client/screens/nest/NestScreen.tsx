@@ -1,0 +1,3 @@
+export function NestScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CheckMailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CreateNestScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RoutineEditorScreen() {
+  return null;
+}

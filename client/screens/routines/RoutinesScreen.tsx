@@ -1,0 +1,3 @@
+export function RoutinesScreen() {
+  return null;
+}

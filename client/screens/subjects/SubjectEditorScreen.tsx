@@ -1,0 +1,3 @@
+export function SubjectEditorScreen() {
+  return null;
+}

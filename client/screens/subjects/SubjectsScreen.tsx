@@ -1,0 +1,3 @@
+export function SubjectsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TourScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrackerDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrackerEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrackersScreen() {
+  return null;
+}

@@ -6,7 +6,6 @@ const ES_MODULE_PACKAGES = [
   "@gorhom",
   "@shopify/flash-list",
   "expo",
-  "lucide-react-native",
   "p-limit",
   "uuid",
   "yocto-queue",
@@ -20,7 +19,12 @@ function createProject(platform, testMatch) {
     testMatch,
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/client/testing/setup.ts"],
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/client/$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/client/$1",
+      // Lucide's React Native build is .mjs, which the preset does not transform.
+      "^lucide-react-native/icons/(.*)$":
+        "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`,
     ],

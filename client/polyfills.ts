@@ -1,0 +1,14 @@
+// Hermes lacks Intl.Locale and Intl.PluralRules (i18next's plurals), and its Intl.DateTimeFormat cannot
+// report the UTC offsets that @date-fns/tz reads. Import this module before any other.
+import "@formatjs/intl-locale/polyfill.js";
+import "@formatjs/intl-pluralrules/polyfill-force.js";
+import "@formatjs/intl-pluralrules/locale-data/en.js";
+import "@formatjs/intl-pluralrules/locale-data/de.js";
+import "@formatjs/intl-pluralrules/locale-data/es.js";
+import "@formatjs/intl-datetimeformat/polyfill.js";
+import "@formatjs/intl-datetimeformat/locale-data/en.js";
+// The closest match for the English-speaking regions that put the day before the month.
+import "@formatjs/intl-datetimeformat/locale-data/en-GB.js";
+import "@formatjs/intl-datetimeformat/locale-data/de.js";
+import "@formatjs/intl-datetimeformat/locale-data/es.js";
+import "@formatjs/intl-datetimeformat/add-all-tz.js";

@@ -21,7 +21,11 @@ function readOutputJson<Content>(file: string): Content {
 execFileSync(
   "expo",
   ["export", "--source-maps", "--output-dir", OUTPUT_DIRECTORY],
-  { cwd: ROOT_DIRECTORY, stdio: "inherit" },
+  {
+    cwd: ROOT_DIRECTORY,
+    env: { EXPO_PUBLIC_API_URL: "https://tended.example.com", ...process.env },
+    stdio: "inherit",
+  },
 );
 
 const { fileMetadata } = readOutputJson<ExportMetadata>("metadata.json");

@@ -72,7 +72,7 @@ function startProcesses(isLan: boolean): Promise<unknown> {
       },
       {
         name: "metro",
-        command: `expo start ${isLan ? "--lan" : "--localhost"} --port ${METRO_PORT}`,
+        command: `expo start --dev-client --scheme tended ${isLan ? "--lan" : "--localhost"} --port ${METRO_PORT}`,
         cwd: DEV_DIRECTORY,
         env: {
           EXPO_PUBLIC_API_URL: apiUrl,

@@ -24,8 +24,9 @@ function createDatabaseUrl(): string {
   return url.href;
 }
 
+// The run's data is discarded, so a graceful shutdown would only add seconds.
 async function stopProcess(child: ChildProcess): Promise<void> {
-  if (child.kill("SIGINT")) await once(child, "exit");
+  if (child.kill("SIGKILL")) await once(child, "exit");
 }
 
 /** Starts the API, the worker and the mail catcher on free ports, with a new database. */

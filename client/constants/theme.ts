@@ -46,6 +46,17 @@ export const THEMES: Record<ColorScheme, Theme> = {
   dark: { scheme: "dark", colors: DARK_COLORS },
 };
 
+export type Tone = "neutral" | "warning" | "danger";
+
+export const TONE_COLORS: Record<
+  Tone,
+  { content: ColorName; fill: ColorName }
+> = {
+  neutral: { content: "text", fill: "surfaceRaised" },
+  warning: { content: "warning", fill: "warningSurface" },
+  danger: { content: "danger", fill: "dangerSurface" },
+};
+
 export const SPACING = {
   xs: 4,
   sm: 8,
@@ -68,6 +79,7 @@ export const SIZES = {
   touchTarget: 44,
   input: 48,
   button: 52,
+  header: 60,
   floatingButton: 64,
   /** Excludes the bottom safe area inset. */
   tabBar: 56,
@@ -95,5 +107,7 @@ export const TYPOGRAPHY = {
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export const MAX_FONT_SCALE = 2;
+/** Headers do not scroll, so they grow less. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
 export const DISABLED_OPACITY = 0.45;
 export const SPRING = { damping: 24, mass: 0.5, stiffness: 320 } as const;

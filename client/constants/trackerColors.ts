@@ -49,3 +49,12 @@ export function getTrackerColorName(
 ): (typeof PRESETS)[TrackerColor]["name"] {
   return PRESETS[color].name;
 }
+
+/** Maps `name` to a preset, the same one on every device. */
+export function getColorForName(name: string): TrackerColor {
+  const codeSum = [...name].reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    0,
+  );
+  return TRACKER_COLORS[codeSum % TRACKER_COLORS.length] as TrackerColor;
+}

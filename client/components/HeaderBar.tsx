@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { MAX_HEADER_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
+
+interface HeaderBarProps {
+  title?: string;
+  leading: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** Centers `title` on the screen for as long as it fits between `leading` and `trailing`. */
+export function HeaderBar({
+  title,
+  leading,
+  trailing,
+}: HeaderBarProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>{leading}</View>
+      {title ? (
+        <AppText
+          role="heading"
+          variant="label"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      ) : null}
+      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    minHeight: SIZES.header,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+  side: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    minWidth: 72,
+  },
+  trailing: { justifyContent: "flex-end" },
+  title: { flexShrink: 1 },
+});

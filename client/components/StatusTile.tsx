@@ -1,0 +1,93 @@
+import { createElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Tracker } from "@/api/types";
+import { AppPressable } from "@/components/AppPressable";
+import { AppText } from "@/components/AppText";
+import { RoundAction } from "@/components/RoundAction";
+import { getTrackerIcon } from "@/constants/icons";
+import { RADII, SPACING } from "@/constants/theme";
+import { useTrackerPalette } from "@/hooks/useTheme";
+import { joinLabels } from "@/lib/joinLabels";
+
+interface StatusTileProps {
+  tracker: Pick<Tracker, "icon" | "color" | "kind">;
+  title: string;
+  /** The time since the last entry. */
+  headline: string;
+  /** Such as `Sam · 120 ml`. */
+  caption: string;
+  onPress: () => void;
+  /** Without it, the tile has no log button. */
+  onLog?: () => void;
+}
+
+const ACTION_SIZE = 36;
+
+export function StatusTile({
+  tracker,
+  title,
+  headline,
+  caption,
+  onPress,
+  onLog,
+}: StatusTileProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = useTrackerPalette(tracker.color);
+  return (
+    <View style={styles.container}>
+      <AppPressable
+        label={joinLabels(title, headline, caption)}
+        onPress={onPress}
+        style={[styles.tile, { backgroundColor: palette.surface }]}
+      >
+        <View style={styles.titleRow}>
+          {createElement(getTrackerIcon(tracker.icon), {
+            size: 18,
+            color: palette.solid,
+          })}
+          <AppText variant="smallLabel" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+        </View>
+        <View style={onLog && styles.besideAction}>
+          <AppText variant="heading" style={styles.headline}>
+            {headline}
+          </AppText>
+          <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
+            {caption}
+          </AppText>
+        </View>
+      </AppPressable>
+      {onLog && (
+        <View style={styles.action}>
+          <RoundAction
+            tracker={tracker}
+            size={ACTION_SIZE}
+            label={t("tracker.log", { name: title })}
+            onPress={onLog}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  tile: {
+    flexGrow: 1,
+    justifyContent: "space-between",
+    gap: 6,
+    paddingLeft: 14,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.tile,
+  },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: 6 },
+  title: { flex: 1 },
+  besideAction: { paddingRight: ACTION_SIZE + 2 },
+  headline: { letterSpacing: -0.3 },
+  action: { position: "absolute", right: 6, bottom: SPACING.sm + 2 },
+});

@@ -1,0 +1,159 @@
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SheetBody } from "@/components/overlay/SheetBody";
+import { SheetDragArea } from "@/components/overlay/SheetDragArea";
+import { SheetHeader } from "@/components/overlay/SheetHeader";
+import { Toast } from "@/components/overlay/Toast";
+import { useSheetStack } from "@/components/overlay/useSheetStack";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+
+export interface SheetPanelProps {
+  title: string;
+  subtitle?: string;
+  /** An icon before the title. */
+  leading?: ReactNode;
+  /** Leaves the title to screen readers, for content that draws its own. */
+  isHeaderHidden?: boolean;
+  /** A request from the close button, a drag, the backdrop or Android's back button. The owner may decline it. */
+  onClose: () => void;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+  /** Pass false for content that scrolls by itself. The sheet then takes its full height and adds no padding. */
+  scrollable?: boolean;
+  children: ReactNode;
+}
+
+const ENTER_DURATION_MS = 260;
+const EXIT_DURATION_MS = 200;
+
+export function SheetPanel({
+  title,
+  subtitle,
+  leading,
+  isHeaderHidden = false,
+  onClose,
+  footer,
+  scrollable = true,
+  children,
+}: SheetPanelProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isTopmost = useSheetStack(onClose);
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: dragOffset.get() }],
+  }));
+  const heightStyle = scrollable ? styles.contentHeight : styles.fullHeight;
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isTopmost}
+      aria-hidden={!isTopmost}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <Animated.View
+        entering={FadeIn.duration(ENTER_DURATION_MS)}
+        exiting={FadeOut.duration(EXIT_DURATION_MS)}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.fullHeight}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top }]}
+      >
+        <View style={styles.toastArea}>{isTopmost && <Toast />}</View>
+        <Animated.View
+          entering={SlideInDown.duration(ENTER_DURATION_MS)}
+          exiting={SlideOutDown.duration(EXIT_DURATION_MS)}
+          style={heightStyle}
+        >
+          <Animated.View
+            style={[
+              styles.panel,
+              heightStyle,
+              {
+                backgroundColor: colors.background,
+                borderColor: colors.border,
+                paddingBottom: insets.bottom + SPACING.xs,
+              },
+              dragStyle,
+            ]}
+          >
+            <SheetDragArea offset={dragOffset} onClose={onClose}>
+              <View
+                style={[styles.handle, { backgroundColor: colors.border }]}
+              />
+              {!isHeaderHidden && (
+                <SheetHeader
+                  title={title}
+                  subtitle={subtitle}
+                  leading={leading}
+                  onClose={onClose}
+                />
+              )}
+            </SheetDragArea>
+            {scrollable ? (
+              <SheetBody dragOffset={dragOffset} onClose={onClose}>
+                {children}
+              </SheetBody>
+            ) : (
+              <View style={styles.fullHeight}>{children}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Animated.View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  toastArea: {
+    justifyContent: "flex-end",
+    minHeight: SIZES.input + SPACING.sm,
+    paddingBottom: SPACING.sm,
+    pointerEvents: "box-none",
+  },
+  contentHeight: { flexShrink: 1 },
+  fullHeight: { flex: 1 },
+  panel: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: RADII.pill,
+  },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+});

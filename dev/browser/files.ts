@@ -3,15 +3,15 @@ export function pickFiles(accept: string, multiple = false): Promise<File[]> {
   const input = document.createElement("input");
   Object.assign(input, { type: "file", accept, multiple });
   return new Promise((resolve) => {
-    input.onchange = () => resolve([...(input.files ?? [])]);
+    input.onchange = () => resolve(Array.from(input.files ?? []));
     input.oncancel = () => resolve([]);
     input.click();
   });
 }
 
-export function downloadFile(fileName: string, content: Blob): void {
+export function downloadFile(fileName: string, uri: string): void {
   const link = document.createElement("a");
   link.download = fileName;
-  link.href = URL.createObjectURL(content);
+  link.href = uri;
   link.click();
 }

@@ -1,0 +1,61 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { renderWithTheme } from "@/testing/renderWithTheme";
+
+import { BarChart } from "./BarChart";
+
+const DAYS = ["Monday", "Tuesday", "Wednesday"];
+
+function buildChart(values) {
+  return (
+    <BarChart
+      bars={values.map((value) => ({ value }))}
+      minTickStep={1}
+      formatValue={String}
+      color="#B24A0B"
+      summary="Feeds per day"
+      describeBar={(index) => `${DAYS[index]}: ${values[index]}`}
+    />
+  );
+}
+
+function getChart() {
+  return screen.getByRole("adjustable", { name: "Feeds per day" });
+}
+
+function swipe(actionName) {
+  fireEvent(getChart(), "accessibilityAction", { nativeEvent: { actionName } });
+}
+
+describe("BarChart", () => {
+  beforeEach(() => {
+    renderWithTheme(buildChart([1, 2, 3]));
+    fireEvent(getChart(), "layout", {
+      nativeEvent: { layout: { width: 300 } },
+    });
+  });
+
+  it("announces the latest bar", () => {
+    expect(getChart()).toHaveAccessibilityValue({ text: "Wednesday: 3" });
+  });
+
+  it("shows the previous bar after a screen reader's swipe", () => {
+    swipe("decrement");
+
+    expect(screen.getByText("Tuesday: 2")).toBeOnTheScreen();
+  });
+
+  it("stops at the last bar", () => {
+    swipe("increment");
+
+    expect(screen.getByText("Wednesday: 3")).toBeOnTheScreen();
+  });
+
+  it("clears the selection when the range changes", () => {
+    swipe("increment");
+
+    screen.rerender(buildChart([1, 2]));
+
+    expect(screen.queryByText(/Wednesday/)).toBeNull();
+  });
+});

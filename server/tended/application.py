@@ -2,6 +2,7 @@ from pathlib import Path
 from typing import Any
 
 from flask import Response
+from flask.json.provider import DefaultJSONProvider
 from flask.typing import ResponseReturnValue
 from flask_migrate import Migrate
 from flask_openapi3 import Info, OpenAPI
@@ -17,12 +18,23 @@ from tended.errors import ApiError, handle_error, raise_validation_error
 from tended.jobs import create_celery_app
 from tended.mail import mail
 from tended.rate_limits import limiter
+from tended.request_log import enable_request_log
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
+class JsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:
+            raise ValueError("JSON is nested too deeply") from error
+
+
 class Application(OpenAPI):
     """A Flask application whose handlers may return a pydantic model as the response body."""
+
+    json_provider_class = JsonProvider
 
     def make_response(self, rv: ResponseReturnValue | BaseModel | tuple[Any, ...]) -> Response:
         body, *status_and_headers = rv if isinstance(rv, tuple) else (rv,)
@@ -54,6 +66,7 @@ def create_app(settings: Settings | None = None) -> Application:
     limiter.init_app(app)
     app.extensions["celery"] = create_celery_app(app)
 
+    enable_request_log(app)
     register_blueprints(app)
     app.register_error_handler(Exception, handle_error)
     app.after_request(add_server_time_header)

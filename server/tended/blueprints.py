@@ -1,6 +1,6 @@
 from flask_openapi3 import OpenAPI
 
-from tended import health
+from tended import app_links, backups, health
 from tended.auth import pages as auth_pages
 from tended.auth import routes as auth_routes
 from tended.entries import routes as entry_routes
@@ -31,7 +31,9 @@ def register_blueprints(app: OpenAPI) -> None:
     app.register_api(tracker_routes.api)
     app.register_api(user_routes.api)
 
+    app.register_blueprint(app_links.files)
     app.register_blueprint(auth_pages.pages)
     app.register_blueprint(invite_pages.pages)
 
+    app.cli.add_command(backups.commands)
     app.cli.add_command(subscription_commands.commands)

@@ -26,6 +26,10 @@ class Settings(BaseSettings):
     RATELIMIT_ENABLED: bool = True
     RATELIMIT_STORAGE_URI: str = "memory://"
 
+    APPLE_APP_ID: str | None = Field(default=None, description="TEAM_ID.BUNDLE_ID")
+    ANDROID_PACKAGE_NAME: str | None = None
+    ANDROID_CERTIFICATE_FINGERPRINTS: str = Field(default="", description="Comma-separated SHA-256")
+
     MAIL_SERVER: str = "localhost"
     MAIL_PORT: int = 25
     MAIL_USE_TLS: bool = False

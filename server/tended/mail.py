@@ -7,6 +7,10 @@ from flask_mail import Connection, Mail, Message
 mail = Mail()
 
 
+class MailError(Exception):
+    pass
+
+
 class VerifiedConnection(Connection):
     """Adds what Flask-Mail's connection lacks: a timeout and certificate verification."""
 
@@ -27,5 +31,10 @@ class VerifiedConnection(Connection):
 
 
 def send_mail(message: Message) -> None:
-    with VerifiedConnection(current_app.extensions["mail"]) as connection:
-        connection.send(message)
+    try:
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(message)
+    except OSError as error:
+        # An SMTP error's text can quote the recipient's address, which must not be logged.
+        server = f"{current_app.config['MAIL_SERVER']}:{current_app.config['MAIL_PORT']}"
+        raise MailError(f"Sending through {server} failed: {type(error).__name__}") from None

@@ -119,5 +119,15 @@ def non_member(app):
 
 
 @pytest.fixture
+def read_only_nest(owner, nest):
+    """The owner's second nest, with one tracker and one entry, after Pro has lapsed."""
+    factories.grant_pro(owner)
+    second_nest = factories.create_nest(owner, name="Cabin")
+    factories.create_entry(owner, factories.create_tracker(owner, second_nest))
+    factories.expire_pro(owner)
+    return second_nest
+
+
+@pytest.fixture
 def tracker(owner, nest):
     return factories.create_tracker(owner, nest)

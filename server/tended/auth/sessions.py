@@ -37,7 +37,7 @@ def create_session(user: User) -> schemas.Session:
     session = Session(user_id=user.id, expires_at=get_current_time() + SESSION_LIFETIME)
     db.session.add(session)
     db.session.commit()
-    token = jwt.encode({"sid": str(session.id)}, current_app.config["SECRET_KEY"], JWT_ALGORITHM)
+    token = jwt.encode({"sid": str(session.id)}, load_signing_key(), JWT_ALGORITHM)
     return schemas.Session.model_validate({"session_token": token, "user": user})
 
 
@@ -62,10 +62,14 @@ def read_session_id() -> UUID:
     if scheme.lower() != "bearer":
         raise RequestError(ErrorCode.UNAUTHORIZED, "Authorization header has no bearer token")
     try:
-        claims = jwt.decode(token, current_app.config["SECRET_KEY"], [JWT_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(), [JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise RequestError(ErrorCode.UNAUTHORIZED, "Bearer token is invalid") from error
     return UUID(claims["sid"])
+
+
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(current_app.config["SECRET_KEY"], JWT_ALGORITHM)
 
 
 def get_caller() -> Caller:

@@ -11,10 +11,10 @@ from tended.auth.tokens import build_sign_in_code, build_sign_in_token
 from tended.clock import get_current_time
 from tended.codes import format_code
 from tended.database import db
-from tended.mail import send_mail
+from tended.mail import MailError, send_mail
 
 
-@shared_task(autoretry_for=(OSError,), retry_backoff=True, max_retries=5)
+@shared_task(autoretry_for=(MailError,), retry_backoff=True, max_retries=5)
 def send_sign_in_mail(request_id: str) -> None:
     """Send the mail unless it is sent, expired or being sent. Only the id crosses the broker."""
     statement = select(SignInRequest).where(SignInRequest.id == UUID(request_id), is_mail_due())

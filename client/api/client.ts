@@ -39,6 +39,7 @@ interface RequestOptions extends TransportOptions {
   path?: Record<string, string>;
   query?: object;
   body?: unknown;
+  form?: FormData;
 }
 
 function expandPath(
@@ -92,10 +93,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         method,
         url: expandPath(template, request.path),
         params: request.query,
-        data: request.body,
+        data: request.form ?? request.body,
         headers: {
           "Accept-Language": options.getLanguage?.(),
-          ...(request.body instanceof FormData && {
+          ...(request.form && {
             "Content-Type": "multipart/form-data",
           }),
         },

@@ -30,12 +30,7 @@ type ParametersOf<Operation> = Operation extends {
 type BodyOf<Operation> = Operation extends {
   requestBody: { content: infer Content };
 }
-  ? {
-      body: Content extends { "application/json": infer Body }
-        ? Body
-        : FormData;
-    }
-  : { body?: never };
+  ? Content extends { "application/json": infer Body } ? { body: Body } : { form: FormData } : { body?: never };
 
 export interface TransportOptions {
   signal?: AbortSignal;

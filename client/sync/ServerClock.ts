@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 import { tolerateFailure } from "@/sync/tolerateFailure";
 
-const OFFSET_KEY = "clock-offset-ms";
+export const CLOCK_OFFSET_KEY = "clock-offset-ms";
 /** A slower response says too little about when the server read its clock. */
 const MAX_ROUND_TRIP_MS = 5_000;
 /** A smaller difference is network jitter. */
@@ -14,7 +14,7 @@ export class ServerClock {
   constructor(private readonly storage: KeyValueStorage) {}
 
   async load(): Promise<void> {
-    this.offsetMs = Number(await this.storage.getItem(OFFSET_KEY));
+    this.offsetMs = Number(await this.storage.getItem(CLOCK_OFFSET_KEY));
   }
 
   getNow = (): number => Date.now() + this.offsetMs;
@@ -31,7 +31,7 @@ export class ServerClock {
     this.offsetMs = offsetMs;
     void tolerateFailure(
       "store the clock offset",
-      this.storage.setItem(OFFSET_KEY, String(offsetMs)),
+      this.storage.setItem(CLOCK_OFFSET_KEY, String(offsetMs)),
     );
   };
 }

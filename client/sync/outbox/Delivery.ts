@@ -19,7 +19,8 @@ export class Delivery {
     entries: Entry[],
   ): Promise<void> {
     await this.directory.mergeEntries(nestId, entries);
-    await this.outbox.acknowledgeItems(items);
+    const itemIds = new Set(items.map(({ id }) => id));
+    await this.outbox.removeItems(({ id }) => itemIds.has(id));
   }
 
   async rejectItem(item: OutboxItem, code: RequestErrorCode): Promise<void> {

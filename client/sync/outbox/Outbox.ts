@@ -87,61 +87,27 @@ export class Outbox {
     });
   }
 
-  /** Records the server's acceptance. If storage fails, the items are sent again after a restart, harmlessly. */
-  acknowledgeItems(items: OutboxItem[]): Promise<void> {
-    return this.enqueueWrite(async () => {
-      await tolerateFailure(
-        "remove sent outbox items",
-        this.deleteItems(items),
-      );
-      this.unpublish(items);
-    });
-  }
-
-  /** Records the server's rejection. If storage fails, the item is sent and rejected again after a restart. */
   markFailed(itemId: string, failureCode: RequestErrorCode): Promise<void> {
-    return this.enqueueWrite(async () => {
-      const failedItems = this.items
-        .filter(({ id }) => id === itemId)
-        .map((item) => ({ ...item, failureCode }));
-      await tolerateFailure(
-        "store an outbox failure",
-        this.storage.saveItems(failedItems),
-      );
-      this.publishReplacements(failedItems);
-    });
-  }
-
-  private async replaceItems(items: OutboxItem[]): Promise<void> {
-    await this.storage.saveItems(items);
-    this.publishReplacements(items);
-  }
-
-  private async deleteItems(items: OutboxItem[]): Promise<void> {
-    await this.storage.removeItems(items);
-    this.unpublish(items);
-    for (const item of items) {
-      if (item.type === "photoUpload") {
-        await tolerateFailure(
-          "remove a photo file",
-          this.context.photoFiles.remove(item.photo.id),
-        );
-      }
-    }
-  }
-
-  private publishReplacements(replacements: OutboxItem[]): void {
-    this.publish(
-      this.items.map(
-        (item) => replacements.find(({ id }) => id === item.id) ?? item,
-      ),
+    return this.enqueueWrite(() =>
+      this.replaceItems(this.items.filter(({ id }) => id === itemId).map((item) => ({ ...item, failureCode }))),
     );
   }
 
-  private unpublish(items: OutboxItem[]): void {
-    const removedIds = new Set(items.map(({ id }) => id));
-    const remainingItems = this.items.filter(({ id }) => !removedIds.has(id));
-    if (remainingItems.length < this.items.length) this.publish(remainingItems);
+  private async replaceItems(replacements: OutboxItem[]): Promise<void> {
+    await this.storage.saveItems(replacements);
+    this.publish(this.items.map((item) => replacements.find(({ id }) => id === item.id) ?? item));
+  }
+
+  private async deleteItems(items: OutboxItem[]): Promise<void> {
+    if (items.length === 0) return;
+    await this.storage.removeItems(items);
+    const deletedItems = new Set(items);
+    this.publish(this.items.filter((item) => !deletedItems.has(item)));
+    for (const item of items) {
+      if (item.type === "photoUpload") {
+        await tolerateFailure("remove a photo file", this.context.photoFiles.remove(item.photo.id));
+      }
+    }
   }
 
   private publish(outbox: OutboxItem[]): void {

@@ -56,7 +56,6 @@ export class OutboxStorage {
   }
 
   async removeItems(items: OutboxItem[]): Promise<void> {
-    if (items.length === 0) return;
     await this.storage.multiRemove(items.map(({ id }) => this.prefix + id));
   }
 }

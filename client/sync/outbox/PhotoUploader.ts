@@ -44,7 +44,7 @@ export class PhotoUploader {
     try {
       const { entry } = await api.post("/entries/{entryId}/photos", {
         path: { entryId: item.entryId },
-        body: await photoFiles.createUploadForm(photoId),
+        form: await photoFiles.createUploadForm(photoId),
         timeoutMs: UPLOAD_TIMEOUT_MS,
         signal,
         // axios throttles progress events, so one can arrive after the response.

@@ -1,0 +1,61 @@
+import type { Entry } from "@/api/types";
+
+interface EditRecord {
+  note: string;
+  /** `null` when the app did not confirm the edit. */
+  updatedAt: string | null;
+}
+
+export interface EntryRecord {
+  /** Stored as the entry's text value, so that a copy under another id is recognized. */
+  marker: string;
+  isCreateConfirmed: boolean;
+  confirmedDeleteCount: number;
+  /** A delete or an undo was interrupted, or the user discarded the entry: either outcome is right. */
+  isOutcomeOpen: boolean;
+  /** With a wrong clock, the last write by `updatedAt` need not be the last one made. */
+  hasSkewedTimestamp: boolean;
+  edits: EditRecord[];
+}
+
+function findLostEdit(record: EntryRecord, entry: Entry): EditRecord | undefined {
+  const appliedEdit = record.edits.find(({ note }) => note === entry.note);
+  if (record.hasSkewedTimestamp || record.isOutcomeOpen || appliedEdit?.updatedAt === null) return undefined;
+  return record.edits.find(({ updatedAt }) => updatedAt !== null && updatedAt > (appliedEdit?.updatedAt ?? ""));
+}
+
+/** What the app told its users, against which the server's final state is checked. */
+export class Ledger {
+  private readonly records = new Map<string, EntryRecord>();
+
+  getRecord(entryId: string): EntryRecord {
+    const record = this.records.get(entryId) ?? {
+      marker: `marker ${this.records.size}`,
+      isCreateConfirmed: false,
+      confirmedDeleteCount: 0,
+      isOutcomeOpen: false,
+      hasSkewedTimestamp: false,
+      edits: [],
+    };
+    this.records.set(entryId, record);
+    return record;
+  }
+
+  findViolations(serverEntries: Entry[]): string[] {
+    const violations: string[] = [];
+    const entriesById = new Map(serverEntries.map((entry) => [entry.id, entry]));
+    for (const entry of serverEntries) {
+      if (this.records.get(entry.id)?.marker !== entry.valueText) violations.push(`doubled: entryId=${entry.id}`);
+    }
+    for (const [entryId, record] of this.records) {
+      const entry = entriesById.get(entryId);
+      const isDeleted = record.confirmedDeleteCount > 0;
+      const mustExist = record.isCreateConfirmed && !isDeleted && !record.isOutcomeOpen;
+      const lostEdit = entry && findLostEdit(record, entry);
+      if (entry && isDeleted) violations.push(`resurrected: entryId=${entryId}`);
+      if (!entry && mustExist) violations.push(`lost: entryId=${entryId}`);
+      if (lostEdit) violations.push(`edit lost: entryId=${entryId} note=${lostEdit.note}`);
+    }
+    return violations;
+  }
+}

@@ -56,6 +56,12 @@ export const test = baseTest.extend<Fixtures>({
       context.on("weberror", (event) => {
         pageErrors.push(event.error().stack || event.error().message);
       });
+      // React reports an error that a boundary caught on the console. Failed requests are expected.
+      context.on("console", (message) => {
+        if (message.type() === "error" && message.args().length > 0) {
+          pageErrors.push(message.text());
+        }
+      });
       await context.addInitScript(
         (testOptions) => {
           globalThis.testOptions = testOptions;
@@ -70,7 +76,7 @@ export const test = baseTest.extend<Fixtures>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(pageErrors, "uncaught errors in the app").toEqual([]);
+    expect(pageErrors, "errors in the app").toEqual([]);
   },
 });
 

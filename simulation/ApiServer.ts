@@ -20,7 +20,11 @@ export class ApiServer {
     private readonly port: number,
   ) {
     this.url = `http://127.0.0.1:${port}`;
-    const env = { ...process.env, DATABASE_URL: databaseUrl, RATELIMIT_ENABLED: "false" };
+    const env = {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      RATELIMIT_ENABLED: "false",
+    };
     this.processOptions = { cwd: SERVER_DIRECTORY, env };
   }
 
@@ -32,9 +36,17 @@ export class ApiServer {
   }
 
   async startProcess(): Promise<void> {
-    const commandArguments = ["--workers=2", `--bind=127.0.0.1:${this.port}`, "dev.app:app"];
+    const commandArguments = [
+      "--workers=2",
+      `--bind=127.0.0.1:${this.port}`,
+      "dev.app:app",
+    ];
     // A process group of its own, so that one signal reaches the workers too.
-    this.gunicorn = spawn(getServerExecutable("gunicorn"), commandArguments, { ...this.processOptions, detached: true, stdio: "ignore" });
+    this.gunicorn = spawn(getServerExecutable("gunicorn"), commandArguments, {
+      ...this.processOptions,
+      detached: true,
+      stdio: "ignore",
+    });
     await this.waitUntilHealthy();
   }
 
@@ -46,7 +58,9 @@ export class ApiServer {
   }
 
   async waitUntilHealthy(): Promise<void> {
-    await expect(async () => expect((await fetch(`${this.url}/health`)).status).toBe(200)).toPass({
+    await expect(async () =>
+      expect((await fetch(`${this.url}/health`)).status).toBe(200),
+    ).toPass({
       intervals: [100],
       timeout: START_TIMEOUT_MS,
     });
@@ -58,6 +72,10 @@ export class ApiServer {
   }
 
   private async runDevCommand(name: string): Promise<void> {
-    await promisify(execFile)(getServerExecutable("flask"), ["--app", "dev.app", "dev", name], this.processOptions);
+    await promisify(execFile)(
+      getServerExecutable("flask"),
+      ["--app", "dev.app", "dev", name],
+      this.processOptions,
+    );
   }
 }

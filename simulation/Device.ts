@@ -16,7 +16,12 @@ function refusePhotos(): never {
   throw new Error("The simulation logs no photos");
 }
 
-const NO_PHOTO_FILES: PhotoFiles = { save: refusePhotos, getUri: refusePhotos, createUploadForm: refusePhotos, remove: refusePhotos };
+const NO_PHOTO_FILES: PhotoFiles = {
+  save: refusePhotos,
+  getUri: refusePhotos,
+  createUploadForm: refusePhotos,
+  remove: refusePhotos,
+};
 
 export interface DeviceEnvironment {
   apiUrl: string;
@@ -43,8 +48,10 @@ export class Device {
 
   /** Restarts the app and signs in again, as far as either is needed. */
   async openApp(): Promise<ActiveSession & { getNow: () => number }> {
-    const runtime = (this.process.isAlive && this.process.runtime) || this.startProcess();
-    if (!(await runtime.restoreSession())) await runtime.signIn(await this.createSession());
+    const runtime =
+      (this.process.isAlive && this.process.runtime) || this.startProcess();
+    if (!(await runtime.restoreSession()))
+      await runtime.signIn(await this.createSession());
     const { session } = runtime.store.getState();
     if (!session) throw new InjectedFault("The session ended during sign-in");
     return { ...session, getNow: runtime.clock.getNow };
@@ -68,12 +75,22 @@ export class Device {
     const appProcess: AppProcess = { isAlive: true };
     const storage = this.createStorage(appProcess);
     const sessionStore = {
-      load: async () => JSON.parse((await storage.getItem(SESSION_KEY)) ?? "null") as Session | null,
-      save: (session: Session) => storage.setItem(SESSION_KEY, JSON.stringify(session)),
+      load: async () =>
+        JSON.parse(
+          (await storage.getItem(SESSION_KEY)) ?? "null",
+        ) as Session | null,
+      save: (session: Session) =>
+        storage.setItem(SESSION_KEY, JSON.stringify(session)),
       clear: () => storage.removeItem(SESSION_KEY),
     };
     appProcess.runtime = new AppRuntime(
-      { apiUrl, storage, sessionStore, createId: randomUUID, photoFiles: NO_PHOTO_FILES },
+      {
+        apiUrl,
+        storage,
+        sessionStore,
+        createId: randomUUID,
+        photoFiles: NO_PHOTO_FILES,
+      },
       { adapter: network.createAdapter(() => appProcess.isAlive) },
     );
     this.process = appProcess;
@@ -86,13 +103,16 @@ export class Device {
     const storage = createMemoryStorage(this.storedValues);
     const { multiSet, multiRemove } = storage;
     storage.beforeWrite = () => {
-      if (appProcess.isAlive && faults.drawFault("crashBeforeWrite")) this.killProcess(appProcess);
+      if (appProcess.isAlive && faults.drawFault("crashBeforeWrite"))
+        this.killProcess(appProcess);
       if (!appProcess.isAlive) throw new InjectedFault("The process has ended");
-      if (faults.drawFault("failedWrite")) throw new InjectedFault("The write failed");
+      if (faults.drawFault("failedWrite"))
+        throw new InjectedFault("The write failed");
     };
     storage.multiSet = async (pairs) => {
       for (const pair of pairs) {
-        if (!dropsOutboxWrites || !pair[0].startsWith("outbox:")) await multiSet([pair]);
+        if (!dropsOutboxWrites || !pair[0].startsWith("outbox:"))
+          await multiSet([pair]);
       }
     };
     storage.multiRemove = async (keys) => {

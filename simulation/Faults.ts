@@ -22,7 +22,8 @@ export class Faults {
   constructor(private readonly random: Random) {}
 
   drawFault(name: FaultName): boolean {
-    const isDrawn = this.isEnabled && this.random.drawChance(FAULT_PROBABILITIES[name]);
+    const isDrawn =
+      this.isEnabled && this.random.drawChance(FAULT_PROBABILITIES[name]);
     if (isDrawn) this.counts[name] = (this.counts[name] ?? 0) + 1;
     return isDrawn;
   }

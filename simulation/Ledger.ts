@@ -18,10 +18,21 @@ export interface EntryRecord {
   edits: EditRecord[];
 }
 
-function findLostEdit(record: EntryRecord, entry: Entry): EditRecord | undefined {
+function findLostEdit(
+  record: EntryRecord,
+  entry: Entry,
+): EditRecord | undefined {
   const appliedEdit = record.edits.find(({ note }) => note === entry.note);
-  if (record.hasSkewedTimestamp || record.isOutcomeOpen || appliedEdit?.updatedAt === null) return undefined;
-  return record.edits.find(({ updatedAt }) => updatedAt !== null && updatedAt > (appliedEdit?.updatedAt ?? ""));
+  if (
+    record.hasSkewedTimestamp ||
+    record.isOutcomeOpen ||
+    appliedEdit?.updatedAt === null
+  )
+    return undefined;
+  return record.edits.find(
+    ({ updatedAt }) =>
+      updatedAt !== null && updatedAt > (appliedEdit?.updatedAt ?? ""),
+  );
 }
 
 /** What the app told its users, against which the server's final state is checked. */
@@ -43,18 +54,24 @@ export class Ledger {
 
   findViolations(serverEntries: Entry[]): string[] {
     const violations: string[] = [];
-    const entriesById = new Map(serverEntries.map((entry) => [entry.id, entry]));
+    const entriesById = new Map(
+      serverEntries.map((entry) => [entry.id, entry]),
+    );
     for (const entry of serverEntries) {
-      if (this.records.get(entry.id)?.marker !== entry.valueText) violations.push(`doubled: entryId=${entry.id}`);
+      if (this.records.get(entry.id)?.marker !== entry.valueText)
+        violations.push(`doubled: entryId=${entry.id}`);
     }
     for (const [entryId, record] of this.records) {
       const entry = entriesById.get(entryId);
       const isDeleted = record.confirmedDeleteCount > 0;
-      const mustExist = record.isCreateConfirmed && !isDeleted && !record.isOutcomeOpen;
+      const mustExist =
+        record.isCreateConfirmed && !isDeleted && !record.isOutcomeOpen;
       const lostEdit = entry && findLostEdit(record, entry);
-      if (entry && isDeleted) violations.push(`resurrected: entryId=${entryId}`);
+      if (entry && isDeleted)
+        violations.push(`resurrected: entryId=${entryId}`);
       if (!entry && mustExist) violations.push(`lost: entryId=${entryId}`);
-      if (lostEdit) violations.push(`edit lost: entryId=${entryId} note=${lostEdit.note}`);
+      if (lostEdit)
+        violations.push(`edit lost: entryId=${entryId} note=${lostEdit.note}`);
     }
     return violations;
   }

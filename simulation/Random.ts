@@ -1,4 +1,8 @@
-import { unsafeUniformIntDistribution, xoroshiro128plus, type RandomGenerator } from "pure-rand";
+import {
+  unsafeUniformIntDistribution,
+  xoroshiro128plus,
+  type RandomGenerator,
+} from "pure-rand";
 
 const PROBABILITY_SCALE = 1_000_000;
 
@@ -15,10 +19,14 @@ export class Random {
   }
 
   drawChance(probability: number): boolean {
-    return this.getInteger(1, PROBABILITY_SCALE) <= probability * PROBABILITY_SCALE;
+    return (
+      this.getInteger(1, PROBABILITY_SCALE) <= probability * PROBABILITY_SCALE
+    );
   }
 
   pickItem<Item>(items: readonly Item[]): Item | undefined {
-    return items.length > 0 ? items[this.getInteger(0, items.length - 1)] : undefined;
+    return items.length > 0
+      ? items[this.getInteger(0, items.length - 1)]
+      : undefined;
   }
 }

@@ -18,17 +18,41 @@ export interface Household {
 export async function createHousehold(baseUrl: string): Promise<Household> {
   const [nestId, trackerId] = [randomUUID(), randomUUID()];
   const devApi = createDevApi(baseUrl);
-  const signInOwner = () => devApi.createSession(`owner-${nestId}@example.com`, "Owner");
-  const signInMember = () => devApi.createSession(`member-${nestId}@example.com`, "Member");
+  const signInOwner = () =>
+    devApi.createSession(`owner-${nestId}@example.com`, "Owner");
+  const signInMember = () =>
+    devApi.createSession(`member-${nestId}@example.com`, "Member");
   const [owner, member] = [await signInOwner(), await signInMember()];
-  const ownerApi = createApiClient({ baseUrl, sessionToken: owner.sessionToken });
-  const memberApi = createApiClient({ baseUrl, sessionToken: member.sessionToken });
+  const ownerApi = createApiClient({
+    baseUrl,
+    sessionToken: owner.sessionToken,
+  });
+  const memberApi = createApiClient({
+    baseUrl,
+    sessionToken: member.sessionToken,
+  });
 
-  await ownerApi.post("/nests", { body: { id: nestId, name: "Simulation", timezone: "UTC" } });
+  await ownerApi.post("/nests", {
+    body: { id: nestId, name: "Simulation", timezone: "UTC" },
+  });
   await ownerApi.post("/trackers", {
-    body: { id: trackerId, nestId, name: "Log", kind: "text", color: "#2563C9", icon: "pill" },
+    body: {
+      id: trackerId,
+      nestId,
+      name: "Log",
+      kind: "text",
+      color: "#2563C9",
+      icon: "pill",
+    },
   });
   const { code } = await ownerApi.post("/invites", { body: { nestId } });
   await memberApi.post("/invites/{code}/accept", { path: { code } });
-  return { nestId, ownerId: owner.user.id, trackerId, ownerApi, signInOwner, signInMember };
+  return {
+    nestId,
+    ownerId: owner.user.id,
+    trackerId,
+    ownerApi,
+    signInOwner,
+    signInMember,
+  };
 }

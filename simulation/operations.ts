@@ -23,14 +23,21 @@ export interface OperationContext {
 
 type Operation = (context: OperationContext) => Promise<unknown>;
 
-export function listEntries({ app, nestId }: OperationContext): readonly LocalEntry[] {
+export function listEntries({
+  app,
+  nestId,
+}: OperationContext): readonly LocalEntry[] {
   return selectEntryView(app.engine.store.getState(), nestId)?.entries ?? [];
 }
 
 function pickEditableEntry(context: OperationContext): LocalEntry | undefined {
   const { app, ownerId, random } = context;
   const entries = listEntries(context).slice(0, CONTENDED_ENTRY_COUNT);
-  return random.pickItem(entries.filter(({ authorUserId }) => [authorUserId, ownerId].includes(app.user.id)));
+  return random.pickItem(
+    entries.filter(({ authorUserId }) =>
+      [authorUserId, ownerId].includes(app.user.id),
+    ),
+  );
 }
 
 function isClockSkewed({ app }: OperationContext): boolean {
@@ -42,13 +49,19 @@ async function createEntry(context: OperationContext): Promise<string> {
   const id = randomUUID();
   const record = ledger.getRecord(id);
   record.hasSkewedTimestamp = isClockSkewed(context);
-  await app.engine.entries.createEntries(nestId, [{ id, trackerId, valueText: record.marker }]);
+  await app.engine.entries.createEntries(nestId, [
+    { id, trackerId, valueText: record.marker },
+  ]);
   record.isCreateConfirmed = true;
   return id;
 }
 
 /** Leaves the entry's outcome open if `change` is interrupted. */
-async function changeDeletion<Result>(ledger: Ledger, entryId: string, change: () => Promise<Result>): Promise<Result> {
+async function changeDeletion<Result>(
+  ledger: Ledger,
+  entryId: string,
+  change: () => Promise<Result>,
+): Promise<Result> {
   try {
     return await change();
   } catch (error) {
@@ -60,7 +73,9 @@ async function changeDeletion<Result>(ledger: Ledger, entryId: string, change: (
 async function createAndUndoEntry(context: OperationContext): Promise<void> {
   const { app, nestId, ledger } = context;
   const id = await createEntry(context);
-  await changeDeletion(ledger, id, () => app.engine.entries.deleteEntries([{ id, nestId }]));
+  await changeDeletion(ledger, id, () =>
+    app.engine.entries.deleteEntries([{ id, nestId }]),
+  );
   ledger.getRecord(id).confirmedDeleteCount += 1;
 }
 
@@ -68,31 +83,47 @@ async function editEntry(context: OperationContext): Promise<void> {
   const entry = pickEditableEntry(context);
   if (!entry) return;
   const record = context.ledger.getRecord(entry.id);
-  const edit = { note: `edit ${record.edits.length}`, updatedAt: null as string | null };
+  const edit = {
+    note: `edit ${record.edits.length}`,
+    updatedAt: null as string | null,
+  };
   record.edits.push(edit);
   record.hasSkewedTimestamp ||= isClockSkewed(context);
   await context.app.engine.entries.editEntry(entry, { note: edit.note });
-  edit.updatedAt = listEntries(context).find(({ id, note }) => id === entry.id && note === edit.note)?.updatedAt ?? null;
+  edit.updatedAt =
+    listEntries(context).find(
+      ({ id, note }) => id === entry.id && note === edit.note,
+    )?.updatedAt ?? null;
 }
 
 async function deleteEntry(context: OperationContext): Promise<void> {
   const { app, ledger, random } = context;
   const entry = pickEditableEntry(context);
   if (!entry) return;
-  const undoDelete = await changeDeletion(ledger, entry.id, () => app.engine.entries.deleteEntryWithUndo(entry));
-  const isUndone = random.drawChance(0.4) && (await changeDeletion(ledger, entry.id, undoDelete));
+  const undoDelete = await changeDeletion(ledger, entry.id, () =>
+    app.engine.entries.deleteEntryWithUndo(entry),
+  );
+  const isUndone =
+    random.drawChance(0.4) &&
+    (await changeDeletion(ledger, entry.id, undoDelete));
   if (!isUndone) ledger.getRecord(entry.id).confirmedDeleteCount += 1;
 }
 
 /** Corrects or discards the entries that were rejected because a skewed clock put them in the future. */
-export async function resolveFailedEntries(context: OperationContext): Promise<void> {
+export async function resolveFailedEntries(
+  context: OperationContext,
+): Promise<void> {
   const { app, ledger, random } = context;
-  for (const entry of listEntries(context).filter(({ syncState }) => syncState === "failed")) {
+  for (const entry of listEntries(context).filter(
+    ({ syncState }) => syncState === "failed",
+  )) {
     if (random.drawChance(0.2)) {
       ledger.getRecord(entry.id).isOutcomeOpen = true;
       await app.engine.entries.discardEntryChanges(entry.id);
     } else {
-      await app.engine.entries.editEntry(entry, { occurredAt: new Date(Date.now() - HOUR_MS).toISOString() });
+      await app.engine.entries.editEntry(entry, {
+        occurredAt: new Date(Date.now() - HOUR_MS).toISOString(),
+      });
     }
   }
 }
@@ -110,4 +141,6 @@ const WEIGHTED_OPERATIONS: [Operation, number][] = [
   [resumeApp, 6],
 ];
 
-export const OPERATIONS = WEIGHTED_OPERATIONS.flatMap(([operation, weight]) => Array<Operation>(weight).fill(operation));
+export const OPERATIONS = WEIGHTED_OPERATIONS.flatMap(([operation, weight]) =>
+  Array<Operation>(weight).fill(operation),
+);

@@ -7,7 +7,12 @@ import { ScratchCluster } from "./ScratchCluster";
 
 const OPERATIONS_PER_ROUND = 2_000;
 
-async function runRounds(cluster: ScratchCluster, server: ApiServer, firstSeed: number, roundCount: number): Promise<number> {
+async function runRounds(
+  cluster: ScratchCluster,
+  server: ApiServer,
+  firstSeed: number,
+  roundCount: number,
+): Promise<number> {
   async function restartApi(): Promise<void> {
     await server.killProcess();
     await server.startProcess();
@@ -21,8 +26,15 @@ async function runRounds(cluster: ScratchCluster, server: ApiServer, firstSeed: 
   let violationCount = 0;
   for (let seed = firstSeed; seed < firstSeed + roundCount; seed += 1) {
     const disruptServer = seed % 2 === 0 ? restartApi : restartDatabase;
-    const result = await runRound({ apiUrl: server.url, seed, operationCount: OPERATIONS_PER_ROUND, disruptServer });
-    console.log(JSON.stringify({ seed, disruption: disruptServer.name, ...result }));
+    const result = await runRound({
+      apiUrl: server.url,
+      seed,
+      operationCount: OPERATIONS_PER_ROUND,
+      disruptServer,
+    });
+    console.log(
+      JSON.stringify({ seed, disruption: disruptServer.name, ...result }),
+    );
     violationCount += result.violations.length;
   }
   return violationCount;
@@ -30,9 +42,14 @@ async function runRounds(cluster: ScratchCluster, server: ApiServer, firstSeed: 
 
 async function main(): Promise<void> {
   const { values } = parseArgs({
-    options: { operations: { type: "string", default: "100000" }, seed: { type: "string", default: "1" } },
+    options: {
+      operations: { type: "string", default: "100000" },
+      seed: { type: "string", default: "1" },
+    },
   });
-  const roundCount = Math.ceil(Number(values.operations) / OPERATIONS_PER_ROUND);
+  const roundCount = Math.ceil(
+    Number(values.operations) / OPERATIONS_PER_ROUND,
+  );
   // The app logs every injected storage failure.
   console.warn = () => {};
 
@@ -40,8 +57,15 @@ async function main(): Promise<void> {
   let server: ApiServer | undefined;
   try {
     server = await ApiServer.create(cluster.databaseUrl);
-    const violationCount = await runRounds(cluster, server, Number(values.seed), roundCount);
-    console.log(`${roundCount * OPERATIONS_PER_ROUND} operations, ${violationCount} violations`);
+    const violationCount = await runRounds(
+      cluster,
+      server,
+      Number(values.seed),
+      roundCount,
+    );
+    console.log(
+      `${roundCount * OPERATIONS_PER_ROUND} operations, ${violationCount} violations`,
+    );
     process.exitCode = violationCount === 0 ? 0 : 1;
   } finally {
     await server?.killProcess();

@@ -12,7 +12,12 @@ import { Faults, InjectedFault } from "./Faults";
 import { createHousehold } from "./household";
 import { Ledger } from "./Ledger";
 import { Network } from "./Network";
-import { listEntries, OPERATIONS, resolveFailedEntries, type OperationContext } from "./operations";
+import {
+  listEntries,
+  OPERATIONS,
+  resolveFailedEntries,
+  type OperationContext,
+} from "./operations";
 import { Random } from "./Random";
 
 const DUPLICATE_DELIVERY_PROBABILITY = 0.02;
@@ -43,7 +48,8 @@ export async function runRound(options: RoundOptions): Promise<RoundResult> {
   const household = await createHousehold(apiUrl);
   const { signInOwner, signInMember, ownerApi, nestId } = household;
   const devices = [signInOwner, signInOwner, signInMember, signInMember].map(
-    (signIn) => new Device({ apiUrl, faults, network, dropsOutboxWrites }, signIn),
+    (signIn) =>
+      new Device({ apiUrl, faults, network, dropsOutboxWrites }, signIn),
   );
 
   async function openApp(device: Device): Promise<OperationContext> {
@@ -51,14 +57,22 @@ export async function runRound(options: RoundOptions): Promise<RoundResult> {
   }
 
   async function runOperation(device: Device): Promise<void> {
-    if (faults.drawFault("clockSkew")) device.skewClock(random.getInteger(-2 * HOUR_MS, 2 * HOUR_MS));
-    if (random.drawChance(DUPLICATE_DELIVERY_PROBABILITY)) await network.flushRequests();
+    if (faults.drawFault("clockSkew"))
+      device.skewClock(random.getInteger(-2 * HOUR_MS, 2 * HOUR_MS));
+    if (random.drawChance(DUPLICATE_DELIVERY_PROBABILITY))
+      await network.flushRequests();
     try {
       const context = await openApp(device);
-      if (faults.drawFault("revokedSession")) await context.app.api.delete("/auth/session");
+      if (faults.drawFault("revokedSession"))
+        await context.app.api.delete("/auth/session");
       await random.pickItem(OPERATIONS)?.(context);
     } catch (error) {
-      if (!(error instanceof InjectedFault || error instanceof RequestError || isAxiosError(error))) throw error;
+      if (!(
+        error instanceof InjectedFault ||
+        error instanceof RequestError ||
+        isAxiosError(error)
+      ))
+        throw error;
     }
   }
 
@@ -74,7 +88,8 @@ export async function runRound(options: RoundOptions): Promise<RoundResult> {
 
   let disruption: Promise<void> | undefined;
   for (let index = 0; index < operationCount; index += 1) {
-    if (index === Math.floor(operationCount / 2)) disruption = options.disruptServer?.();
+    if (index === Math.floor(operationCount / 2))
+      disruption = options.disruptServer?.();
     await runOperation(random.pickItem(devices)!);
   }
   await disruption;
@@ -84,16 +99,28 @@ export async function runRound(options: RoundOptions): Promise<RoundResult> {
   await network.flushRequests();
   for (let pass = 0; pass < MAX_SETTLING_PASSES; pass += 1) {
     const contexts = await Promise.all(devices.map(restartAndSync));
-    if (contexts.every(({ app }) => app.engine.store.getState().outbox.length === 0)) break;
+    if (
+      contexts.every(
+        ({ app }) => app.engine.store.getState().outbox.length === 0,
+      )
+    )
+      break;
   }
 
   const serverEntries: Entry[] = [];
-  await fetchHistoryPages(ownerApi, nestId, {}, (page) => serverEntries.push(...page));
+  await fetchHistoryPages(ownerApi, nestId, {}, (page) =>
+    serverEntries.push(...page),
+  );
   const violations = ledger.findViolations(serverEntries);
   for (const [index, device] of devices.entries()) {
     const deviceEntries = listEntries(await restartAndSync(device));
-    if (!isDeepStrictEqual(deviceEntries, serverEntries)) violations.push(`diverged: deviceIndex=${index}`);
+    if (!isDeepStrictEqual(deviceEntries, serverEntries))
+      violations.push(`diverged: deviceIndex=${index}`);
     device.killProcess();
   }
-  return { violations, entryCount: serverEntries.length, faultCounts: faults.counts };
+  return {
+    violations,
+    entryCount: serverEntries.length,
+    faultCounts: faults.counts,
+  };
 }

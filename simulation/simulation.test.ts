@@ -16,13 +16,22 @@ before(async () => {
 after(() => server.destroy());
 
 test("four devices converge under faults, with nothing lost, doubled or resurrected", async () => {
-  const { violations } = await runRound({ apiUrl: server.url, seed: 1, operationCount: 1_500 });
+  const { violations } = await runRound({
+    apiUrl: server.url,
+    seed: 1,
+    operationCount: 1_500,
+  });
 
   assert.deepEqual(violations, []);
 });
 
 test("the checks catch an outbox that confirms without storing", async () => {
-  const { violations } = await runRound({ apiUrl: server.url, seed: 1, operationCount: 400, dropsOutboxWrites: true });
+  const { violations } = await runRound({
+    apiUrl: server.url,
+    seed: 1,
+    operationCount: 400,
+    dropsOutboxWrites: true,
+  });
 
   assert.ok(violations.some((violation) => violation.startsWith("lost:")));
 });

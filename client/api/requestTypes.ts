@@ -30,7 +30,10 @@ type ParametersOf<Operation> = Operation extends {
 type BodyOf<Operation> = Operation extends {
   requestBody: { content: infer Content };
 }
-  ? Content extends { "application/json": infer Body } ? { body: Body } : { form: FormData } : { body?: never };
+  ? Content extends { "application/json": infer Body }
+    ? { body: Body }
+    : { form: FormData }
+  : { body?: never };
 
 export interface TransportOptions {
   signal?: AbortSignal;

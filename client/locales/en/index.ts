@@ -8,6 +8,7 @@ import importStrings from "./import.json";
 import insights from "./insights.json";
 import logging from "./logging.json";
 import members from "./members.json";
+import navigation from "./navigation.json";
 import nest from "./nest.json";
 import onboarding from "./onboarding.json";
 import photos from "./photos.json";
@@ -33,6 +34,7 @@ export const en = {
   insights,
   logging,
   members,
+  navigation,
   nest,
   onboarding,
   photos,

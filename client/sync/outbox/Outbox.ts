@@ -89,13 +89,21 @@ export class Outbox {
 
   markFailed(itemId: string, failureCode: RequestErrorCode): Promise<void> {
     return this.enqueueWrite(() =>
-      this.replaceItems(this.items.filter(({ id }) => id === itemId).map((item) => ({ ...item, failureCode }))),
+      this.replaceItems(
+        this.items
+          .filter(({ id }) => id === itemId)
+          .map((item) => ({ ...item, failureCode })),
+      ),
     );
   }
 
   private async replaceItems(replacements: OutboxItem[]): Promise<void> {
     await this.storage.saveItems(replacements);
-    this.publish(this.items.map((item) => replacements.find(({ id }) => id === item.id) ?? item));
+    this.publish(
+      this.items.map(
+        (item) => replacements.find(({ id }) => id === item.id) ?? item,
+      ),
+    );
   }
 
   private async deleteItems(items: OutboxItem[]): Promise<void> {
@@ -105,7 +113,10 @@ export class Outbox {
     this.publish(this.items.filter((item) => !deletedItems.has(item)));
     for (const item of items) {
       if (item.type === "photoUpload") {
-        await tolerateFailure("remove a photo file", this.context.photoFiles.remove(item.photo.id));
+        await tolerateFailure(
+          "remove a photo file",
+          this.context.photoFiles.remove(item.photo.id),
+        );
       }
     }
   }

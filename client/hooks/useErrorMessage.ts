@@ -7,6 +7,6 @@ export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation("errors");
   return (error) =>
     error instanceof RequestError
-      ? t([`codes.${error.code}`, "unexpected"])
+      ? t(`codes.${error.code}`, { defaultValue: t("unexpected") })
       : t("unexpected");
 }

@@ -34,6 +34,7 @@ import { SearchScreen } from "@/screens/search/SearchScreen";
 import { SubjectEditorScreen } from "@/screens/subjects/SubjectEditorScreen";
 import { SubjectsScreen } from "@/screens/subjects/SubjectsScreen";
 import { TourScreen } from "@/screens/tour/TourScreen";
+import { AddTrackersScreen } from "@/screens/trackers/AddTrackersScreen";
 import { TrackerDetailScreen } from "@/screens/trackers/TrackerDetailScreen";
 import { TrackerEditorScreen } from "@/screens/trackers/TrackerEditorScreen";
 import { WidgetsScreen } from "@/screens/widgets/WidgetsScreen";
@@ -94,6 +95,7 @@ export function RootNavigator() {
             <Stack.Screen name="Routines" component={RoutinesScreen} />
             <Stack.Screen name="GuestLinks" component={GuestLinksScreen} />
             <Stack.Screen name="Widgets" component={WidgetsScreen} />
+            <Stack.Screen name="AddTrackers" component={AddTrackersScreen} />
             <Stack.Group screenOptions={EDITOR_OPTIONS}>
               <Stack.Screen
                 name="TrackerEditor"

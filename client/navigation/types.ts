@@ -34,6 +34,7 @@ export type RootStackParamList = {
   EntryDetail: { entryId: string };
   Search: undefined;
   TrackerDetail: { trackerId: string };
+  AddTrackers: { subjectId?: string } | undefined;
   TrackerEditor: { trackerId?: string; subjectId?: string } | undefined;
   Subjects: undefined;
   SubjectEditor: { subjectId?: string } | undefined;

@@ -1,0 +1,3 @@
+export function AddTrackersScreen() {
+  return null;
+}

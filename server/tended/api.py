@@ -1,4 +1,4 @@
-from flask import Blueprint, Response
+from flask import Blueprint, Response, request
 from flask_openapi3 import APIBlueprint, Tag
 from pydantic.alias_generators import to_camel
 
@@ -8,7 +8,9 @@ from tended.errors import ApiError
 EmptyResponse = tuple[str, int]
 NO_CONTENT: EmptyResponse = ("", 204)
 
-PAGE_HEADERS = {
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
+
+PRIVATE_HEADERS = {
     "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'self'; base-uri 'none'; frame-ancestors 'none'",
     "Referrer-Policy": "no-referrer",
@@ -39,10 +41,18 @@ def create_public_api_blueprint(name: str) -> APIBlueprint:
 def create_page_blueprint(name: str) -> Blueprint:
     """Create a blueprint for HTML pages, whose URLs hold secrets that must not be passed on."""
     blueprint = Blueprint(name, __name__)
-    blueprint.after_request(add_page_headers)
+    blueprint.after_request(add_private_headers)
     return blueprint
 
 
-def add_page_headers(response: Response) -> Response:
-    response.headers.update(PAGE_HEADERS)
+def add_private_headers(response: Response) -> Response:
+    response.headers.update(PRIVATE_HEADERS)
     return response
+
+
+def allow_uploads(blueprint: Blueprint, max_file_bytes: int) -> None:
+    """Raise the body limit of the blueprint's routes so that it fits one file of this size."""
+
+    @blueprint.before_request
+    def raise_body_limit() -> None:
+        request.max_content_length = max_file_bytes + MULTIPART_OVERHEAD_BYTES

@@ -1,7 +1,7 @@
 from pathlib import Path
-from typing import Annotated, Any
+from typing import Annotated, Any, Self
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -38,6 +38,22 @@ class Settings(BaseSettings):
     MAIL_PASSWORD: str | None = None
     MAIL_DEFAULT_SENDER: str = "Tended <tended@localhost>"
     MAIL_TIMEOUT_SECONDS: float = Field(default=10, gt=0)
+
+    APPLE_BASE_URL: BaseUrl = "https://appleid.apple.com"
+    APPLE_CLIENT_ID: str | None = None
+    APPLE_TEAM_ID: str | None = None
+    APPLE_KEY_ID: str | None = None
+    APPLE_PRIVATE_KEY: str | None = None
+
+    @model_validator(mode="after")
+    def require_complete_apple_settings(self) -> Self:
+        values = self.APPLE_CLIENT_ID, self.APPLE_TEAM_ID, self.APPLE_KEY_ID, self.APPLE_PRIVATE_KEY
+        if any(values) and not all(values):
+            raise ValueError(
+                "APPLE_CLIENT_ID, APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY"
+                " must be set together"
+            )
+        return self
 
     def build_flask_config(self) -> dict[str, Any]:
         database_url = make_url(self.DATABASE_URL).set(drivername="postgresql+psycopg")

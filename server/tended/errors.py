@@ -30,6 +30,7 @@ class ErrorCode(StrEnum):
     SIGN_IN_INVALID = "sign_in_invalid", 400
     SIGN_IN_EXPIRED = "sign_in_expired", 400
     SIGN_IN_CODE_INCORRECT = "sign_in_code_incorrect", 400
+    APPLE_TOKEN_INVALID = "apple_token_invalid", 400
     UNAUTHORIZED = "unauthorized", 401
     PRO_REQUIRED = "pro_required", 402
     FORBIDDEN = "forbidden", 403
@@ -46,6 +47,7 @@ class ErrorCode(StrEnum):
     OWNER_MUST_TRANSFER = "owner_must_transfer", 409
     SUBJECT_HAS_TRACKERS = "subject_has_trackers", 409
     TRACKER_KIND_LOCKED = "tracker_kind_locked", 409
+    GUEST_LINK_INACTIVE = "guest_link_inactive", 410
     INVITE_EXPIRED = "invite_expired", 410
     INVITE_REVOKED = "invite_revoked", 410
     INVITE_USED = "invite_used", 410
@@ -54,9 +56,11 @@ class ErrorCode(StrEnum):
     INVALID_VALUE = "invalid_value", 422
     OCCURRED_AT_IN_FUTURE = "occurred_at_in_future", 422
     OCCURRED_AT_TOO_OLD = "occurred_at_too_old", 422
+    PHOTO_INVALID = "photo_invalid", 422
     ROUTINE_RUN_REJECTED = "routine_run_rejected", 422
     RATE_LIMITED = "rate_limited", 429
     INTERNAL_ERROR = "internal_error", 500
+    APPLE_UNAVAILABLE = "apple_unavailable", 503
     SERVICE_UNAVAILABLE = "service_unavailable", 503
 
 
@@ -101,7 +105,7 @@ def convert_error(error: Exception) -> RequestError:
             code = ERROR_CODES_BY_HTTP_STATUS.get(status_code, ErrorCode.INVALID_REQUEST)
             return RequestError(code, str(error))
         case IntegrityError(orig=UniqueViolation()):
-            return RequestError(ErrorCode.ID_CONFLICT, "A concurrent request took the same id")
+            return RequestError(ErrorCode.ID_CONFLICT, "id is taken")
         case OperationalError() | PoolTimeoutError() | BrokerError():
             return RequestError(ErrorCode.SERVICE_UNAVAILABLE, "Storage is unavailable; retry")
         case _:

@@ -6,6 +6,9 @@ from flask import Flask
 
 TASK_INTERVALS = {
     "tended.auth.tasks.send_overdue_sign_in_mails": timedelta(minutes=1),
+    "tended.apple.tasks.revoke_apple_grants": timedelta(hours=1),
+    "tended.guests.tasks.prune_unused_guest_links": timedelta(hours=1),
+    "tended.photos.tasks.prune_detached_photos": timedelta(hours=1),
     "tended.pruning.prune_expired_rows": timedelta(hours=1),
     "tended.pruning.prune_broker_messages": timedelta(hours=1),
 }
@@ -22,7 +25,7 @@ def create_celery_app(app: Flask) -> Celery:
         broker_url=app.config["CELERY_BROKER_URL"],
         broker_connection_max_retries=None,
         task_ignore_result=True,
-        imports=["tended.pruning"],
+        imports=["tended.guests.tasks", "tended.photos.tasks", "tended.pruning"],
         beat_schedule={
             task_name: {"task": task_name, "schedule": interval}
             for task_name, interval in TASK_INTERVALS.items()

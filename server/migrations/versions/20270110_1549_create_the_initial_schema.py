@@ -10,6 +10,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "retired_apple_grants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_retired_apple_grants")),
+    )
+    op.create_table(
         "sign_in_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -500,3 +506,4 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_requests_email"), table_name="sign_in_requests")
     op.drop_table("sign_in_requests")
+    op.drop_table("retired_apple_grants")

@@ -1,12 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
+from flask import current_app
 from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tended import limits
 from tended.clock import get_current_time
 from tended.database import Model, build_length_constraint
+from tended.guests.tokens import build_guest_token
 
 
 class GuestLink(Model):
@@ -23,3 +25,11 @@ class GuestLink(Model):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     expires_at: Mapped[datetime]
     revoked_at: Mapped[datetime | None]
+
+    @property
+    def token(self) -> str:
+        return build_guest_token(self.id)
+
+    @property
+    def url(self) -> str:
+        return f"{current_app.config['PUBLIC_URL']}/visit/{self.token}"

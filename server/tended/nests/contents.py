@@ -1,17 +1,18 @@
-"""Look-ups shared by the rows that a nest's snapshot holds."""
+"""Look-ups shared by the rows that belong to a nest and have a client-made id."""
 
 from typing import TypeVar
 from uuid import UUID
 
 from tended.database import db, get_row
 from tended.errors import ErrorCode, RequestError
+from tended.guests.models import GuestLink
 from tended.nests import access
 from tended.nests.models import Nest
 from tended.routines.models import Routine
 from tended.subjects.models import Subject
 from tended.trackers.models import Tracker
 
-ContentT = TypeVar("ContentT", Subject, Tracker, Routine)
+ContentT = TypeVar("ContentT", Subject, Tracker, Routine, GuestLink)
 
 
 def find_repeated_create(model: type[ContentT], row_id: UUID, nest_id: UUID) -> ContentT | None:

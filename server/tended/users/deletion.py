@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from tended.apple.tasks import retire_apple_grant, revoke_apple_grants
 from tended.auth.models import SignInRequest
 from tended.database import count_rows, db
 from tended.entries.models import Entry
@@ -32,6 +33,9 @@ def delete_user(user_id: UUID) -> None:
         author_name=FORMER_MEMBER_NAME,
     )
     db.session.execute(delete(SignInRequest).where(SignInRequest.email == user.email))
+    retire_apple_grant(user)
     # Sessions, memberships and reminders cascade. The avatar loses its owner and is pruned.
     db.session.delete(user)
     db.session.commit()
+    if user.apple_refresh_token:
+        revoke_apple_grants.delay()

@@ -1,3 +1,54 @@
-export function InsightsScreen() {
-  return null;
+import { useNavigation } from "@react-navigation/native";
+import FileText from "lucide-react-native/icons/file-text";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Chip } from "@/components/Chip";
+import { EmptyState } from "@/components/EmptyState";
+import { Screen } from "@/components/Screen";
+import { TabHeader } from "@/components/TabHeader";
+import { useNest } from "@/hooks/useNest";
+import { useNestAccess } from "@/hooks/useNestAccess";
+
+import { InsightList } from "./InsightList";
+
+export function InsightsScreen(): ReactNode {
+  const { t } = useTranslation("insights");
+  const navigation = useNavigation();
+  const { activeTrackers } = useNest();
+  const { isReadOnly } = useNestAccess();
+  const hasTrackers = activeTrackers.length > 0;
+  const createAction = {
+    label: t("empty.action"),
+    onPress: () => navigation.navigate("TrackerEditor"),
+  };
+
+  return (
+    <Screen
+      scrollable={!hasTrackers}
+      header={
+        <TabHeader
+          title={t("title")}
+          trailing={
+            <Chip
+              label={t("reports")}
+              icon={FileText}
+              onPress={() => navigation.navigate("Reports")}
+            />
+          }
+        />
+      }
+    >
+      {hasTrackers ? (
+        <InsightList />
+      ) : (
+        <EmptyState
+          illustration="insights"
+          title={t("empty.title")}
+          message={t("empty.message")}
+          action={isReadOnly ? undefined : createAction}
+        />
+      )}
+    </Screen>
+  );
 }

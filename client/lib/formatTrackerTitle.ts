@@ -1,0 +1,10 @@
+import type { Subject, Tracker } from "@/api/types";
+
+/** Returns `Feed · Biscuit`, or only the tracker's name when it has no subject. */
+export function formatTrackerTitle(
+  tracker: Pick<Tracker, "name" | "subjectId">,
+  subjectsById: ReadonlyMap<string, Pick<Subject, "name">>,
+): string {
+  const subject = tracker.subjectId && subjectsById.get(tracker.subjectId);
+  return subject ? `${tracker.name} · ${subject.name}` : tracker.name;
+}

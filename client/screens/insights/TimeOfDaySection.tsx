@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { TrackerColor } from "@/api/types";
+import { TimeOfDayChart } from "@/components/charts/TimeOfDayChart";
+import { useFormatter } from "@/hooks/useFormatter";
+import type { TrackerInsights } from "@/lib/insights/trackerInsights";
+
+import { ChartHeading } from "./ChartHeading";
+import { useInsightText } from "./useInsightText";
+
+interface TimeOfDaySectionProps {
+  insights: TrackerInsights;
+  color: TrackerColor;
+}
+
+export function TimeOfDaySection({
+  insights: { days, hourCounts },
+  color,
+}: TimeOfDaySectionProps): ReactNode {
+  const { t } = useTranslation("insights");
+  const { formatMinuteOfDay, formatNumber } = useFormatter();
+  const { describeCount } = useInsightText();
+
+  const formatHour = (hour: number): string =>
+    formatMinuteOfDay((hour % 24) * 60);
+  const getHourBounds = (hour: number): { start: string; end: string } => ({
+    start: formatHour(hour),
+    end: formatHour(hour + 1),
+  });
+  const summary = t(
+    "timeOfDay.busiest",
+    getHourBounds(hourCounts.indexOf(Math.max(...hourCounts))),
+  );
+
+  return (
+    <>
+      <ChartHeading
+        title={t("timeOfDay.title")}
+        period={t("period.lastDays", { dayCount: days.length })}
+        subtitle={summary}
+      />
+      <TimeOfDayChart
+        hourCounts={hourCounts}
+        color={color}
+        summary={summary}
+        formatHour={formatHour}
+        formatCount={formatNumber}
+        describeHour={(hour) =>
+          t("readout", {
+            label: t("timeOfDay.hourRange", getHourBounds(hour)),
+            value: describeCount(hourCounts[hour]!),
+          })
+        }
+      />
+    </>
+  );
+}

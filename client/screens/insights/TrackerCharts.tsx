@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Tracker } from "@/api/types";
+import { Card } from "@/components/Card";
+import { SPACING } from "@/constants/theme";
+import { useTrackerEntries } from "@/hooks/useEntries";
+import { useToday } from "@/hooks/useToday";
+
+import { CalendarSection } from "./CalendarSection";
+import { ChartHeading } from "./ChartHeading";
+import { InsightSummary } from "./InsightSummary";
+import { DEFAULT_DAY_COUNT, PeriodControl } from "./PeriodControl";
+import { TimeOfDaySection } from "./TimeOfDaySection";
+import { useTrackerInsights } from "./useTrackerInsights";
+
+interface TrackerChartsProps {
+  tracker: Tracker;
+}
+
+/** The chart cards of Tracker Detail. There are none until the tracker has an entry. */
+export function TrackerCharts({ tracker }: TrackerChartsProps): ReactNode {
+  const { t } = useTranslation("insights");
+  const entries = useTrackerEntries(tracker.id);
+  const today = useToday();
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const { insights, metric, setMetric, overview } = useTrackerInsights(
+    tracker,
+    entries,
+    today,
+    dayCount,
+  );
+  if (entries.length === 0) return null;
+
+  return (
+    <View style={styles.cards}>
+      <PeriodControl dayCount={dayCount} onChange={setDayCount} />
+      <Card>
+        <ChartHeading
+          title={t(`dayChart.${metric}`)}
+          period={t("period.lastDays", { dayCount })}
+          subtitle={overview}
+        />
+        <InsightSummary
+          tracker={tracker}
+          insights={insights}
+          metric={metric}
+          onMetricChange={setMetric}
+        />
+      </Card>
+      {insights.totals.count > 0 && (
+        <Card>
+          <TimeOfDaySection insights={insights} color={tracker.color} />
+        </Card>
+      )}
+      <Card>
+        <CalendarSection
+          entries={entries}
+          today={today}
+          color={tracker.color}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: SPACING.md } });

@@ -4,6 +4,7 @@ import { createServerBillingGateway } from "@/services/billingGateway";
 import { createId } from "@/services/createId";
 import { DeviceDatePicker } from "@/services/DatePicker";
 import { deviceEvents } from "@/services/deviceEvents";
+import { deviceFileSharing } from "@/services/fileSharing";
 import { devicePhotoFiles } from "@/services/photoFiles";
 import { secureSessionStore } from "@/services/sessionStore";
 import { deviceTextSharing } from "@/services/textSharing";
@@ -16,6 +17,7 @@ export function createDeviceServices(apiUrl: string): Services {
     createId,
     DatePicker: DeviceDatePicker,
     deviceEvents,
+    fileSharing: deviceFileSharing,
     photoFiles: devicePhotoFiles,
     sessionStore: secureSessionStore,
     storage: AsyncStorage,

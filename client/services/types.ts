@@ -4,6 +4,7 @@ import type { ApiClient } from "@/api/client";
 import type { BillingGateway } from "@/services/billingGateway";
 import type { DatePickerProps } from "@/services/DatePicker";
 import type { DeviceEvents } from "@/services/deviceEvents";
+import type { FileSharing } from "@/services/fileSharing";
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 import type { PhotoFiles } from "@/services/photoFiles";
 import type { SessionStore } from "@/services/sessionStore";
@@ -16,6 +17,7 @@ export interface Services {
   createId: () => string;
   DatePicker: ComponentType<DatePickerProps>;
   deviceEvents: DeviceEvents;
+  fileSharing: FileSharing;
   photoFiles: PhotoFiles;
   sessionStore: SessionStore;
   storage: KeyValueStorage;

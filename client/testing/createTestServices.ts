@@ -11,6 +11,11 @@ export function createTestServices(session) {
       onForegroundChange: jest.fn(() => () => {}),
       onReconnect: jest.fn(() => () => {}),
     },
+    fileSharing: {
+      writeCsv: jest.fn(async (name) => ({ name })),
+      printPdf: jest.fn(async (name) => ({ name })),
+      shareFile: jest.fn(),
+    },
     textSharing: { shareText: jest.fn(), copyText: jest.fn() },
   };
 }

@@ -1,6 +1,7 @@
 import type { Services } from "@/services/types";
 
 import { BrowserDatePicker } from "./DatePicker";
+import { browserFileSharing } from "./fileSharing";
 import { createBrowserPhotoFiles } from "./photoFiles";
 import { browserSessionStore } from "./sessionStore";
 import { browserTextSharing } from "./textSharing";
@@ -9,6 +10,7 @@ import { browserTextSharing } from "./textSharing";
 export function createBrowserServices(): Partial<Services> {
   return {
     DatePicker: BrowserDatePicker,
+    fileSharing: browserFileSharing,
     photoFiles: createBrowserPhotoFiles(),
     sessionStore: browserSessionStore,
     textSharing: browserTextSharing,

@@ -1,3 +1,119 @@
-export function SubjectEditorScreen() {
-  return null;
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { useState } from "react";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Subject } from "@/api/types";
+import { Button } from "@/components/Button";
+import { EditorScreen } from "@/components/EditorScreen";
+import { FormSection } from "@/components/FormSection";
+import { FormTextField } from "@/components/FormTextField";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { LIMITS } from "@/constants/limits";
+import { SUBJECT_TYPES } from "@/constants/subjectTypes";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useNest } from "@/hooks/useNest";
+import { useNestAccess } from "@/hooks/useNestAccess";
+import { useNestMutation } from "@/hooks/useNestMutation";
+import { useServices } from "@/hooks/useServices";
+import { validateRequiredText } from "@/lib/validation";
+import type { ScreenProps } from "@/navigation/types";
+import { DeleteSubjectSheet } from "@/screens/subjects/DeleteSubjectSheet";
+import { SubjectAvatar } from "@/screens/subjects/SubjectAvatar";
+
+type SubjectFields = Pick<Subject, "type" | "name">;
+
+export function SubjectEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<"SubjectEditor">) {
+  const { t } = useTranslation("subjects");
+  const { nest, subjectsById } = useNest();
+  const { canManage } = useNestAccess();
+  const { createId } = useServices();
+  const getErrorMessage = useErrorMessage();
+  const [subjectId] = useState(() => route.params?.subjectId ?? createId());
+  const [subject] = useState(subjectsById.get(subjectId));
+  const [deletionStep, setDeletionStep] = useState<
+    "none" | "confirming" | "deleted"
+  >("none");
+
+  const { control, formState, handleSubmit } = useForm<SubjectFields>({
+    defaultValues: { type: subject?.type ?? "pet", name: subject?.name ?? "" },
+  });
+  const { field: type } = useController({ control, name: "type" });
+  const saving = useNestMutation((api, fields: SubjectFields) =>
+    subject
+      ? api.patch("/subjects/{subjectId}", {
+          path: { subjectId },
+          body: fields,
+        })
+      : api.post("/subjects", {
+          body: { ...fields, id: subjectId, nestId: nest.id },
+        }),
+  );
+
+  return (
+    <EditorScreen
+      title={t(subject ? "editor.editTitle" : "editor.newTitle")}
+      isDirty={formState.isDirty}
+      isSaving={saving.isPending}
+      isDone={saving.isSuccess || deletionStep === "deleted"}
+      error={saving.error ? getErrorMessage(saving.error) : undefined}
+      onSave={handleSubmit((values) =>
+        saving.mutate({ ...values, name: values.name.trim() }),
+      )}
+      onDone={
+        subject
+          ? undefined
+          : () => navigation.popTo("AddTrackers", { subjectId })
+      }
+    >
+      <View style={styles.picture}>
+        <SubjectAvatar subject={{ type: type.value }} size={96} />
+      </View>
+      <FormSection label={t("editor.type")}>
+        <SegmentedControl
+          label={t("editor.type")}
+          options={SUBJECT_TYPES.map((value) => ({
+            value,
+            label: t(`types.${value}`),
+          }))}
+          value={type.value}
+          onChange={type.onChange}
+        />
+      </FormSection>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t("editor.name")}
+        placeholder={t(`editor.namePlaceholder.${type.value}`)}
+        autoCapitalize="words"
+        maxLength={LIMITS.subjectNameMaxLength}
+        validate={(text) =>
+          validateRequiredText(text, LIMITS.subjectNameMaxLength)
+        }
+      />
+      {subject && canManage(subject.createdBy) && (
+        <Button
+          variant="dangerText"
+          icon={Trash2}
+          label={t("deletion.action")}
+          onPress={() => setDeletionStep("confirming")}
+        />
+      )}
+      {subject && deletionStep === "confirming" && (
+        <DeleteSubjectSheet
+          subject={subject}
+          onDeleted={() => setDeletionStep("deleted")}
+          onCancel={() => setDeletionStep("none")}
+        />
+      )}
+    </EditorScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  picture: { alignItems: "center" },
+});

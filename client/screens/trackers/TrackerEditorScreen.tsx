@@ -1,3 +1,121 @@
-export function TrackerEditorScreen() {
-  return null;
+import Archive from "lucide-react-native/icons/archive";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/Button";
+import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { EditorScreen } from "@/components/EditorScreen";
+import { useTrackerEntries } from "@/hooks/useEntries";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useNest } from "@/hooks/useNest";
+import { useNestAccess } from "@/hooks/useNestAccess";
+import { useNestMutation } from "@/hooks/useNestMutation";
+import { useServices } from "@/hooks/useServices";
+import type { ScreenProps } from "@/navigation/types";
+import {
+  getNewTrackerFields,
+  selectChangedFields,
+  toFormValues,
+  toTrackerFields,
+  type TrackerFields,
+} from "@/screens/trackers/trackerForm";
+import {
+  AppearanceFields,
+  BehaviorFields,
+  IdentityFields,
+  KindFields,
+} from "@/screens/trackers/TrackerFormFields";
+import { useTrackerArchiving } from "@/screens/trackers/useTrackerArchiving";
+
+export function TrackerEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<"TrackerEditor">) {
+  const { t } = useTranslation("trackers");
+  const { nest, trackersById, activeTrackers } = useNest();
+  const { canManage } = useNestAccess();
+  const { createId } = useServices();
+  const getErrorMessage = useErrorMessage();
+  const [trackerId] = useState(() => route.params?.trackerId ?? createId());
+  const [tracker] = useState(trackersById.get(trackerId));
+  const hasEntries = useTrackerEntries(trackerId).length > 0;
+  const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
+  const [fieldsWithNewUnit, setFieldsWithNewUnit] =
+    useState<TrackerFields | null>(null);
+
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: toFormValues(
+      tracker ??
+        getNewTrackerFields(route.params?.subjectId ?? null, activeTrackers),
+    ),
+  });
+  const archiving = useTrackerArchiving();
+  const saving = useNestMutation((api, fields: TrackerFields) =>
+    tracker
+      ? api.patch("/trackers/{trackerId}", {
+          path: { trackerId },
+          body: selectChangedFields(tracker, fields),
+        })
+      : api.post("/trackers", {
+          body: { ...fields, id: trackerId, nestId: nest.id },
+        }),
+  );
+
+  function saveFields(fields: TrackerFields): void {
+    setFieldsWithNewUnit(null);
+    saving.mutate(fields);
+  }
+
+  const submitForm = handleSubmit((values) => {
+    const fields = toTrackerFields(values);
+    if (hasEntries && fields.unit !== tracker?.unit)
+      setFieldsWithNewUnit(fields);
+    else saveFields(fields);
+  });
+
+  return (
+    <EditorScreen
+      title={t(tracker ? "editor.editTitle" : "editor.newTitle")}
+      isDirty={formState.isDirty}
+      isSaving={saving.isPending}
+      isDone={saving.isSuccess || archiving.isSuccess}
+      error={saving.error ? getErrorMessage(saving.error) : undefined}
+      onSave={submitForm}
+      onDone={tracker ? undefined : navigation.popToTop}
+    >
+      <IdentityFields control={control} />
+      <KindFields control={control} isLocked={hasEntries} />
+      <AppearanceFields control={control} />
+      <BehaviorFields control={control} />
+      {tracker && !tracker.archived && canManage(tracker.createdBy) && (
+        <Button
+          variant="dangerText"
+          icon={Archive}
+          label={t("editor.archive")}
+          onPress={() => setIsConfirmingArchive(true)}
+        />
+      )}
+      <ConfirmSheet
+        visible={isConfirmingArchive && !archiving.isSuccess}
+        intent="destructive"
+        title={t("editor.archiveTitle", { name: tracker?.name })}
+        message={t("editor.archiveMessage")}
+        confirmLabel={t("editor.archiveConfirm")}
+        busy={archiving.isPending}
+        error={archiving.error ? getErrorMessage(archiving.error) : undefined}
+        onConfirm={() => archiving.mutate({ trackerId, archived: true })}
+        onCancel={() => setIsConfirmingArchive(false)}
+      />
+      {fieldsWithNewUnit && (
+        <ConfirmSheet
+          title={t("editor.unitChangeTitle")}
+          message={t("editor.unitChangeMessage")}
+          confirmLabel={t("editor.unitChangeConfirm")}
+          onConfirm={() => saveFields(fieldsWithNewUnit)}
+          onCancel={() => setFieldsWithNewUnit(null)}
+        />
+      )}
+    </EditorScreen>
+  );
 }

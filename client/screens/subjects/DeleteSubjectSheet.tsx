@@ -1,0 +1,67 @@
+import { useTranslation } from "react-i18next";
+
+import type { Subject } from "@/api/types";
+import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useNest } from "@/hooks/useNest";
+import { useNestMutation } from "@/hooks/useNestMutation";
+
+interface DeleteSubjectSheetProps {
+  subject: Subject;
+  onDeleted: () => void;
+  onCancel: () => void;
+}
+
+/** Confirms the deletion, which first archives the subject's trackers. */
+export function DeleteSubjectSheet({
+  subject,
+  onDeleted,
+  onCancel,
+}: DeleteSubjectSheetProps) {
+  const { t } = useTranslation(["subjects", "common"]);
+  const getErrorMessage = useErrorMessage();
+  const trackers = useNest().activeTrackers.filter(
+    ({ subjectId }) => subjectId === subject.id,
+  );
+  const deletion = useNestMutation(async (api) => {
+    for (const { id: trackerId } of trackers) {
+      await api.patch("/trackers/{trackerId}", {
+        path: { trackerId },
+        body: { archived: true },
+      });
+    }
+    await api.delete("/subjects/{subjectId}", {
+      path: { subjectId: subject.id },
+    });
+  });
+
+  const { name } = subject;
+  const trackerNames = trackers.map((tracker) => tracker.name).join(", ");
+  const texts =
+    trackers.length > 0
+      ? {
+          title: t("deletion.archiveTitle", { name }),
+          message: t("deletion.archiveMessage", {
+            name,
+            count: trackers.length,
+            trackers: trackerNames,
+          }),
+          confirmLabel: t("deletion.archiveConfirm"),
+        }
+      : {
+          title: t("deletion.title", { name }),
+          message: t("deletion.message"),
+          confirmLabel: t("common:delete"),
+        };
+
+  return (
+    <ConfirmSheet
+      {...texts}
+      intent="destructive"
+      busy={deletion.isPending}
+      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+      onConfirm={() => deletion.mutate(undefined, { onSuccess: onDeleted })}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useLocales } from "expo-localization";
+import Check from "lucide-react-native/icons/check";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "@/components/Badge";
+import { IconButton } from "@/components/IconButton";
+import { ListRow } from "@/components/ListRow";
+import { TrackerIcon } from "@/components/TrackerIcon";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useNest } from "@/hooks/useNest";
+import { useNestMutation } from "@/hooks/useNestMutation";
+import { useServices } from "@/hooks/useServices";
+import { useToast } from "@/hooks/useToast";
+import { MinIntervalSheet } from "@/screens/trackers/MinIntervalSheet";
+import type { Suggestion } from "@/screens/trackers/suggestions";
+
+interface SuggestionRowProps {
+  suggestion: Suggestion;
+  subjectId: string | null;
+}
+
+export function SuggestionRow({ suggestion, subjectId }: SuggestionRowProps) {
+  const { t } = useTranslation("trackers");
+  const { nest, activeTrackers } = useNest();
+  const { showToast } = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [{ measurementSystem }] = useLocales();
+  const [trackerId] = useState(useServices().createId);
+  const [isAskingForInterval, setIsAskingForInterval] = useState(false);
+
+  const { kind, color, icon, units } = suggestion;
+  const name = t(`suggestions.${suggestion.key}`);
+  const unit = units?.[measurementSystem === "us" ? "us" : "metric"];
+  const creation = useNestMutation((api, minIntervalMinutes: number | null) =>
+    api.post("/trackers", {
+      body: {
+        id: trackerId,
+        nestId: nest.id,
+        subjectId,
+        name,
+        kind,
+        color,
+        icon,
+        unit,
+        minIntervalMinutes,
+      },
+    }),
+  );
+  const isAdded = activeTrackers.some(
+    (tracker) => tracker.subjectId === subjectId && tracker.name === name,
+  );
+
+  function createTracker(minIntervalMinutes: number | null): void {
+    creation.mutate(minIntervalMinutes, {
+      onError: (error) =>
+        showToast({ tone: "error", message: getErrorMessage(error) }),
+    });
+  }
+
+  return (
+    <>
+      <ListRow
+        title={name}
+        subtitle={
+          unit ? t("numberIn", { unit }) : t(`kinds.${kind}.description`)
+        }
+        leading={<TrackerIcon tracker={suggestion} />}
+        trailing={
+          isAdded ? (
+            <Badge icon={Check} label={t("new.added")} />
+          ) : (
+            <IconButton
+              icon={Plus}
+              label={t("new.addSuggestion", { name })}
+              disabled={creation.isPending}
+              onPress={() =>
+                suggestion.asksForMinInterval
+                  ? setIsAskingForInterval(true)
+                  : createTracker(null)
+              }
+            />
+          )
+        }
+      />
+      {isAskingForInterval && (
+        <MinIntervalSheet
+          minutes={null}
+          onChange={createTracker}
+          onClose={() => setIsAskingForInterval(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   "@react-native",
   "@react-navigation",
   "@expo",
+  "@formatjs",
   "@gorhom",
   "@shopify/flash-list",
   "expo",

@@ -33,6 +33,8 @@ interface EntryRowProps {
   onPress?: () => void;
 }
 
+const MIN_TRAILING_VALUE_WIDTH = 300;
+
 export function EntryRow({
   tracker,
   title,
@@ -48,7 +50,8 @@ export function EntryRow({
   const { t } = useTranslation();
   const palette = useTrackerPalette(tracker.color);
   const isCompact = useIsCompact();
-  const isValueBelow = tracker.kind === "text" || isCompact;
+  const hasLargeText = useIsCompact(MIN_TRAILING_VALUE_WIDTH);
+  const isValueBelow = tracker.kind === "text" || hasLargeText;
   const isBadgeBelow = Boolean(value) || isCompact;
   const label = joinLabels(
     title,

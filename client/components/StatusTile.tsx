@@ -8,6 +8,7 @@ import { AppText } from "@/components/AppText";
 import { RoundAction } from "@/components/RoundAction";
 import { getTrackerIcon } from "@/constants/icons";
 import { RADII, SPACING } from "@/constants/theme";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useTrackerPalette } from "@/hooks/useTheme";
 import { joinLabels } from "@/lib/joinLabels";
 
@@ -24,6 +25,8 @@ interface StatusTileProps {
 }
 
 const ACTION_SIZE = 36;
+/** Below this width, the headline moves above the log button. */
+const MIN_INLINE_HEADLINE_WIDTH = 375;
 
 export function StatusTile({
   tracker,
@@ -35,6 +38,7 @@ export function StatusTile({
 }: StatusTileProps): ReactNode {
   const { t } = useTranslation();
   const palette = useTrackerPalette(tracker.color);
+  const isCompact = useIsCompact(MIN_INLINE_HEADLINE_WIDTH);
   return (
     <View style={styles.container}>
       <AppPressable
@@ -47,15 +51,29 @@ export function StatusTile({
             size: 18,
             color: palette.solid,
           })}
-          <AppText variant="smallLabel" numberOfLines={1} style={styles.title}>
+          <AppText variant="smallLabel" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
         </View>
-        <View style={onLog && styles.besideAction}>
-          <AppText variant="heading" style={styles.headline}>
+        <View>
+          <AppText
+            variant="heading"
+            style={[
+              styles.headline,
+              !isCompact && onLog && styles.besideAction,
+            ]}
+          >
             {headline}
           </AppText>
-          <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={2}
+            style={[
+              onLog && styles.besideAction,
+              isCompact && styles.compactCaption,
+            ]}
+          >
             {caption}
           </AppText>
         </View>
@@ -88,6 +106,7 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: "row", alignItems: "center", gap: 6 },
   title: { flex: 1 },
   besideAction: { paddingRight: ACTION_SIZE + 2 },
+  compactCaption: { minHeight: ACTION_SIZE + 2, paddingTop: 2 },
   headline: { letterSpacing: -0.3 },
   action: { position: "absolute", right: 6, bottom: SPACING.sm + 2 },
 });

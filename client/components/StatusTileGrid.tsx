@@ -1,5 +1,7 @@
 import { Children, isValidElement, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 interface StatusTileGridProps {
   children: ReactNode;
@@ -9,11 +11,9 @@ const MIN_TWO_COLUMN_WIDTH = 300;
 
 /** Lays tiles out in two columns, or in one when large text leaves no room. */
 export function StatusTileGrid({ children }: StatusTileGridProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const cellStyle =
-    width / fontScale < MIN_TWO_COLUMN_WIDTH
-      ? styles.fullCell
-      : styles.halfCell;
+  const cellStyle = useIsCompact(MIN_TWO_COLUMN_WIDTH)
+    ? styles.fullCell
+    : styles.halfCell;
   return (
     <View style={styles.grid}>
       {Children.toArray(children)

@@ -8,6 +8,7 @@ import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
 import { RoundAction } from "@/components/RoundAction";
 import { TrackerIcon } from "@/components/TrackerIcon";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 interface TrackerRowProps {
   tracker: Pick<Tracker, "name" | "icon" | "color" | "kind">;
@@ -32,11 +33,12 @@ export function TrackerRow({
   onLog,
 }: TrackerRowProps): ReactNode {
   const { t } = useTranslation();
+  const isIconHidden = useIsCompact() && onMore !== undefined;
   return (
     <ListRow
       title={tracker.name}
       subtitle={caption}
-      leading={<TrackerIcon tracker={tracker} />}
+      leading={!isIconHidden && <TrackerIcon tracker={tracker} />}
       onPress={onPress}
       trailing={
         (onMore ?? onLog) && (

@@ -1,9 +1,7 @@
 import { useWindowDimensions } from "react-native";
 
-const MIN_REGULAR_WIDTH = 360;
-
-/** Returns true when a narrow screen or large text leaves too little room for side-by-side content. */
-export function useIsCompact(): boolean {
+/** Returns true when a narrow screen or large text leaves less room than `minWidth` points do at the default text size. */
+export function useIsCompact(minWidth = 360): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < minWidth;
 }

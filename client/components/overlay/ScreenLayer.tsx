@@ -28,7 +28,12 @@ export function ScreenLayer({
   const hasToast = use(ActiveToastContext) !== null && !isCoveredBySheet;
   const bottom = insets.bottom + TOAST_OFFSET;
   return (
-    <View aria-hidden={isCoveredBySheet} style={styles.layer}>
+    // Not collapsable: otherwise a change of aria-hidden would reparent the native screens.
+    <View
+      collapsable={false}
+      aria-hidden={isCoveredBySheet}
+      style={styles.layer}
+    >
       <ToastClearanceContext
         value={hasToast ? bottom + toastHeight + SPACING.md : 0}
       >

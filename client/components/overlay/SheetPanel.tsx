@@ -58,6 +58,7 @@ export function SheetPanel({
   const heightStyle = scrollable ? styles.contentHeight : styles.fullHeight;
   return (
     <View
+      collapsable={false}
       role="dialog"
       aria-label={title}
       aria-modal={isTopmost}

@@ -1,0 +1,82 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+
+import { Button } from "@/components/Button";
+import { Sheet } from "@/components/Sheet";
+import { useToast } from "@/hooks/useToast";
+import { renderWithTheme } from "@/testing/renderWithTheme";
+
+function LogButton({ onUndo = jest.fn() }) {
+  const { showToast } = useToast();
+  return (
+    <Button
+      label="Log"
+      onPress={() =>
+        showToast({
+          message: "Walk logged",
+          action: { label: "Undo", onPress: onUndo },
+        })
+      }
+    />
+  );
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole("button", { name }));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it("announces a toast", () => {
+  renderWithTheme(<LogButton />);
+
+  pressButton("Log");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    "Walk logged",
+  );
+});
+
+it("hides a toast after five seconds", () => {
+  renderWithTheme(<LogButton />);
+  pressButton("Log");
+
+  act(() => jest.advanceTimersByTime(5000));
+
+  expect(screen.queryByText("Walk logged")).toBeNull();
+});
+
+it("restarts the timeout for a replacing toast", () => {
+  renderWithTheme(<LogButton />);
+  pressButton("Log");
+  act(() => jest.advanceTimersByTime(4000));
+
+  pressButton("Log");
+  act(() => jest.advanceTimersByTime(4999));
+
+  expect(screen.getByText("Walk logged")).toBeOnTheScreen();
+});
+
+it("runs a toast's action and hides the toast", () => {
+  const onUndo = jest.fn();
+  renderWithTheme(<LogButton onUndo={onUndo} />);
+  pressButton("Log");
+
+  pressButton("Undo");
+
+  expect(onUndo).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText("Walk logged")).toBeNull();
+});
+
+it("keeps a toast accessible while a sheet is open", () => {
+  renderWithTheme(
+    <Sheet title="Quick log" onClose={jest.fn()}>
+      <LogButton />
+    </Sheet>,
+  );
+
+  pressButton("Log");
+
+  expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+});

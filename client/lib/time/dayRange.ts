@@ -31,3 +31,14 @@ export function getRangeBounds(
     before: getZonedDayStart(range.lastDay + 1, timeZone),
   };
 }
+
+/** Sets one bound of `range` to `day`. The other bound follows if the two would cross. */
+export function moveRangeBound(
+  range: DayRange,
+  bound: keyof DayRange,
+  day: DayNumber,
+): DayRange {
+  return bound === "firstDay"
+    ? { firstDay: day, lastDay: Math.max(range.lastDay, day) }
+    : { firstDay: Math.min(range.firstDay, day), lastDay: day };
+}

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/AppText";
 import { SIZES } from "@/constants/theme";
+import { useOpenPendingInvite } from "@/hooks/usePendingInvite";
 import { useTheme } from "@/hooks/useTheme";
 import type { MainTabParamList } from "@/navigation/types";
 import { HomeScreen } from "@/screens/home/HomeScreen";
@@ -31,6 +32,7 @@ export function MainTabNavigator() {
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const isBlurred = Platform.OS === "ios";
+  useOpenPendingInvite();
 
   return (
     <Tab.Navigator

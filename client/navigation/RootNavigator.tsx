@@ -125,7 +125,6 @@ export function RootNavigator() {
       {(stage === "withoutNest" || stage === "inNest") && (
         <>
           <Stack.Screen name="CreateNest" component={CreateNestScreen} />
-          <Stack.Screen name="JoinNest" component={JoinNestScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen
             name="Paywall"
@@ -135,6 +134,7 @@ export function RootNavigator() {
         </>
       )}
       <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
+      <Stack.Screen name="JoinNest" component={JoinNestScreen} />
       <Stack.Screen name="GuestLog" component={GuestLogScreen} />
       <Stack.Screen
         name="Tour"

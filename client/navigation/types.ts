@@ -19,12 +19,12 @@ export type RootStackParamList = {
 
   // With or without a session
   SignInLink: { token: string };
+  JoinNest: { code?: string } | undefined;
   Tour: undefined;
   GuestLog: { token: string };
 
   // Signed in
   CreateNest: undefined;
-  JoinNest: { code?: string } | undefined;
   Account: undefined;
   Paywall: { feature?: ProFeature } | undefined;
 

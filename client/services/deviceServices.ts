@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { deviceAppleSignIn } from "@/services/appleSignIn";
 import { createServerBillingGateway } from "@/services/billingGateway";
 import { createId } from "@/services/createId";
 import { DeviceDatePicker } from "@/services/DatePicker";
@@ -13,6 +14,7 @@ import type { Services } from "@/services/types";
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    appleSignIn: deviceAppleSignIn,
     createBillingGateway: createServerBillingGateway,
     createId,
     DatePicker: DeviceDatePicker,

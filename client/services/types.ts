@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 
 import type { ApiClient } from "@/api/client";
+import type { AppleSignIn } from "@/services/appleSignIn";
 import type { BillingGateway } from "@/services/billingGateway";
 import type { DatePickerProps } from "@/services/DatePicker";
 import type { DeviceEvents } from "@/services/deviceEvents";
@@ -13,6 +14,7 @@ import type { TextSharing } from "@/services/textSharing";
 /** The device capabilities that an entry point hands to the app. */
 export interface Services {
   apiUrl: string;
+  appleSignIn: AppleSignIn | null;
   createBillingGateway: (api: ApiClient) => BillingGateway;
   createId: () => string;
   DatePicker: ComponentType<DatePickerProps>;

@@ -4,6 +4,7 @@ import { createSyncServices } from "@/testing/createTestRuntime";
 export function createTestServices(session) {
   return {
     ...createSyncServices(session),
+    appleSignIn: null,
     createBillingGateway: createServerBillingGateway,
     DatePicker: jest.fn(() => null),
     deviceEvents: {

@@ -1,3 +1,91 @@
-export function CreateNestScreen() {
-  return null;
+import { useMutation } from "@tanstack/react-query";
+import { useCalendars } from "expo-localization";
+import { type ReactNode, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { hasErrorCode } from "@/api/errors";
+import { Button } from "@/components/Button";
+import { FormTextField } from "@/components/FormTextField";
+import { ListGroup } from "@/components/ListGroup";
+import { LIMITS } from "@/constants/limits";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useServices } from "@/hooks/useServices";
+import { useSession } from "@/hooks/useSession";
+import { getDefaultTimeZone } from "@/lib/timeZones";
+import { validateNestName } from "@/lib/validation";
+import type { ScreenProps } from "@/navigation/types";
+import { TimeZoneRow } from "@/screens/nest/TimeZoneRow";
+import { OnboardingStep } from "@/screens/onboarding/OnboardingStep";
+import { useEnterNest } from "@/screens/onboarding/useEnterNest";
+
+export function CreateNestScreen({
+  navigation,
+}: ScreenProps<"CreateNest">): ReactNode {
+  const { t } = useTranslation(["onboarding", "nest"]);
+  const getErrorMessage = useErrorMessage();
+  const closeScreen = useCloseScreen();
+  const { createId } = useServices();
+  const { api } = useSession();
+  const { isOnboarding, enterNest } = useEnterNest();
+  const [calendar] = useCalendars();
+  const [id] = useState(createId);
+  const [timezone, setTimezone] = useState(() =>
+    getDefaultTimeZone(calendar.timeZone),
+  );
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { name: "" },
+  });
+
+  function handleError(error: Error): void {
+    if (hasErrorCode(error, "pro_required")) {
+      navigation.navigate("Paywall", { feature: "nests" });
+      return;
+    }
+    const message = hasErrorCode(error, "limit_reached")
+      ? t("createNest.limitReached", { limit: LIMITS.nestsPerProUser })
+      : getErrorMessage(error);
+    setError("name", { message });
+  }
+
+  const createNest = useMutation({
+    mutationFn: (name: string) =>
+      api.post("/nests", { body: { id, name, timezone } }),
+    onSuccess: enterNest,
+    onError: handleError,
+  });
+  const submit = handleSubmit(({ name }) => createNest.mutate(name.trim()));
+
+  return (
+    <OnboardingStep
+      step={isOnboarding ? "nest" : undefined}
+      title={t("createNest.title")}
+      message={t("createNest.message")}
+      onBack={closeScreen}
+      footer={
+        <Button
+          label={t("createNest.submit")}
+          busy={createNest.isPending}
+          onPress={submit}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        validate={validateNestName}
+        label={t("nest:name")}
+        placeholder={t("createNest.placeholder")}
+        maxLength={LIMITS.nestNameMaxLength}
+        autoFocus
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={() => void submit()}
+      />
+      <ListGroup footer={t("nest:timeZone.explanation")}>
+        <TimeZoneRow timeZone={timezone} onChange={setTimezone} />
+      </ListGroup>
+    </OnboardingStep>
+  );
 }

@@ -1,0 +1,75 @@
+import ChevronsIcon from "lucide-react-native/icons/chevrons-up-down";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppPressable } from "@/components/AppPressable";
+import { AppText } from "@/components/AppText";
+import { Avatar } from "@/components/Avatar";
+import { Card } from "@/components/Card";
+import { SPACING } from "@/constants/theme";
+import { useActiveMembers } from "@/hooks/useActiveMembers";
+import { useNest } from "@/hooks/useNest";
+import { useNestAccess } from "@/hooks/useNestAccess";
+import { useTheme } from "@/hooks/useTheme";
+import { getZoneCity } from "@/lib/timeZones";
+import { InviteButton } from "@/screens/members/InviteButton";
+import { NestSwitcherSheet } from "@/screens/nest/NestSwitcherSheet";
+
+const MAX_AVATAR_COUNT = 4;
+
+export function NestSummaryCard(): ReactNode {
+  const { t } = useTranslation(["nest", "members"]);
+  const { colors } = useTheme();
+  const { nest } = useNest();
+  const members = useActiveMembers();
+  const { isOwner } = useNestAccess();
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const summary = t("summary", {
+    count: members.length,
+    city: getZoneCity(nest.timezone),
+  });
+
+  return (
+    <Card>
+      <AppPressable
+        label={t("switcher.open", { name: nest.name })}
+        accessibilityHint={summary}
+        onPress={() => setIsSwitcherOpen(true)}
+        style={styles.row}
+      >
+        <View style={styles.text}>
+          <AppText variant="heading">{nest.name}</AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {summary}
+          </AppText>
+        </View>
+        <ChevronsIcon size={20} color={colors.textSecondary} />
+      </AppPressable>
+      <View style={[styles.row, styles.memberRow]}>
+        <View style={styles.row}>
+          {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
+            <Avatar key={member.userId} name={member.displayName} />
+          ))}
+        </View>
+        {isOwner && (
+          <InviteButton size="small" label={t("members:invites.createShort")} />
+        )}
+      </View>
+      <NestSwitcherSheet
+        isOpen={isSwitcherOpen}
+        onClose={() => setIsSwitcherOpen(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 6 },
+  memberRow: {
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    rowGap: SPACING.sm,
+  },
+  text: { flex: 1 },
+});

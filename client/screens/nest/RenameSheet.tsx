@@ -1,0 +1,83 @@
+import type { UseMutationResult } from "@tanstack/react-query";
+import { type ReactNode, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/Button";
+import { DiscardSheet } from "@/components/DiscardSheet";
+import { FormTextField } from "@/components/FormTextField";
+import { Sheet } from "@/components/Sheet";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { validateRequiredText } from "@/lib/validation";
+
+interface RenameSheetProps {
+  title: string;
+  label: string;
+  currentName: string;
+  maxLength: number;
+  /** Saves the new name. */
+  mutation: UseMutationResult<unknown, Error, string>;
+  onClose: () => void;
+}
+
+export function RenameSheet({
+  title,
+  label,
+  currentName,
+  maxLength,
+  mutation,
+  onClose,
+}: RenameSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const { control, getValues, handleSubmit, setError } = useForm({
+    defaultValues: { name: currentName },
+  });
+
+  const submit = handleSubmit(({ name }) =>
+    mutation.mutate(name.trim(), {
+      onSuccess: onClose,
+      onError: (error) => setError("name", { message: getErrorMessage(error) }),
+    }),
+  );
+
+  function requestClose(): void {
+    if (mutation.isPending) return;
+    if (getValues("name").trim() === currentName) onClose();
+    else setIsDiscarding(true);
+  }
+
+  return (
+    <>
+      <Sheet
+        title={title}
+        onClose={requestClose}
+        footer={
+          <Button
+            label={t("save")}
+            busy={mutation.isPending}
+            onPress={submit}
+          />
+        }
+      >
+        <FormTextField
+          control={control}
+          name="name"
+          validate={(text) => validateRequiredText(text, maxLength)}
+          label={label}
+          maxLength={maxLength}
+          autoFocus
+          autoCapitalize="words"
+          returnKeyType="done"
+          onSubmitEditing={() => void submit()}
+        />
+      </Sheet>
+      <DiscardSheet
+        visible={isDiscarding}
+        onDiscard={onClose}
+        onCancel={() => setIsDiscarding(false)}
+      />
+    </>
+  );
+}

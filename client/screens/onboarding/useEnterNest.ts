@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import type { Nest } from "@/api/types";
+import { useSession } from "@/hooks/useSession";
+import { useSyncState } from "@/hooks/useSyncState";
+
+/** For the screens that create or join a nest. */
+export function useEnterNest(): {
+  /** Whether the user had no nest when the screen opened. */
+  isOnboarding: boolean;
+  /** Makes `nest` the current one and replaces the stack with its Home tab. */
+  enterNest: (nest: Nest) => Promise<void>;
+} {
+  const navigation = useNavigation();
+  const { engine } = useSession();
+  const hasNoNest = useSyncState(({ nests }) => nests?.length === 0);
+  const [isOnboarding] = useState(hasNoNest);
+
+  async function enterNest(nest: Nest): Promise<void> {
+    await engine.selectNest(nest);
+    await engine.syncNest(nest.id);
+    navigation.reset({ routes: [{ name: "Main" }] });
+  }
+
+  return { isOnboarding, enterNest };
+}

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
   },
   titleRow: { flexDirection: "row", alignItems: "center", gap: 6 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   besideAction: { paddingRight: ACTION_SIZE + 2 },
   compactCaption: { minHeight: ACTION_SIZE + 2, paddingTop: 2 },
   headline: { letterSpacing: -0.3 },

@@ -25,6 +25,7 @@ def register_blueprints(app: OpenAPI) -> None:
     app.register_api(auth_routes.public_api)
     app.register_api(auth_routes.api)
     app.register_api(entry_routes.api)
+    app.register_api(entry_routes.feed_api)
     app.register_api(guest_routes.public_api)
     app.register_api(guest_routes.api)
     app.register_api(health.public_api)

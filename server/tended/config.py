@@ -6,8 +6,14 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
 from tended import limits
+from tended.database import AUTOCOMMIT_BIND
 
 DATABASE_CONNECT_TIMEOUT_SECONDS = 5
+ENGINE_OPTIONS = {
+    "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
+    # Parameters hold addresses and notes, which must not reach a logged exception.
+    "hide_parameters": True,
+}
 
 BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
 
@@ -64,9 +70,13 @@ class Settings(BaseSettings):
             "CELERY_BROKER_URL": self.CELERY_BROKER_URL or f"sqla+{database_uri}",
             "MAX_CONTENT_LENGTH": limits.JSON_BODY_MAX_BYTES,
             "SQLALCHEMY_DATABASE_URI": database_uri,
-            "SQLALCHEMY_ENGINE_OPTIONS": {
-                "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
-                # Parameters hold addresses and notes, which must not reach a logged exception.
-                "hide_parameters": True,
+            "SQLALCHEMY_ENGINE_OPTIONS": ENGINE_OPTIONS,
+            "SQLALCHEMY_BINDS": {
+                AUTOCOMMIT_BIND: {
+                    **ENGINE_OPTIONS,
+                    "url": database_uri,
+                    "isolation_level": "AUTOCOMMIT",
+                    "skip_autocommit_rollback": True,
+                }
             },
         }

@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar, TypeVar
@@ -10,7 +10,9 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Enum,
+    Executable,
     MetaData,
+    Row,
     Text,
     Uuid,
     func,
@@ -20,6 +22,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase
 
 from tended.errors import ErrorCode, RequestError
+
+AUTOCOMMIT_BIND = "autocommit"
 
 
 class Model(DeclarativeBase):
@@ -59,6 +63,16 @@ def build_length_constraint(column_name: str, max_length: int) -> CheckConstrain
     return CheckConstraint(
         f"char_length({column_name}) BETWEEN 1 AND {max_length}", name=f"{column_name}_length"
     )
+
+
+def read_rows(statement: Executable, parameters: Mapping[str, Any]) -> Sequence[Row[Any]]:
+    """Read committed rows outside the request's transaction. For the paths that phones poll.
+
+    This saves the round trips of BEGIN and ROLLBACK, and the planning: psycopg discards its
+    prepared statements at every ROLLBACK.
+    """
+    with db.engines[AUTOCOMMIT_BIND].connect() as connection:
+        return connection.execute(statement, parameters).all()
 
 
 def get_row(model: type[ModelT], row_id: UUID | str) -> ModelT:

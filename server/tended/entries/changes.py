@@ -1,12 +1,11 @@
-from uuid import UUID
-
 from sqlalchemy import bindparam
 
+from tended.database import read_rows
 from tended.entries import schemas, store
 from tended.entries.cursors import Cursor
 from tended.entries.models import Entry
 from tended.errors import ErrorCode, RequestError
-from tended.nests import access
+from tended.nests.authentication import NestState
 
 CHANGES_PAGE_SIZE = 500
 
@@ -21,19 +20,16 @@ SELECT_CHANGES = (
 )
 
 
-def list_changes(user_id: UUID, nest_id: UUID, since: str | None) -> schemas.EntryChanges:
+def list_changes(nest: NestState, since: str | None) -> schemas.EntryChanges:
     """List the entries that changed after the cursor `since`, in commit order."""
-    nest = access.get_nest(user_id, nest_id)
     cursor = Cursor(nest.epoch, 0) if since is None else Cursor.decode(since)
     if cursor.epoch != nest.epoch or cursor.revision > nest.revision:
-        raise RequestError(ErrorCode.CURSOR_EXPIRED, f"since is not a position in nestId={nest_id}")
+        raise RequestError(ErrorCode.CURSOR_EXPIRED, f"since is not a position in nestId={nest.id}")
 
     entries = []
     if cursor.revision < nest.revision:
-        entries = store.fetch_entries(
-            SELECT_CHANGES,
-            {"nest_id": nest_id, "after_revision": cursor.revision, "nest_revision": nest.revision},
-        )
+        bounds = {"after_revision": cursor.revision, "nest_revision": nest.revision}
+        entries = store.convert_rows(read_rows(SELECT_CHANGES, {"nest_id": nest.id, **bounds}))
     has_more = len(entries) > CHANGES_PAGE_SIZE
     entries = entries[:CHANGES_PAGE_SIZE]
     return schemas.EntryChanges(

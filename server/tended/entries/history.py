@@ -1,25 +1,36 @@
 from collections.abc import Iterator
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, true, tuple_
+from sqlalchemy import ColumnElement, bindparam, or_, select, true, tuple_
 
+from tended.database import read_rows
 from tended.entries import schemas, store
 from tended.entries.cursors import PageToken
 from tended.entries.models import Entry
-from tended.nests import access
+from tended.nests.authentication import NestState
 from tended.trackers.models import Tracker
 
 SELECT_HISTORY = store.SELECT_ENTRIES.where(Entry.deleted_at.is_(None)).order_by(
     Entry.occurred_at.desc(), Entry.id.desc()
 )
+SELECT_PAGE = SELECT_HISTORY.where(Entry.nest_id == bindparam("nest_id")).limit(
+    bindparam("row_count")
+)
+SELECT_LATER_PAGE = SELECT_PAGE.where(
+    tuple_(Entry.occurred_at, Entry.id) < tuple_(bindparam("occurred_at"), bindparam("entry_id"))
+)
 
 
-def get_history_page(
-    user_id: UUID, nest_id: UUID, query: schemas.HistoryQuery
-) -> schemas.HistoryPage:
-    access.get_nest(user_id, nest_id)
-    statement = SELECT_HISTORY.where(Entry.nest_id == nest_id, *build_conditions(query))
-    entries = store.fetch_entries(statement.limit(query.page_size + 1))
+def get_history_page(nest: NestState, query: schemas.HistoryQuery) -> schemas.HistoryPage:
+    statement = SELECT_PAGE
+    parameters: dict[str, object] = {"nest_id": nest.id, "row_count": query.page_size + 1}
+    if query.page_token is not None:
+        statement = SELECT_LATER_PAGE
+        parameters |= PageToken.decode(query.page_token)._asdict()
+    for condition in build_conditions(query):
+        statement = statement.where(condition)
+
+    entries = store.convert_rows(read_rows(statement, parameters))
     page = entries[: query.page_size]
     has_more = len(entries) > query.page_size
     return schemas.HistoryPage(
@@ -29,8 +40,6 @@ def get_history_page(
 
 
 def build_conditions(query: schemas.HistoryQuery) -> Iterator[ColumnElement[bool]]:
-    if query.page_token is not None:
-        yield tuple_(Entry.occurred_at, Entry.id) < tuple(PageToken.decode(query.page_token))
     if query.start:
         yield Entry.occurred_at >= query.start
     if query.before:

@@ -1,10 +1,14 @@
-from tended.api import create_api_blueprint
+from tended.api import create_api_blueprint, create_public_api_blueprint
 from tended.auth.sessions import get_caller, get_user_id
 from tended.entries import changes, creation, editing, history, schemas
+from tended.nests.authentication import authenticate_member
 from tended.nests.schemas import NestPath
 from tended.users.service import DEFAULT_DISPLAY_NAME
 
 api = create_api_blueprint("entries")
+# Each handler here must call `authenticate_member`, which replaces the blueprint's check.
+feed_api = create_public_api_blueprint("feed")
+feed_api.abp_security = api.abp_security
 
 
 @api.post("/entries", responses={200: schemas.EntryBatchResults})
@@ -27,13 +31,13 @@ def delete_entry(path: schemas.EntryPath) -> schemas.Entry:
     return editing.delete_entry(get_user_id(), path.entry_id)
 
 
-@api.get("/nests/<nestId>/entries", responses={200: schemas.EntryChanges})
+@feed_api.get("/nests/<nestId>/entries", responses={200: schemas.EntryChanges})
 def list_entry_changes(path: NestPath, query: schemas.ChangesQuery) -> schemas.EntryChanges:
     """List the entries that changed after a cursor, tombstones included."""
-    return changes.list_changes(get_user_id(), path.nest_id, query.since)
+    return changes.list_changes(authenticate_member(path.nest_id), query.since)
 
 
-@api.get("/nests/<nestId>/history", responses={200: schemas.HistoryPage})
+@feed_api.get("/nests/<nestId>/history", responses={200: schemas.HistoryPage})
 def get_history_page(path: NestPath, query: schemas.HistoryQuery) -> schemas.HistoryPage:
     """List entries by `occurredAt`, newest first."""
-    return history.get_history_page(get_user_id(), path.nest_id, query)
+    return history.get_history_page(authenticate_member(path.nest_id), query)

@@ -10,6 +10,7 @@ from sqlalchemy import (
     JSON,
     ColumnElement,
     Executable,
+    Row,
     Text,
     Update,
     bindparam,
@@ -31,6 +32,7 @@ from tended.trackers.models import Tracker
 
 ENTRY_LIST = TypeAdapter(list[schemas.Entry])
 COLUMN_NAMES = [name for name in schemas.Entry.model_fields if name != "photos"]
+FIELD_NAMES = [*COLUMN_NAMES, "photos"]
 
 PHOTO_JSON = func.json_build_object("id", Photo.id, "width", Photo.width, "height", Photo.height)
 PHOTO_LIST_JSON = func.json_agg(aggregate_order_by(PHOTO_JSON, Photo.created_at, Photo.id))
@@ -41,7 +43,7 @@ SELECT_ENTRIES = select(
     .correlate_except(Photo)
     .label("photos"),
 )
-"""The columns of `schemas.Entry`. Add conditions and pass the result to `fetch_entries`."""
+"""The columns of `schemas.Entry`. Its rows are the input of `convert_rows`."""
 
 # One JSON parameter instead of 16 a row keeps the statement's text, and so its plan, constant.
 NEW_ROWS = func.json_populate_recordset(
@@ -71,12 +73,15 @@ def build_revision_update(written_rows: CTE) -> Update:
 INSERT_ENTRIES = build_revision_update(INSERTED_ROWS)
 
 
+def convert_rows(rows: Sequence[Row[Any]]) -> list[schemas.Entry]:
+    return ENTRY_LIST.validate_python([dict(zip(FIELD_NAMES, row, strict=True)) for row in rows])
+
+
 def fetch_entries(
     statement: Executable, parameters: Mapping[str, Any] | None = None
 ) -> list[schemas.Entry]:
-    result = db.session.connection().execute(statement, parameters)
-    column_names = list(result.keys())
-    return ENTRY_LIST.validate_python([dict(zip(column_names, row, strict=True)) for row in result])
+    """Run a statement built on `SELECT_ENTRIES` in the request's transaction."""
+    return convert_rows(db.session.connection().execute(statement, parameters).all())
 
 
 def get_entry(entry_id: UUID) -> schemas.Entry:

@@ -24,7 +24,7 @@ VERIFIED_TOKEN_CACHE_SIZE = 10_000
 
 SELECT_SESSION = (
     select(Session.user_id, Session.expires_at, User.display_name)
-    .join(User)
+    .join_from(Session, User)
     .where(Session.id == bindparam("session_id"))
 )
 

@@ -10,6 +10,8 @@ import { useServices } from "@/hooks/useServices";
 import { useTheme } from "@/hooks/useTheme";
 import { createLinking } from "@/navigation/linking";
 import { RootNavigator } from "@/navigation/RootNavigator";
+import { LoggingProvider } from "@/providers/LoggingProvider";
+import { LoggingSheets } from "@/screens/logging/LoggingSheets";
 
 interface AppNavigationProps {
   /** Rendered beside the navigator, with access to navigation, sheets and toasts. */
@@ -27,10 +29,13 @@ export function AppNavigation({ children }: AppNavigationProps) {
 
   return (
     <NavigationContainer theme={theme} linking={createLinking(apiUrl)}>
-      <OverlayProvider>
-        <RootNavigator />
-        {children}
-      </OverlayProvider>
+      <LoggingProvider>
+        <OverlayProvider>
+          <RootNavigator />
+          <LoggingSheets />
+          {children}
+        </OverlayProvider>
+      </LoggingProvider>
     </NavigationContainer>
   );
 }

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+
+import { useEntryCreation } from "@/hooks/useEntryCreation";
+import { useLoggingStore } from "@/hooks/useLoggingStore";
+import { ConflictWarningSheet } from "@/screens/logging/ConflictWarningSheet";
+import { NewEntrySheet } from "@/screens/logging/NewEntrySheet";
+import { QuickLogSheet } from "@/screens/logging/QuickLogSheet";
+import { RoutineRunSheet } from "@/screens/logging/RoutineRunSheet";
+import type { LoggingSheet } from "@/stores/loggingStore";
+
+interface OpenSheetProps {
+  sheet: LoggingSheet;
+}
+
+function OpenSheet({ sheet }: OpenSheetProps): ReactNode {
+  const store = useLoggingStore();
+  const { saveCompletion } = useEntryCreation();
+
+  function closeSheet(): void {
+    store.setState({ sheet: null });
+  }
+
+  switch (sheet.type) {
+    case "quickLog":
+      return <QuickLogSheet onClose={closeSheet} />;
+    case "entryForm":
+      return (
+        <NewEntrySheet
+          key={sheet.tracker.id}
+          tracker={sheet.tracker}
+          onClose={closeSheet}
+        />
+      );
+    case "routineForm":
+      return <RoutineRunSheet routine={sheet.routine} onClose={closeSheet} />;
+    case "duplicateWarning":
+      return (
+        <ConflictWarningSheet
+          conflicts={[sheet.conflict]}
+          onCancel={closeSheet}
+          onConfirm={() => {
+            // The second press of a double press finds the sheet closed.
+            if (store.getState().sheet !== sheet) return;
+            closeSheet();
+            saveCompletion(sheet.conflict.tracker);
+          }}
+        />
+      );
+  }
+}
+
+/** Renders the sheet that `useLogging` opened, above any screen. */
+export function LoggingSheets(): ReactNode {
+  const sheet = useStore(useLoggingStore(), (state) => state.sheet);
+  return sheet && <OpenSheet sheet={sheet} />;
+}

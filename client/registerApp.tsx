@@ -8,6 +8,7 @@ import { App } from "@/App";
 import { i18n } from "@/locales/i18n";
 import type { Services } from "@/services/types";
 import { AppRuntime } from "@/stores/AppRuntime";
+import { connectWidgets } from "@/widgets/connectWidgets";
 
 /** Called once by an entry point. `Overlay` is rendered above the navigator. */
 export function registerApp(
@@ -17,6 +18,7 @@ export function registerApp(
   const runtime = new AppRuntime(services, {
     getLanguage: () => i18n.language,
   });
+  connectWidgets(runtime, services);
   void preventAutoHideAsync();
   registerRootComponent(() => (
     <App services={services} runtime={runtime}>

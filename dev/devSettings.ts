@@ -6,6 +6,13 @@ export const DEV_SETTING_OPTIONS = {
   storePurchase: ["none", "restorable"],
   notificationPermission: ["granted", "denied"],
   photoPermission: ["granted", "denied"],
+  watch: [
+    "inRange",
+    "outOfRange",
+    "appNotInstalled",
+    "notPaired",
+    "unsupported",
+  ],
 } as const;
 
 export type DevSettings = {
@@ -20,4 +27,5 @@ export const useDevSettings = create<DevSettings>(() => ({
   storePurchase: "none",
   notificationPermission: "granted",
   photoPermission: "granted",
+  watch: "inRange",
 }));

@@ -1,11 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Platform } from "react-native";
 
 import { deviceAppleSignIn } from "@/services/appleSignIn";
+import { createAndroidWidgetBridge } from "@/services/androidWidgetBridge";
 import { createServerBillingGateway } from "@/services/billingGateway";
 import { createId } from "@/services/createId";
 import { DeviceDatePicker } from "@/services/DatePicker";
 import { deviceEvents } from "@/services/deviceEvents";
 import { deviceFileSharing } from "@/services/fileSharing";
+import { createIosWidgetBridge } from "@/services/iosWidgetBridge";
 import { devicePhotoFiles } from "@/services/photoFiles";
 import { secureSessionStore } from "@/services/sessionStore";
 import { deviceTextSharing } from "@/services/textSharing";
@@ -24,5 +27,9 @@ export function createDeviceServices(apiUrl: string): Services {
     sessionStore: secureSessionStore,
     storage: AsyncStorage,
     textSharing: deviceTextSharing,
+    widgetBridge:
+      Platform.OS === "ios"
+        ? createIosWidgetBridge()
+        : createAndroidWidgetBridge(),
   };
 }

@@ -10,6 +10,7 @@ import type { KeyValueStorage } from "@/services/keyValueStorage";
 import type { PhotoFiles } from "@/services/photoFiles";
 import type { SessionStore } from "@/services/sessionStore";
 import type { TextSharing } from "@/services/textSharing";
+import type { WidgetBridge } from "@/services/widgetBridge";
 
 /** The device capabilities that an entry point hands to the app. */
 export interface Services {
@@ -24,4 +25,5 @@ export interface Services {
   sessionStore: SessionStore;
   storage: KeyValueStorage;
   textSharing: TextSharing;
+  widgetBridge: WidgetBridge;
 }

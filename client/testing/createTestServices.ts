@@ -1,5 +1,6 @@
 import { createServerBillingGateway } from "@/services/billingGateway";
 import { createSyncServices } from "@/testing/createTestRuntime";
+import { createTestWidgetBridge } from "@/testing/createTestWidgetBridge";
 
 export function createTestServices(session) {
   return {
@@ -18,5 +19,6 @@ export function createTestServices(session) {
       shareFile: jest.fn(),
     },
     textSharing: { shareText: jest.fn(), copyText: jest.fn() },
+    widgetBridge: createTestWidgetBridge(),
   };
 }

@@ -5,6 +5,7 @@ import { browserFileSharing } from "./fileSharing";
 import { createBrowserPhotoFiles } from "./photoFiles";
 import { browserSessionStore } from "./sessionStore";
 import { browserTextSharing } from "./textSharing";
+import { createBrowserWidgetBridge } from "./widgetBridge";
 
 /** Fakes for the device services that a browser lacks. */
 export function createBrowserServices(): Partial<Services> {
@@ -14,5 +15,6 @@ export function createBrowserServices(): Partial<Services> {
     photoFiles: createBrowserPhotoFiles(),
     sessionStore: browserSessionStore,
     textSharing: browserTextSharing,
+    widgetBridge: createBrowserWidgetBridge(),
   };
 }

@@ -14,5 +14,6 @@ module.exports = (config) => ({
   entitlements: {
     "com.apple.security.application-groups":
       config.ios.entitlements["com.apple.security.application-groups"],
+    "keychain-access-groups": config.ios.entitlements["keychain-access-groups"],
   },
 });

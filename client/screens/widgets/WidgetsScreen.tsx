@@ -1,3 +1,37 @@
-export function WidgetsScreen() {
-  return null;
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { BackHeader } from "@/components/BackHeader";
+import { Screen } from "@/components/Screen";
+import { SPACING } from "@/constants/theme";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
+import type { ScreenProps } from "@/navigation/types";
+import { HomeScreenSection } from "@/screens/widgets/HomeScreenSection";
+import { PinnedTrackersSection } from "@/screens/widgets/PinnedTrackersSection";
+import { WatchSection } from "@/screens/widgets/WatchSection";
+
+export function WidgetsScreen({
+  navigation,
+}: ScreenProps<"Widgets">): ReactNode {
+  const { t } = useTranslation("widgets");
+  const closeScreen = useCloseScreen();
+  return (
+    <Screen
+      header={<BackHeader title={t("title")} onBack={closeScreen} />}
+      contentStyle={styles.content}
+    >
+      <AppText color="textSecondary">{t("introduction")}</AppText>
+      <PinnedTrackersSection
+        onCreateTracker={() => navigation.navigate("TrackerEditor")}
+      />
+      <HomeScreenSection />
+      <WatchSection />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xxl },
+});

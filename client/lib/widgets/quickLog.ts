@@ -1,0 +1,45 @@
+import { isNestReadOnly } from "@/lib/nestAccess";
+import { MINUTE_MS } from "@/lib/time/durations";
+import type { PinnedTracker, WidgetSnapshot } from "@/lib/widgets/types";
+
+export const QUICK_LOG_TRACKER_COUNT = 4;
+/** A widget redraws slowly, so a second tap within this time is taken as a repeat of the first. */
+const REPEATED_TAP_WINDOW_MS = 10_000;
+
+export type QuickLogAction = "log" | "confirmInApp" | "readOnly";
+
+export function selectQuickLogTrackers(
+  snapshot: WidgetSnapshot,
+): PinnedTracker[] {
+  return snapshot.pinnedTrackers
+    .filter(({ tracker }) => tracker.kind === "completion")
+    .slice(0, QUICK_LOG_TRACKER_COUNT);
+}
+
+export function getQuickLogAction(
+  { nest }: WidgetSnapshot,
+  { tracker, lastDoneEntry }: PinnedTracker,
+  now: number,
+): QuickLogAction {
+  if (isNestReadOnly(nest, now)) return "readOnly";
+  if (!lastDoneEntry || tracker.minIntervalMinutes === null) return "log";
+  const elapsedMs = now - Date.parse(lastDoneEntry.occurredAt);
+  return elapsedMs < tracker.minIntervalMinutes * MINUTE_MS
+    ? "confirmInApp"
+    : "log";
+}
+
+export function isRepeatedTap(
+  { user }: WidgetSnapshot,
+  { lastEntry }: PinnedTracker,
+  now: number,
+): boolean {
+  return (
+    lastEntry?.authorUserId === user.id &&
+    Math.abs(now - Date.parse(lastEntry.occurredAt)) < REPEATED_TAP_WINDOW_MS
+  );
+}
+
+export function buildLogUrl(trackerId: string): string {
+  return `tended://log/${trackerId}`;
+}

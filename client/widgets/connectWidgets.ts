@@ -1,0 +1,49 @@
+import type { Services } from "@/services/types";
+import type { AppRuntime } from "@/stores/AppRuntime";
+import { coalesceCalls } from "@/sync/coalesceCalls";
+import { tolerateFailure } from "@/sync/tolerateFailure";
+import { createPublisher } from "@/widgets/createPublisher";
+import { createTaskHandler } from "@/widgets/createTaskHandler";
+import { handOverTaps } from "@/widgets/handOverTaps";
+
+/** Keeps the widgets and the watch in step with `runtime`. Call it before the session is restored. */
+export function connectWidgets(
+  runtime: AppRuntime,
+  { apiUrl, deviceEvents, widgetBridge }: Services,
+): void {
+  const publishState = createPublisher(runtime, widgetBridge, apiUrl);
+  const takeQueuedTaps = coalesceCalls(async () => {
+    const { session } = runtime.store.getState();
+    if (session) await handOverTaps(session, widgetBridge);
+  });
+  let unsubscribeFromEngine: (() => void) | undefined;
+
+  function requestPublish(): void {
+    void tolerateFailure("publish the widget state", publishState());
+  }
+
+  function requestHandOver(): void {
+    void tolerateFailure("take the widgets' taps", takeQueuedTaps());
+  }
+
+  runtime.store.subscribe(({ session }, previous) => {
+    unsubscribeFromEngine?.();
+    unsubscribeFromEngine = session?.engine.store.subscribe(requestPublish);
+    // The watch holds a copy of the session token, which is useless once the token changes.
+    const hasTokenChanged =
+      previous.session !== null &&
+      previous.session.sessionToken !== session?.sessionToken;
+    if (!session || hasTokenChanged) {
+      void tolerateFailure(
+        "disconnect the watch",
+        widgetBridge.disconnectWatch(),
+      );
+    }
+    requestHandOver();
+    requestPublish();
+  });
+  deviceEvents.onForegroundChange((isForeground) => {
+    if (isForeground) requestHandOver();
+  });
+  widgetBridge.registerTaskHandler(createTaskHandler(runtime, apiUrl));
+}

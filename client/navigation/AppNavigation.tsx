@@ -11,6 +11,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { createLinking } from "@/navigation/linking";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { LoggingProvider } from "@/providers/LoggingProvider";
+import { SyncNoticeSheet } from "@/screens/home/SyncNoticeSheet";
 import { LoggingSheets } from "@/screens/logging/LoggingSheets";
 
 interface AppNavigationProps {
@@ -33,6 +34,7 @@ export function AppNavigation({ children }: AppNavigationProps) {
         <OverlayProvider>
           <RootNavigator />
           <LoggingSheets />
+          <SyncNoticeSheet />
           {children}
         </OverlayProvider>
       </LoggingProvider>

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { EntryFilter } from "@/lib/entries/entryFilter";
+
 export type MainTabParamList = {
   Home: undefined;
   Trackers: undefined;
@@ -32,7 +34,7 @@ export type RootStackParamList = {
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
   LogTracker: { trackerId: string };
   EntryDetail: { entryId: string };
-  Search: undefined;
+  Search: { filter: EntryFilter } | undefined;
   TrackerDetail: { trackerId: string };
   AddTrackers: { subjectId?: string } | undefined;
   TrackerEditor: { trackerId?: string; subjectId?: string } | undefined;

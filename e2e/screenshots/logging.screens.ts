@@ -1,0 +1,203 @@
+import { randomUUID } from "node:crypto";
+
+import type { Page } from "@playwright/test";
+
+import { captureScreen } from "../support/captureScreen";
+import { goOffline } from "../support/device";
+import { getPastTimestamp, pressInQuickLog } from "../support/logging";
+import {
+  addMember,
+  createEntry,
+  createNest,
+  createTracker,
+} from "../support/nests";
+import { expect, test } from "../support/test";
+import { createDemoHousehold, createUser, setProDays } from "../support/users";
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole("button", { name, exact: true }).first().click();
+}
+
+async function createHouseholdWithRoutines() {
+  const { owner, member, nestId } = await createDemoHousehold();
+  await setProDays(owner, 30);
+  const { trackers } = await owner.api.get("/nests/{nestId}", {
+    path: { nestId },
+  });
+  const getId = (name: string) =>
+    trackers.find((tracker) => tracker.name === name)!.id;
+  const routines = {
+    Morning: ["Feed", "Bottle", "Slept well"],
+    Lunch: ["New food", "Water"],
+  };
+  for (const [name, trackerNames] of Object.entries(routines)) {
+    await owner.api.post("/routines", {
+      body: {
+        id: randomUUID(),
+        nestId,
+        name,
+        trackerIds: trackerNames.map(getId),
+      },
+    });
+  }
+  await createEntry(member, {
+    trackerId: getId("Feed"),
+    occurredAt: getPastTimestamp(12),
+  });
+  await createEntry(owner, {
+    trackerId: getId("Bottle"),
+    valueNumber: 120,
+    note: "Took it slowly, then fell asleep",
+    occurredAt: getPastTimestamp(35),
+  });
+  return { owner, member };
+}
+
+test("home and the entry forms", async ({ openDevice }) => {
+  const { owner } = await createHouseholdWithRoutines();
+  const page = await openDevice({ user: owner });
+  await expect(page.getByText("Took it slowly")).toBeVisible();
+  await captureScreen(page, "home");
+
+  await pressButton(page, "Quick log");
+  await captureScreen(page, "quick-log");
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Log Feed · Biscuit", exact: true })
+    .click();
+  await captureScreen(page, "duplicate-warning");
+  await pressButton(page, "Don’t log");
+
+  await pressInQuickLog(page, "Bottle · Ivy");
+  await page.getByRole("textbox", { name: "Bottle, ml" }).fill("150");
+  await captureScreen(page, "entry-form-number");
+  await page.getByRole("textbox", { name: "Bottle, ml" }).fill("1250.125");
+  await pressButton(page, "Pick a date and time");
+  await captureScreen(page, "entry-form-error");
+  await pressButton(page, "Close");
+  await pressButton(page, "Discard");
+
+  await pressInQuickLog(page, "Slept well · Ivy");
+  await page.getByRole("radio", { name: "Yes" }).click();
+  await captureScreen(page, "entry-form-yesno");
+  await pressButton(page, "Save");
+  await expect(page.getByText("Slept well logged")).toBeVisible();
+  await captureScreen(page, "home-undo");
+
+  await pressInQuickLog(page, "New food · Ivy");
+  await captureScreen(page, "entry-form-text");
+});
+
+test("routine run and entry details", async ({ openDevice }) => {
+  const { owner } = await createHouseholdWithRoutines();
+  const page = await openDevice({ user: owner });
+  await pressButton(page, /Took it slowly/);
+  await captureScreen(page, "entry-detail");
+  await pressButton(page, "Edit entry");
+  await captureScreen(page, "entry-edit");
+  await pressButton(page, "Close");
+  await pressButton(page, "Back");
+
+  await pressButton(page, "Quick log");
+  await pressButton(page, /^Log Morning/);
+  await pressButton(page, "120 ml");
+  await page.getByRole("radio", { name: "Yes" }).click();
+  await captureScreen(page, "routine-form");
+  await goOffline(page);
+  await pressButton(page, "Save");
+  await pressButton(page, "Log anyway");
+  await expect(page.getByText("You’re offline")).toBeVisible({
+    timeout: 10_000,
+  });
+  await captureScreen(page, "home-offline-run");
+
+  await pressButton(page, /^Feed · Biscuit, Sam · 1\d min ago/);
+  await captureScreen(page, "entry-detail-duplicate");
+});
+
+test("filters and search", async ({ openDevice }) => {
+  const { owner } = await createDemoHousehold();
+  const page = await openDevice({ user: owner });
+  await pressButton(page, "Subject");
+  await page.getByRole("checkbox", { name: "Biscuit" }).click();
+  await captureScreen(page, "home-filter");
+  await pressButton(page, "Done");
+
+  await pressButton(page, "Search");
+  await captureScreen(page, "search-prompt");
+  await page.getByRole("searchbox").fill("luna");
+  await expect(
+    page.getByRole("button", { name: /Met Luna/ }).first(),
+  ).toBeVisible();
+  await captureScreen(page, "search-results");
+  await goOffline(page);
+  await page.getByRole("searchbox").fill("vet");
+  await expect(page.getByText("searches only")).toBeVisible({
+    timeout: 10_000,
+  });
+  await captureScreen(page, "search-offline-empty");
+});
+
+test("loading, failed and empty home", async ({ openDevice }) => {
+  const alex = await createUser("Alex");
+  await createNest(alex);
+  const page = await openDevice({ user: alex });
+  await expect(page.getByText("No activity yet")).toBeVisible();
+  await captureScreen(page, "home-empty");
+
+  await setProDays(alex, 30);
+  const cabin = await createNest(
+    alex,
+    "The cabin by the lake at Aunt Ingrid’s",
+  );
+  await page.route(`**/nests/${cabin.id}`, () => {});
+  await page.reload();
+  await pressButton(page, "Home, switch nest");
+  await page.getByRole("radio", { name: /The cabin/ }).click();
+  await captureScreen(page, "home-loading");
+  await goOffline(page);
+  await page.reload();
+  await expect(page.getByText("Your nest didn’t load")).toBeVisible();
+  await captureScreen(page, "home-load-failed");
+});
+
+test("failed entries, read-only and lost nest", async ({ openDevice }) => {
+  const alex = await createUser("Alex");
+  await setProDays(alex, 30);
+  await createNest(alex);
+  const { id: nestId } = await createNest(alex, "Cabin");
+  await createTracker(alex, {
+    nestId,
+    name: "Water the tomatoes in the greenhouse",
+    icon: "sprout",
+    color: "#1E7A43",
+  });
+  await createTracker(alex, { nestId, name: "Feed" });
+  const sam = await addMember(alex, nestId, "Sam");
+  const page = await openDevice({ user: sam });
+  await expect(page.getByText("No activity yet")).toBeVisible();
+  await captureScreen(page, "home-no-entries");
+
+  await goOffline(page);
+  await pressButton(page, "Log Feed");
+  await pressButton(page, /^Log Water/);
+  await setProDays(alex, -1);
+  await page.unrouteAll();
+  await expect(page.getByText("2 entries didn’t sync")).toBeVisible({
+    timeout: 15_000,
+  });
+  await expect(page.getByText("read-only")).toBeVisible({ timeout: 10_000 });
+  await captureScreen(page, "home-read-only-failed");
+  await pressButton(page, "Review");
+  await captureScreen(page, "failed-entries");
+  await pressButton(page, /^Feed, Sam/);
+  await captureScreen(page, "entry-detail-failed");
+
+  await alex.api.delete("/nests/{nestId}/members/{userId}", {
+    path: { nestId, userId: sam.session.user.id },
+  });
+  await expect(page.getByText("no longer in this nest")).toBeVisible({
+    timeout: 10_000,
+  });
+  await captureScreen(page, "nest-lost");
+});

@@ -1,3 +1,92 @@
-export function TrackerDetailScreen() {
-  return null;
+import Pencil from "lucide-react-native/icons/pencil";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { BackHeader } from "@/components/BackHeader";
+import { EmptyState } from "@/components/EmptyState";
+import { IconButton } from "@/components/IconButton";
+import { Screen } from "@/components/Screen";
+import { SPACING } from "@/constants/theme";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
+import { useEntryHistory } from "@/hooks/useEntryHistory";
+import { useEntryLabels } from "@/hooks/useEntryLabels";
+import { useNest } from "@/hooks/useNest";
+import { useNestAccess } from "@/hooks/useNestAccess";
+import type { ScreenProps } from "@/navigation/types";
+import { EntryList } from "@/screens/entries/EntryList";
+import { TrackerCharts } from "@/screens/insights/TrackerCharts";
+import { TrackerStatusCard } from "@/screens/trackers/TrackerStatusCard";
+
+export function TrackerDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<"TrackerDetail">) {
+  const { t } = useTranslation(["trackers", "common"]);
+  const { trackerId } = route.params;
+  const tracker = useNest().trackersById.get(trackerId);
+  const history = useEntryHistory({ trackerIds: [trackerId] });
+  const { getTrackerTitle } = useEntryLabels();
+  const { isReadOnly } = useNestAccess();
+  const closeScreen = useCloseScreen();
+
+  if (!tracker) {
+    return (
+      <Screen header={<BackHeader onBack={closeScreen} />}>
+        <EmptyState
+          illustration="search"
+          title={t("detail.missingTitle")}
+          message={t("detail.missingMessage")}
+          action={{ label: t("common:back"), onPress: closeScreen }}
+        />
+      </Screen>
+    );
+  }
+
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label={t("detail.edit")}
+      onPress={() => navigation.navigate("TrackerEditor", { trackerId })}
+    />
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <BackHeader
+          title={getTrackerTitle(tracker)}
+          onBack={closeScreen}
+          trailing={!isReadOnly && editButton}
+        />
+      }
+    >
+      <EntryList
+        history={history}
+        variant="tracker"
+        header={
+          <View style={styles.sections}>
+            <TrackerStatusCard tracker={tracker} />
+            <TrackerCharts tracker={tracker} />
+            <AppText
+              role="heading"
+              variant="heading"
+              style={styles.historyHeading}
+            >
+              {t("detail.history")}
+            </AppText>
+          </View>
+        }
+        emptyState={
+          <AppText color="textSecondary">{t("detail.noHistory")}</AppText>
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.md },
+  historyHeading: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,121 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { buildEntry, buildSession, buildTracker } from "@/testing/factories";
+import { FakeServer } from "@/testing/FakeServer";
+import { renderApp } from "@/testing/renderApp";
+
+const pressButton = async (name) =>
+  userEvent.press(await screen.findByRole("button", { name }));
+const getBodies = (server, route) =>
+  server.getRequests(route).map(({ body }) => body);
+
+async function renderEditor({
+  params,
+  session = buildSession(),
+  ...nest
+} = {}) {
+  const server = new FakeServer(nest);
+  server.handle("POST /trackers", () => ({}));
+  server.handle("PATCH /trackers/{trackerId}", () => ({}));
+  await renderApp({ server, session, route: ["TrackerEditor", params] });
+  return server;
+}
+
+const EXISTING = { trackerId: "tracker-1" };
+
+it("creates a number tracker with its unit", async () => {
+  const server = await renderEditor();
+  await userEvent.paste(screen.getByLabelText("Name"), " Bottle ");
+  await userEvent.press(screen.getByRole("radio", { name: "Number" }));
+  await userEvent.paste(screen.getByLabelText("Unit"), "ml");
+
+  await pressButton("Save");
+
+  await waitFor(() =>
+    expect(getBodies(server, "POST /trackers")).toMatchObject([
+      { name: "Bottle", kind: "number", unit: "ml" },
+    ]),
+  );
+});
+
+it("explains an empty name", async () => {
+  await renderEditor();
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("This can’t be empty.")).toBeOnTheScreen();
+});
+
+it("keeps the input when saving offline", async () => {
+  const server = await renderEditor();
+  await userEvent.paste(screen.getByLabelText("Name"), "Walk");
+  server.isOnline = false;
+
+  await pressButton("Save");
+  await screen.findByText(/can’t be reached/);
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Walk");
+});
+
+it("asks before discarding typed input", async () => {
+  await renderEditor();
+  await userEvent.paste(screen.getByLabelText("Name"), "Walk");
+
+  await pressButton("Close");
+
+  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+it("sends only the changed fields of an edit", async () => {
+  const server = await renderEditor({ params: EXISTING });
+  await userEvent.press(screen.getByRole("switch", { name: "Pin to Home" }));
+
+  await pressButton("Save");
+
+  await waitFor(() =>
+    expect(getBodies(server, "PATCH /trackers/tracker-1")).toEqual([
+      { pinned: true },
+    ]),
+  );
+});
+
+it("locks the kind once the tracker has an entry", async () => {
+  await renderEditor({ params: EXISTING, entries: [buildEntry()] });
+
+  expect(screen.getByRole("radio", { name: "Number" })).toBeDisabled();
+});
+
+it("asks before changing the unit of a tracker with entries", async () => {
+  await renderEditor({
+    params: EXISTING,
+    trackers: [buildTracker({ kind: "number", unit: "ml" })],
+    entries: [buildEntry({ valueNumber: 120 })],
+  });
+  await userEvent.paste(screen.getByLabelText("Unit"), "oz");
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Change the unit?")).toBeOnTheScreen();
+});
+
+it("archives after a confirmation", async () => {
+  const server = await renderEditor({ params: EXISTING });
+  await pressButton("Archive tracker");
+
+  await pressButton("Archive");
+
+  await waitFor(() =>
+    expect(getBodies(server, "PATCH /trackers/tracker-1")).toEqual([
+      { archived: true },
+    ]),
+  );
+});
+
+it("offers no archiving to a member who did not create the tracker", async () => {
+  await renderEditor({
+    params: EXISTING,
+    session: buildSession({ id: "user-2" }),
+  });
+
+  expect(screen.queryByRole("button", { name: "Archive tracker" })).toBeNull();
+});

@@ -1,0 +1,113 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { buildEntry, buildSubject, buildTracker } from "@/testing/factories";
+import { FakeServer } from "@/testing/FakeServer";
+import { renderApp } from "@/testing/renderApp";
+
+const pressButton = async (name) =>
+  userEvent.press(await screen.findByRole("button", { name }));
+const getBodies = (server, route) =>
+  server.getRequests(route).map(({ body }) => body);
+
+async function renderNest(route, nest) {
+  const server = new FakeServer({ subjects: [buildSubject()], ...nest });
+  [
+    "POST /trackers",
+    "PATCH /trackers/{id}",
+    "PUT /nests/{id}/tracker-order",
+  ].forEach((pattern) => server.handle(pattern, () => ({})));
+  await renderApp({ server, route });
+  return server;
+}
+
+describe("the Trackers tab", () => {
+  const route = ["Main", { screen: "Trackers" }];
+  const trackers = [
+    buildTracker({ id: "feed", subjectId: "subject-1" }),
+    buildTracker({ id: "dishes", name: "Dishes", sortOrder: 1 }),
+    buildTracker({ id: "bath", name: "Bath", archived: true }),
+  ];
+
+  it("groups trackers by subject", async () => {
+    await renderNest(route, { trackers });
+
+    const headings = screen.getAllByRole("heading", {
+      name: /Biscuit|Household/,
+    });
+
+    expect(headings.map(({ props }) => props.children)).toEqual([
+      "Biscuit",
+      "Household",
+    ]);
+  });
+
+  it("saves a new order", async () => {
+    const server = await renderNest(route, { trackers });
+    await pressButton("Reorder trackers");
+    await pressButton("Move Dishes up");
+
+    await pressButton("Save");
+
+    await waitFor(() =>
+      expect(getBodies(server, "PUT /nests/nest-1/tracker-order")).toEqual([
+        { trackerIds: ["dishes", "feed"] },
+      ]),
+    );
+  });
+
+  it("restores an archived tracker", async () => {
+    await renderNest(route, { trackers });
+    await pressButton(/Archived trackers/);
+
+    await pressButton("Restore Bath");
+
+    expect(await screen.findByText("Bath restored")).toBeOnTheScreen();
+  });
+});
+
+describe("suggestions", () => {
+  const route = ["AddTrackers", { subjectId: "subject-1" }];
+
+  it("create a tracker for the subject in one tap", async () => {
+    const server = await renderNest(route);
+
+    await pressButton("Add Walk");
+
+    await waitFor(() =>
+      expect(getBodies(server, "POST /trackers")).toMatchObject([
+        { name: "Walk", subjectId: "subject-1" },
+      ]),
+    );
+  });
+
+  it("ask for a medicine's minimum interval", async () => {
+    const server = await renderNest(route);
+    await pressButton("Add Medicine");
+
+    await userEvent.press(await screen.findByRole("radio", { name: "6 h" }));
+
+    await waitFor(() =>
+      expect(getBodies(server, "POST /trackers")).toMatchObject([
+        { minIntervalMinutes: 360 },
+      ]),
+    );
+  });
+});
+
+describe("Tracker Detail", () => {
+  it("leads with the time since the last entry", async () => {
+    const occurredAt = new Date(Date.now() - 100.5 * 86_400_000).toISOString();
+
+    await renderNest(["TrackerDetail", { trackerId: "tracker-1" }], {
+      entries: [buildEntry({ occurredAt })],
+    });
+
+    expect(await screen.findByText("100 days ago")).toBeOnTheScreen();
+  });
+
+  it("explains a link to an unknown tracker", async () => {
+    await renderNest(["TrackerDetail", { trackerId: "unknown" }]);
+
+    expect(await screen.findByText("Tracker not found")).toBeOnTheScreen();
+  });
+});

@@ -61,7 +61,7 @@ function isCancellation(error: unknown): boolean {
   );
 }
 
-async function requestCredential(): Promise<AppleCredential | null> {
+export async function requestAppleCredential(): Promise<AppleCredential | null> {
   const nonce = randomUUID();
   try {
     const { identityToken, authorizationCode, fullName } = await signInAsync({
@@ -84,7 +84,9 @@ async function requestCredential(): Promise<AppleCredential | null> {
 
 /** `null` on every platform but iOS. */
 export const deviceAppleSignIn: AppleSignIn | null =
-  Platform.OS === "ios" ? { Button: AppleButton, requestCredential } : null;
+  Platform.OS === "ios"
+    ? { Button: AppleButton, requestCredential: requestAppleCredential }
+    : null;
 
 const styles = StyleSheet.create({
   button: { height: SIZES.button },

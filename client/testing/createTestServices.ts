@@ -18,7 +18,10 @@ export function createTestServices(session) {
       printPdf: jest.fn(async (name) => ({ name })),
       shareFile: jest.fn(),
     },
-    textSharing: { shareText: jest.fn(), copyText: jest.fn() },
+    textSharing: {
+      shareText: jest.fn(async () => {}),
+      copyText: jest.fn(async () => {}),
+    },
     widgetBridge: createTestWidgetBridge(),
   };
 }

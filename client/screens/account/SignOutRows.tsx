@@ -63,7 +63,7 @@ export function SignOutRows(): ReactNode {
           message={[t("signOutEverywhere.message"), unsentWarning]
             .filter(Boolean)
             .join("\n\n")}
-          confirmLabel={t("signOutEverywhere.action")}
+          confirmLabel={t("signOutEverywhere.confirm")}
           sendRequest={signOutEverywhere}
           onClose={() => setScope(null)}
         />

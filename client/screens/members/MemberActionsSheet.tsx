@@ -8,6 +8,7 @@ import { Avatar } from "@/components/Avatar";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
+import { useFormatter } from "@/hooks/useFormatter";
 import { useNest } from "@/hooks/useNest";
 import { useNestMutation } from "@/hooks/useNestMutation";
 import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
@@ -28,6 +29,7 @@ export function MemberActionsSheet({
   onClose,
 }: MemberActionsSheetProps): ReactNode {
   const { t } = useTranslation("members");
+  const { formatDate } = useFormatter();
   const { id: nestId } = useNest().nest;
   const { userId, displayName: name } = member;
   const [action, setAction] = useState<"transfer" | "remove" | null>(null);
@@ -61,7 +63,7 @@ export function MemberActionsSheet({
   return (
     <Sheet
       title={name}
-      subtitle={t("roles.member")}
+      subtitle={t("joined", { date: formatDate(Date.parse(member.joinedAt)) })}
       leading={<Avatar name={name} />}
       onClose={onClose}
     >

@@ -9,7 +9,6 @@ import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { useActiveMembers } from "@/hooks/useActiveMembers";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
-import { useFormatter } from "@/hooks/useFormatter";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useSession } from "@/hooks/useSession";
 import { InviteButton } from "@/screens/members/InviteButton";
@@ -20,7 +19,6 @@ import { LeaveNestRow } from "@/screens/nest/LeaveNestRow";
 export function MembersScreen(): ReactNode {
   const { t } = useTranslation("members");
   const closeScreen = useCloseScreen();
-  const { formatDate } = useFormatter();
   const { user } = useSession();
   const members = useActiveMembers();
   const { isOwner } = useNestAccess();
@@ -28,17 +26,14 @@ export function MembersScreen(): ReactNode {
   const ownerHint = members.length > 1 ? t("ownerHint") : undefined;
 
   function renderMember(member: Member): ReactNode {
-    const { userId, displayName: name, role, joinedAt } = member;
+    const { userId, displayName: name, role } = member;
     const isViewer = userId === user.id;
     return (
       <ListRow
         key={userId}
         leading={<Avatar name={name} />}
         title={isViewer ? t("nameOfViewer", { name }) : name}
-        subtitle={t("roleAndJoinDate", {
-          role: t(`roles.${role}`),
-          date: formatDate(Date.parse(joinedAt)),
-        })}
+        subtitle={t(`roles.${role}`)}
         onPress={
           isOwner && !isViewer ? () => setSelectedMember(member) : undefined
         }

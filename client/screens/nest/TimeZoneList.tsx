@@ -9,6 +9,7 @@ import { ListRow } from "@/components/ListRow";
 import { SearchField } from "@/components/SearchField";
 import { SPACING } from "@/constants/theme";
 import { useNow } from "@/hooks/useNow";
+import { joinCaption } from "@/lib/joinCaption";
 import {
   findTimeZone,
   formatUtcOffset,
@@ -57,9 +58,10 @@ export function TimeZoneList({
               role="radio"
               selected={item === selected}
               title={item.city}
-              subtitle={[item.country, formatUtcOffset(now, item.name)]
-                .filter(Boolean)
-                .join(" · ")}
+              subtitle={joinCaption(
+                item.country,
+                formatUtcOffset(now, item.name),
+              )}
               onPress={() => onSelect(item.name)}
             />
           </CardSegment>

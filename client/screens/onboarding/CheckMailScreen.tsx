@@ -3,6 +3,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { hasErrorCode } from "@/api/errors";
+import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { LIMITS } from "@/constants/limits";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
@@ -63,6 +64,7 @@ export function CheckMailScreen({
   return (
     <OnboardingStep
       step="signIn"
+      illustration="mail"
       title={t("checkMail.title")}
       message={t("checkMail.message", { email })}
       onBack={navigation.goBack}
@@ -82,18 +84,19 @@ export function CheckMailScreen({
         parseCode={normalizeCode}
         onSubmit={submit}
       />
-      <Button
-        variant="text"
-        size="small"
-        label={
-          canResend
-            ? t("checkMail.resend")
-            : t("checkMail.resendIn", { seconds: remainingSeconds })
-        }
-        disabled={!canResend}
-        busy={signInMail.isPending}
-        onPress={resendMail}
-      />
+      {canResend ? (
+        <Button
+          variant="text"
+          size="small"
+          label={t("checkMail.resend")}
+          busy={signInMail.isPending}
+          onPress={resendMail}
+        />
+      ) : (
+        <AppText variant="secondary" color="textSecondary">
+          {t("checkMail.resendIn", { seconds: remainingSeconds })}
+        </AppText>
+      )}
     </OnboardingStep>
   );
 }

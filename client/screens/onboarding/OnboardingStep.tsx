@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
+import { Illustration, type IllustrationName } from "@/components/Illustration";
 import { Screen } from "@/components/Screen";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useIsCompact } from "@/hooks/useIsCompact";
@@ -13,6 +14,8 @@ import { type StepName, StepDots } from "@/screens/onboarding/StepDots";
 interface OnboardingStepProps {
   /** Omitted when the screen is opened after onboarding. */
   step?: StepName;
+  /** Omitted on a compact screen. For a step that does not open the keyboard. */
+  illustration?: IllustrationName;
   title: string;
   message: string;
   onBack?: () => void;
@@ -23,6 +26,7 @@ interface OnboardingStepProps {
 
 export function OnboardingStep({
   step,
+  illustration,
   title,
   message,
   onBack,
@@ -49,6 +53,11 @@ export function OnboardingStep({
   );
   return (
     <Screen header={header} footer={footer}>
+      {illustration && !isCompact && (
+        <View style={styles.illustration}>
+          <Illustration name={illustration} />
+        </View>
+      )}
       <View style={[styles.heading, !isCompact && styles.spacedHeading]}>
         <AppText role="heading" variant={isCompact ? "title" : "display"}>
           {title}
@@ -69,6 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   headerSide: { width: SIZES.touchTarget },
+  illustration: { alignItems: "center", marginTop: SPACING.sm },
   heading: { gap: SPACING.sm },
   spacedHeading: { marginTop: SPACING.lg, marginBottom: SPACING.sm },
 });

@@ -20,6 +20,7 @@ export function StartScreen({ navigation }: ScreenProps<"Start">): ReactNode {
   return (
     <OnboardingStep
       step="nest"
+      illustration="subjects"
       title={t("start.title", { name: user.displayName })}
       message={t("start.message")}
       headerAction={

@@ -1,6 +1,7 @@
 // Hermes has no Intl.supportedValuesOf, so the list of zones is bundled.
 import { type RawTimeZone, rawTimeZones } from "@vvo/tzdb";
 
+import { normalizeText } from "@/lib/normalizeText";
 import { MINUTE_MS } from "@/lib/time/durations";
 import { getUtcOffset } from "@/lib/time/utcOffset";
 
@@ -21,12 +22,8 @@ export function getZoneCity(name: string): string {
   return name.slice(name.lastIndexOf("/") + 1).replace(/_/g, " ");
 }
 
-function foldText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/[_/]/g, " ")
-    .toLowerCase();
+function toSearchText(text: string): string {
+  return normalizeText(text).replace(/[_/]/g, " ");
 }
 
 function buildOption(zone: RawTimeZone): TimeZoneOption {
@@ -36,7 +33,7 @@ function buildOption(zone: RawTimeZone): TimeZoneOption {
     city: getZoneCity(name),
     country: countryName,
     equivalentNames: group,
-    searchText: foldText(
+    searchText: toSearchText(
       [name, countryName, alternativeName, ...mainCities, ...group].join(" "),
     ),
   };
@@ -68,7 +65,7 @@ export function getDefaultTimeZone(deviceZone: string | null): string {
 
 /** Returns the zones that match every word of `query`. Those whose city starts with it come first. */
 export function searchTimeZones(query: string): TimeZoneOption[] {
-  const phrase = foldText(query).trim();
+  const phrase = toSearchText(query).trim();
   const words = phrase.split(/\s+/);
   const matches = OPTIONS.filter(({ searchText }) =>
     words.every((word) => searchText.includes(word)),

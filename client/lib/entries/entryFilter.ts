@@ -1,4 +1,5 @@
 import type { Entry, Subject, Tracker } from "@/api/types";
+import { normalizeText } from "@/lib/normalizeText";
 
 /** An entry must match every field. An absent or empty field matches all entries. */
 export interface EntryFilter {
@@ -19,15 +20,6 @@ export function hasSelection({
   authorUserIds,
 }: EntryFilter): boolean {
   return [subjectIds, trackerIds, authorUserIds].some((ids) => ids?.length);
-}
-
-/** Removes case and accents, so that `Gießen` and `GIESSEN` compare equal. */
-function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/ß/g, "ss");
 }
 
 function isSelected(

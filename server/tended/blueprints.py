@@ -6,6 +6,7 @@ from tended.auth import pages as auth_pages
 from tended.auth import routes as auth_routes
 from tended.entries import routes as entry_routes
 from tended.guests import routes as guest_routes
+from tended.imports import routes as import_routes
 from tended.invites import pages as invite_pages
 from tended.invites import routes as invite_routes
 from tended.nests import routes as nest_routes
@@ -29,6 +30,7 @@ def register_blueprints(app: OpenAPI) -> None:
     app.register_api(guest_routes.public_api)
     app.register_api(guest_routes.api)
     app.register_api(health.public_api)
+    app.register_api(import_routes.api)
     app.register_api(invite_routes.api)
     app.register_api(nest_routes.api)
     app.register_api(photo_routes.public_api)

@@ -42,6 +42,7 @@ class ErrorCode(StrEnum):
     EDIT_CONFLICT = "edit_conflict", 409
     ENTRY_DELETED = "entry_deleted", 409
     ID_CONFLICT = "id_conflict", 409
+    IMPORT_STATE_CONFLICT = "import_state_conflict", 409
     LIMIT_REACHED = "limit_reached", 409
     NEW_OWNER_AT_NEST_LIMIT = "new_owner_at_nest_limit", 409
     OWNER_MUST_TRANSFER = "owner_must_transfer", 409
@@ -52,6 +53,10 @@ class ErrorCode(StrEnum):
     INVITE_REVOKED = "invite_revoked", 410
     INVITE_USED = "invite_used", 410
     PAYLOAD_TOO_LARGE = "payload_too_large", 413
+    IMPORT_BLOCKED = "import_blocked", 422
+    IMPORT_EMPTY = "import_empty", 422
+    IMPORT_MALFORMED = "import_malformed", 422
+    IMPORT_NOT_UTF8 = "import_not_utf8", 422
     INVALID_REQUEST = "invalid_request", 422
     INVALID_VALUE = "invalid_value", 422
     OCCURRED_AT_IN_FUTURE = "occurred_at_in_future", 422

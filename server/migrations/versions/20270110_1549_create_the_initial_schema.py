@@ -9,6 +9,14 @@ down_revision = None
 
 
 def upgrade() -> None:
+    # Both extensions are trusted, so the database's owner may create them.
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
+    # A generated column needs an immutable function, which `unaccent` is not declared to be.
+    op.execute(
+        "CREATE FUNCTION fold_text(text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE"
+        " RETURN lower(unaccent('unaccent'::regdictionary, normalize($1, NFKC)))"
+    )
     op.create_table(
         "retired_apple_grants",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -101,6 +109,46 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_guest_links")),
     )
     op.create_index(op.f("ix_guest_links_nest_id"), "guest_links", ["nest_id"], unique=False)
+    op.create_table(
+        "imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("nest_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column("settings", postgresql.JSONB(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "running",
+                "failed",
+                "completed",
+                "undone",
+                name="importstate",
+                native_enum=False,
+                create_constraint=True,
+                length=20,
+            ),
+            nullable=False,
+        ),
+        sa.Column("entry_count", sa.Integer(), nullable=False),
+        sa.Column("written_count", sa.Integer(), nullable=False),
+        sa.Column("duplicate_count", sa.Integer(), nullable=False),
+        sa.Column("problem_count", sa.Integer(), nullable=False),
+        sa.Column("created_tracker_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_subject_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(content IS NULL) = (state IN ('completed', 'undone'))",
+            name=op.f("ck_imports_content_until_completed"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["nest_id"], ["nests.id"], name=op.f("fk_imports_nest_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_imports")),
+    )
+    op.create_index(op.f("ix_imports_nest_id"), "imports", ["nest_id"], unique=False)
     op.create_table(
         "invites",
         sa.Column("code", sa.Text(), nullable=False),
@@ -312,6 +360,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("author_user_id", sa.Uuid(), nullable=True),
         sa.Column("guest_link_id", sa.Uuid(), nullable=True),
+        sa.Column("import_id", sa.Uuid(), nullable=True),
         sa.Column("author_name", sa.Text(), nullable=False),
         sa.Column("value_number", sa.Numeric(precision=9, scale=2, asdecimal=False), nullable=True),
         sa.Column("value_text", sa.Text(), nullable=True),
@@ -319,6 +368,14 @@ def upgrade() -> None:
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("routine_run_id", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_text(author_name || ' ' || coalesce(value_text, '') || ' ' || coalesce(note, ''))"
+            ),
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "deleted_at IS NOT NULL OR ((value_number IS NOT NULL) = (kind = 'number') AND (value_text IS NOT NULL) = (kind = 'text') AND (value_bool IS NOT NULL) = (kind = 'yesno'))",
             name=op.f("ck_entries_value_matches_kind"),
@@ -352,6 +409,7 @@ def upgrade() -> None:
             onupdate="CASCADE",
             ondelete="CASCADE",
         ),
+        sa.ForeignKeyConstraint(["import_id"], ["imports.id"], name=op.f("fk_entries_import_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_entries")),
         sa.UniqueConstraint("nest_id", "revision", name=op.f("uq_entries_nest_id_revision")),
     )
@@ -380,6 +438,21 @@ def upgrade() -> None:
         "entries",
         ["tracker_id", "occurred_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_entries_import_id"),
+        "entries",
+        ["import_id"],
+        unique=False,
+        postgresql_where=sa.text("import_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_entries_search_text"),
+        "entries",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "reminders",
@@ -488,6 +561,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_entries_author_user_id_nest_id"), table_name="entries")
     op.drop_table("entries")
+    op.drop_table("imports")
     op.drop_index(op.f("ix_trackers_subject_id"), table_name="trackers")
     op.drop_table("trackers")
     op.drop_table("subjects")
@@ -507,3 +581,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_requests_email"), table_name="sign_in_requests")
     op.drop_table("sign_in_requests")
     op.drop_table("retired_apple_grants")
+    op.execute("DROP FUNCTION fold_text")

@@ -1,12 +1,13 @@
 from collections.abc import Iterator
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, or_, select, true, tuple_
+from sqlalchemy import ColumnElement, bindparam, select, true, tuple_
 
 from tended.database import read_rows
 from tended.entries import schemas, store
 from tended.entries.cursors import PageToken
 from tended.entries.models import Entry
+from tended.entries.search import build_search_conditions
 from tended.nests.authentication import NestState
 from tended.trackers.models import Tracker
 
@@ -30,7 +31,12 @@ def get_history_page(nest: NestState, query: schemas.HistoryQuery) -> schemas.Hi
     for condition in build_conditions(query):
         statement = statement.where(condition)
 
-    entries = store.convert_rows(read_rows(statement, parameters))
+    if query.search:
+        # Not `read_rows`, which would reuse one plan for rare and common words.
+        statement = statement.where(*build_search_conditions(nest.id, query.search))
+        entries = store.fetch_entries(statement, parameters)
+    else:
+        entries = store.convert_rows(read_rows(statement, parameters))
     page = entries[: query.page_size]
     has_more = len(entries) > query.page_size
     return schemas.HistoryPage(
@@ -52,11 +58,6 @@ def build_conditions(query: schemas.HistoryQuery) -> Iterator[ColumnElement[bool
         )
     if query.author_user_ids:
         yield Entry.author_user_id.in_(query.author_user_ids)
-    if query.search:
-        yield or_(
-            Entry.note.icontains(query.search, autoescape=True),
-            Entry.value_text.icontains(query.search, autoescape=True),
-        )
 
 
 def list_latest_entries(nest_id: UUID) -> list[schemas.Entry]:

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import (
     BigInteger,
     CheckConstraint,
+    Computed,
     ForeignKey,
     ForeignKeyConstraint,
     Index,
@@ -16,6 +17,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tended import limits
 from tended.database import Model, build_length_constraint
 from tended.guests.models import GuestLink
+from tended.imports.models import Import
 from tended.trackers.models import TrackerKind
 
 
@@ -53,6 +55,13 @@ class Entry(Model):
         Index(None, "tracker_id", "occurred_at", "id"),
         Index(None, "author_user_id", "nest_id"),
         Index(None, "guest_link_id", postgresql_where=text("guest_link_id IS NOT NULL")),
+        Index(None, "import_id", postgresql_where=text("import_id IS NOT NULL")),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -65,6 +74,7 @@ class Entry(Model):
     deleted_at: Mapped[datetime | None]
     author_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     guest_link_id: Mapped[UUID | None] = mapped_column(ForeignKey(GuestLink.id))
+    import_id: Mapped[UUID | None] = mapped_column(ForeignKey(Import.id))
     author_name: Mapped[str]
     value_number: Mapped[float | None] = mapped_column(Numeric(9, 2, asdecimal=False))
     value_text: Mapped[str | None]
@@ -72,3 +82,9 @@ class Entry(Model):
     note: Mapped[str | None]
     routine_run_id: Mapped[UUID | None]
     revision: Mapped[int] = mapped_column(BigInteger)
+    search_text: Mapped[str] = mapped_column(
+        Computed(
+            "fold_text(author_name || ' ' || coalesce(value_text, '') || ' ' || coalesce(note, ''))"
+        ),
+        deferred=True,
+    )

@@ -109,7 +109,7 @@ class HistoryQuery(QueryModel):
     tracker_ids: list[UUID] = Field([], alias="trackerId")
     subject_ids: list[UUID] = Field([], alias="subjectId")
     author_user_ids: list[UUID] = Field([], alias="authorUserId")
-    search: Omittable[StorableText] = None
+    search: Omittable[Annotated[StorableText, Field(max_length=limits.SEARCH_MAX_LENGTH)]] = None
 
 
 class HistoryPage(ApiModel):

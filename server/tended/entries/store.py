@@ -13,6 +13,7 @@ from sqlalchemy import (
     Row,
     Text,
     Update,
+    Uuid,
     bindparam,
     cast,
     func,
@@ -52,8 +53,10 @@ NEW_ROWS = func.json_populate_recordset(
 INSERTED_ROWS = (
     insert(Entry)
     .from_select(
-        [*COLUMN_NAMES, "kind"],
-        select(NEW_ROWS, Tracker.kind).join(Tracker, Tracker.id == NEW_ROWS.c.tracker_id),
+        [*COLUMN_NAMES, "kind", "import_id"],
+        select(NEW_ROWS, Tracker.kind, bindparam("import_id", type_=Uuid)).join(
+            Tracker, Tracker.id == NEW_ROWS.c.tracker_id
+        ),
     )
     .returning(Entry.nest_id, Entry.revision)
     .cte("inserted_rows")
@@ -91,10 +94,10 @@ def get_entry(entry_id: UUID) -> schemas.Entry:
     return entries[0]
 
 
-def insert_entries(entries: list[schemas.Entry]) -> None:
+def insert_entries(entries: list[schemas.Entry], import_id: UUID | None = None) -> None:
     """Insert entries whose revisions continue their nest's, and advance the nest's revision."""
-    entries_json = ENTRY_LIST.dump_json(entries).decode()
-    db.session.connection().execute(INSERT_ENTRIES, {"entries_json": entries_json})
+    parameters = {"entries_json": ENTRY_LIST.dump_json(entries).decode(), "import_id": import_id}
+    db.session.connection().execute(INSERT_ENTRIES, parameters)
 
 
 def update_entries(nest_ids: Sequence[UUID], condition: ColumnElement[bool], **values: Any) -> None:

@@ -6,13 +6,14 @@ from uuid import UUID
 from tended.database import db, get_row
 from tended.errors import ErrorCode, RequestError
 from tended.guests.models import GuestLink
+from tended.imports.models import Import
 from tended.nests import access
 from tended.nests.models import Nest
 from tended.routines.models import Routine
 from tended.subjects.models import Subject
 from tended.trackers.models import Tracker
 
-ContentT = TypeVar("ContentT", Subject, Tracker, Routine, GuestLink)
+ContentT = TypeVar("ContentT", Subject, Tracker, Routine, GuestLink, Import)
 
 
 def find_repeated_create(model: type[ContentT], row_id: UUID, nest_id: UUID) -> ContentT | None:

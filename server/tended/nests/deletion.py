@@ -5,6 +5,7 @@ from sqlalchemy import delete, or_, update
 from tended.clock import get_current_time
 from tended.database import db
 from tended.guests.models import GuestLink
+from tended.imports.models import Import
 from tended.invites.models import Invite
 from tended.nests import access
 from tended.nests.models import Membership, MembershipStatus, Nest
@@ -23,7 +24,7 @@ def delete_nest(user_id: UUID, nest_id: UUID) -> None:
     nest = access.get_nest(user_id, nest_id)
     access.require_owner(nest, user_id)
     # Entries and reminders cascade from their trackers.
-    for model in (Tracker, Subject, Routine, GuestLink, Invite):
+    for model in (Tracker, Subject, Routine, GuestLink, Import, Invite):
         db.session.execute(delete(model).filter_by(nest_id=nest_id))
     db.session.execute(
         update(Membership).filter_by(nest_id=nest_id).values(status=MembershipStatus.REMOVED)

@@ -1,0 +1,127 @@
+"""Writes a confirmed import in one transaction, under its nest's lock."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import update
+
+from tended.database import count_rows, db, get_row
+from tended.entries import store
+from tended.entries.schemas import Entry
+from tended.errors import ErrorCode, RequestError
+from tended.imports.duplicates import PlannedEntry
+from tended.imports.models import Import, ImportState
+from tended.imports.plan import Plan, build_plan
+from tended.imports.schemas import ImportSettings
+from tended.imports.table import parse_rows
+from tended.nests.models import Nest
+from tended.nests.revisions import lock_nests
+from tended.trackers.models import Tracker
+from tended.trackers.service import restore_subject
+from tended.users.models import User
+from tended.users.service import DEFAULT_DISPLAY_NAME
+
+ENTRIES_PER_INSERT = 1000
+
+
+def execute_import(import_id: UUID) -> None:
+    """Plan again, since the nest may have changed after the preview. Safe to run twice."""
+    nest_id = get_row(Import, import_id).nest_id
+    lock_nests(Nest.id == nest_id)
+    nest, csv_import = get_row(Nest, nest_id), get_row(Import, import_id)
+    if csv_import.state != ImportState.RUNNING:
+        return
+    plan = build_confirmed_plan(nest, csv_import, ImportSettings(**csv_import.settings))
+    add_trackers(nest, plan)
+    author_name = get_owner_name(nest)
+    for start in range(0, len(plan.entries), ENTRIES_PER_INSERT):
+        batch = plan.entries[start : start + ENTRIES_PER_INSERT]
+        entries = [
+            build_entry(nest.id, planned_entry, revision, author_name)
+            for revision, planned_entry in enumerate(batch, nest.revision + start + 1)
+        ]
+        store.insert_entries(entries, import_id)
+        publish_progress(import_id, start + len(batch))
+
+    record_counts(csv_import, plan)
+    csv_import.state, csv_import.content = ImportState.COMPLETED, None
+    csv_import.written_count = len(plan.entries)
+    csv_import.created_tracker_ids = [tracker.id for tracker in plan.new_trackers]
+    csv_import.created_subject_ids = [subject.id for subject in plan.new_subjects]
+    if plan.entries:
+        force_reload(nest)
+    db.session.commit()
+
+
+def build_confirmed_plan(nest: Nest, csv_import: Import, settings: ImportSettings) -> Plan:
+    plan = build_plan(nest, parse_rows(get_content(csv_import)), settings)
+    if plan.blockers:
+        raise RequestError(ErrorCode.IMPORT_BLOCKED, f"blockers={','.join(plan.blockers)}")
+    return plan
+
+
+def get_content(csv_import: Import) -> bytes:
+    if csv_import.content is None:
+        raise build_state_error(csv_import)
+    return csv_import.content
+
+
+def build_state_error(csv_import: Import) -> RequestError:
+    return RequestError(
+        ErrorCode.IMPORT_STATE_CONFLICT, f"importId={csv_import.id} has state={csv_import.state}"
+    )
+
+
+def get_owner_name(nest: Nest) -> str:
+    """Return the author of the rows that name none."""
+    return db.session.get_one(User, nest.owner_id).display_name or DEFAULT_DISPLAY_NAME
+
+
+def record_counts(csv_import: Import, plan: Plan) -> None:
+    csv_import.entry_count = len(plan.entries)
+    csv_import.duplicate_count = plan.duplicate_count
+    csv_import.problem_count = len(plan.problems)
+
+
+def add_trackers(nest: Nest, plan: Plan) -> None:
+    for subject in plan.new_subjects:
+        subject.created_by = nest.owner_id
+    db.session.add_all(plan.new_subjects)
+    first_sort_order = count_rows(Tracker, Tracker.nest_id == nest.id)
+    for sort_order, tracker in enumerate(plan.new_trackers, first_sort_order):
+        tracker.sort_order, tracker.created_by = sort_order, nest.owner_id
+        db.session.add(tracker)
+        restore_subject(tracker)
+    db.session.flush()
+
+
+def build_entry(
+    nest_id: UUID, entry: PlannedEntry, revision: int, default_author_name: str
+) -> Entry:
+    return Entry(
+        id=entry.id,
+        nest_id=nest_id,
+        tracker_id=entry.target.tracker.id,
+        logged_at=entry.record.occurred_at,
+        updated_at=entry.record.occurred_at,
+        author_user_id=None,
+        guest_link_id=None,
+        routine_run_id=None,
+        deleted_at=None,
+        revision=revision,
+        photos=[],
+        **entry.build_content(default_author_name),
+    )
+
+
+def publish_progress(import_id: UUID, written_count: int) -> None:
+    """Use a second connection, since nothing of the import's transaction is visible yet."""
+    with db.engine.begin() as connection:
+        connection.execute(
+            update(Import).filter_by(id=import_id).values(written_count=written_count)
+        )
+
+
+def force_reload(nest: Nest) -> None:
+    """Expire the phones' cursors: reloading recent history is less than paging every change."""
+    nest.epoch = uuid4()
+    nest.metadata_revision += 1

@@ -1,0 +1,40 @@
+"""Groups records by tracker and subject."""
+
+from collections import Counter, defaultdict
+
+from tended.imports.names import fold_name, join_label, split_label
+from tended.imports.records import Record
+from tended.imports.targets import Target, TargetDirectory
+from tended.imports.values import infer_exact_kind, infer_kind
+from tended.trackers.models import TrackerKind
+
+
+def group_records(records: list[Record], *, is_exact: bool) -> list[list[Record]]:
+    """Records without a value form their own group, since only a completion can hold them."""
+    get_key = str if is_exact else fold_name
+    groups = defaultdict(list)
+    for record in records:
+        key = get_key(record.tracker_label), get_key(record.subject_name), bool(record.value_cell)
+        groups[key].append(record)
+    return [groups[key] for key in sorted(groups)]
+
+
+def resolve_targets(
+    directory: TargetDirectory, group: list[Record], *, is_exact: bool, has_subjects: bool
+) -> list[Target]:
+    """Return the nest's trackers that the group matches, or a new one. The first takes entries."""
+    label = Counter(record.tracker_label for record in group).most_common(1)[0][0]
+    subject_name = Counter(record.subject_name for record in group).most_common(1)[0][0]
+    subject_filter = subject_name if has_subjects else None
+    cells = [record.value_cell for record in group]
+    if is_exact:
+        kind, full_label = infer_exact_kind(cells), label
+    else:
+        name, label_unit = split_label(label)
+        kind, unit = infer_kind(cells, label_unit)
+        full_label = join_label(name, unit) if unit else label
+    return (
+        directory.find_targets(full_label, subject_filter, kind)
+        or (directory.find_targets(label, subject_filter, TrackerKind.TEXT) if cells[0] else [])
+        or [directory.create_target(full_label, subject_filter, kind)]
+    )

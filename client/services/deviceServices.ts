@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 
-import { deviceAppleSignIn } from "@/services/appleSignIn";
 import { createAndroidWidgetBridge } from "@/services/androidWidgetBridge";
+import { deviceAppleSignIn } from "@/services/appleSignIn";
 import { createServerBillingGateway } from "@/services/billingGateway";
 import { createId } from "@/services/createId";
 import { DeviceDatePicker } from "@/services/DatePicker";

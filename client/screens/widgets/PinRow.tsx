@@ -9,8 +9,8 @@ import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useNest } from "@/hooks/useNest";
 import { useNestMutation } from "@/hooks/useNestMutation";
 import { useToast } from "@/hooks/useToast";
+import { formatTrackerTitle } from "@/lib/formatTrackerTitle";
 import { getPinPlacement } from "@/lib/widgets/pinPlacement";
-import { formatTrackerTitle } from "@/lib/widgets/trackerTitle";
 
 interface PinRowProps {
   tracker: Tracker;
@@ -28,8 +28,7 @@ export function PinRow({ tracker, disabled }: PinRowProps): ReactNode {
       body: { pinned },
     }),
   );
-  const subject = subjectsById.get(tracker.subjectId ?? "");
-  const title = formatTrackerTitle(tracker.name, subject?.name);
+  const title = formatTrackerTitle(tracker, subjectsById);
 
   function changePin(pinned: boolean): void {
     if (pinning.isPending) return;

@@ -14,9 +14,9 @@ import {
   getQuickLogAction,
   type QuickLogAction,
 } from "@/lib/widgets/quickLog";
-import { formatTrackerTitle } from "@/lib/widgets/trackerTitle";
 import type { PinnedTracker } from "@/lib/widgets/types";
 import {
+  formatTitle,
   getEntryCaption,
   Icon,
   IconCircle,
@@ -64,7 +64,7 @@ export function QuickLogTile({
   const { tracker, lastEntry } = pinned;
   const palette = getTrackerPalette(tracker.color, theme.scheme);
   const action = getQuickLogAction(snapshot, pinned, now);
-  const title = formatTrackerTitle(tracker.name, tracker.subjectName);
+  const title = formatTitle(tracker);
   const time = lastEntry && formatTime(lastEntry.occurredAt);
   const caption = lastEntry
     ? getEntryCaption(lastEntry.authorName, lastEntry, theme)
@@ -110,7 +110,16 @@ export function QuickLogTile({
       >
         <FlexWidget style={{ width: 0, flex: 1 }}>
           {time && (
-            <Label {...textProps} text={time} size={isSpacious ? 14 : 12} />
+            <Label
+              {...textProps}
+              text={time}
+              size={isSpacious ? 14 : 12}
+              style={{
+                width: "match_parent",
+                height: isSpacious ? 24 : 19,
+                adjustsFontSizeToFit: true,
+              }}
+            />
           )}
           <Label {...caption} size={11} />
         </FlexWidget>

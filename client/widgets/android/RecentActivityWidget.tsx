@@ -5,10 +5,10 @@ import { FlexWidget } from "react-native-android-widget";
 
 import { getTrackerPalette } from "@/constants/trackerColors";
 import { joinLabels } from "@/lib/joinLabels";
-import { formatTrackerTitle } from "@/lib/widgets/trackerTitle";
 import type { RecentEntry } from "@/lib/widgets/types";
 import { MessageWidget } from "@/widgets/android/MessageWidget";
 import {
+  formatTitle,
   getEntryCaption,
   IconCircle,
   Label,
@@ -32,7 +32,7 @@ function EntryRow({
   context: { theme, formatter, formatTime },
 }: EntryRowProps): JSX.Element {
   const palette = getTrackerPalette(tracker.color, theme.scheme);
-  const title = formatTrackerTitle(tracker.name, tracker.subjectName);
+  const title = formatTitle(tracker);
   const value = formatter.formatEntryValue(entry, tracker.unit);
   const caption = getEntryCaption(
     `${entry.authorName} · ${formatTime(entry.occurredAt)}`,

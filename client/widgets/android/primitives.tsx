@@ -4,6 +4,7 @@
 
 import codePoints from "lucide-static/font/codepoints.json";
 import type { JSX } from "react";
+import { PixelRatio } from "react-native";
 import {
   FlexWidget,
   type HexColor,
@@ -13,7 +14,11 @@ import {
 
 import { FONTS, type Theme } from "@/constants/theme";
 import type { Formatter } from "@/lib/format/createFormatter";
-import type { WidgetEntry, WidgetSnapshot } from "@/lib/widgets/types";
+import type {
+  WidgetEntry,
+  WidgetSnapshot,
+  WidgetTracker,
+} from "@/lib/widgets/types";
 import { i18n } from "@/locales/i18n";
 
 export interface WidgetContext {
@@ -46,8 +51,14 @@ interface IconCircleProps extends IconProps {
 }
 
 const CODE_POINTS: Record<string, number> = codePoints;
+/** A widget has a fixed size and cannot scroll, so larger text would be clipped. */
+const MAX_FONT_SCALE = 1.15;
 
 export const t = i18n.getFixedT(null, "widgets");
+
+export function formatTitle({ name, subjectName }: WidgetTracker): string {
+  return subjectName ? `${name} · ${subjectName}` : name;
+}
 
 /** `text`, or the sync state of an entry that the server does not have yet. */
 export function getEntryCaption(
@@ -75,10 +86,11 @@ export function Label({
       text={text}
       maxLines={maxLines}
       truncate="END"
+      allowFontScaling={false}
       style={{
         color: color as HexColor,
         fontFamily: FONTS[weight],
-        fontSize: size,
+        fontSize: size * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE),
         ...style,
       }}
     />

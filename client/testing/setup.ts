@@ -45,3 +45,9 @@ jest.mock("expo-localization", () => {
     useCalendars: jest.fn(() => calendars),
   };
 });
+
+// createURL reads the scheme from the native build's manifest.
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path) => `tended:/${path}`,
+}));

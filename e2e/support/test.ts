@@ -24,6 +24,9 @@ interface Fixtures {
   openDevice: (options?: DeviceOptions) => Promise<Page>;
 }
 
+/** react-native-web logs this for the listener that closes a sheet on Android. */
+const BACK_HANDLER_MESSAGE = "BackHandler is not supported on web";
+
 function createStorageState({
   session,
 }: TestUser): BrowserContextOptions["storageState"] {
@@ -58,7 +61,11 @@ export const test = baseTest.extend<Fixtures>({
       });
       // React reports an error that a boundary caught on the console. Failed requests are expected.
       context.on("console", (message) => {
-        if (message.type() === "error" && message.args().length > 0) {
+        if (
+          message.type() === "error" &&
+          message.args().length > 0 &&
+          !message.text().startsWith(BACK_HANDLER_MESSAGE)
+        ) {
           pageErrors.push(message.text());
         }
       });

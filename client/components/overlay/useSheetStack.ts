@@ -1,5 +1,5 @@
 import { use, useEffect, useEffectEvent, useId } from "react";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler } from "react-native";
 
 import { SheetStackContext } from "@/components/overlay/overlayContexts";
 
@@ -20,7 +20,7 @@ export function useSheetStack(onClose: () => void): boolean {
   }, [sheetId, setSheetIds]);
 
   useEffect(() => {
-    if (!isTopmost || Platform.OS !== "android") {
+    if (!isTopmost) {
       return;
     }
     const subscription = BackHandler.addEventListener(

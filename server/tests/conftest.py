@@ -13,6 +13,7 @@ from tended.database import db
 from tended.rate_limits import limiter
 from tests.support import factories
 from tests.support.api_client import ApiClient
+from tests.support.apple_server import APPLE_SERVER
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -36,7 +37,13 @@ def smtp_server():
 
 
 @pytest.fixture(scope="session")
-def app(database_url, smtp_server, tmp_path_factory):
+def apple_settings():
+    with APPLE_SERVER.listen() as settings:
+        yield settings
+
+
+@pytest.fixture(scope="session")
+def app(database_url, smtp_server, apple_settings, tmp_path_factory):
     """The production application. Its tasks run inside the request that queues them."""
     smtp_port, _ = smtp_server
     app = create_app(
@@ -50,6 +57,7 @@ def app(database_url, smtp_server, tmp_path_factory):
             RATELIMIT_ENABLED=True,
             MAIL_SERVER="127.0.0.1",
             MAIL_PORT=smtp_port,
+            **apple_settings,
         )
     )
     app.extensions["celery"].conf.task_always_eager = True
@@ -67,6 +75,12 @@ def reset_state(app, time_machine):
         for table in reversed(db.metadata.sorted_tables):
             db.session.execute(table.delete())
         db.session.commit()
+
+
+@pytest.fixture
+def apple():
+    APPLE_SERVER.revoked_tokens.clear()
+    return APPLE_SERVER
 
 
 @pytest.fixture

@@ -34,6 +34,8 @@ OWNER = MEMBER._replace(member=FORBIDDEN)
 OWNER_WRITE = OWNER._replace(lapsed_owner=READ_ONLY)
 # The owner is the creator of every row in the household.
 OWNER_OR_CREATOR_WRITE = OWNER_WRITE
+# The token in the path is the credential, so the caller's session makes no difference.
+GUEST = ANYONE._replace(lapsed_owner="guest_link_inactive")
 
 PERMISSIONS = {
     "getHealth": ANYONE,
@@ -75,6 +77,26 @@ PERMISSIONS = {
     "listReminders": ANY_USER,
     "saveReminder": MEMBER,
     "deleteReminder": ANY_USER,
+    "signInWithApple": ANYONE,
+    "addEntryPhoto": OWNER_OR_CREATOR_WRITE,
+    "removeEntryPhoto": OWNER_OR_CREATOR_WRITE,
+    "setSubjectPhoto": MEMBER_WRITE,
+    "removeSubjectPhoto": MEMBER_WRITE,
+    "setAvatar": ANY_USER,
+    "removeAvatar": ANY_USER,
+    "redirectToPhoto": MEMBER,
+    "getSignedPhoto": ANYONE,
+    "createGuestLink": OWNER._replace(lapsed_owner="pro_required"),
+    "listGuestLinks": OWNER,
+    "revokeGuestLink": OWNER,
+    "getGuestView": GUEST,
+    "createGuestEntries": GUEST,
+    "createImport": OWNER_WRITE,
+    "listImports": OWNER,
+    "getImport": OWNER,
+    "previewImport": OWNER,
+    "confirmImport": OWNER_WRITE,
+    "undoImport": OWNER_WRITE,
 }
 
 # Routes outside the API. Each takes no session and is tested beside its blueprint.

@@ -75,7 +75,8 @@ def build_client_secret() -> str:
         "iat": now,
         "exp": now + CLIENT_SECRET_LIFETIME,
     }
-    return jwt.encode(claims, config["APPLE_PRIVATE_KEY"], "ES256", {"kid": config["APPLE_KEY_ID"]})
+    key = jwt.Key.load(config["APPLE_PRIVATE_KEY"], "ES256")
+    return jwt.encode(claims, key, "ES256", {"kid": config["APPLE_KEY_ID"]})
 
 
 def get_client_id() -> str:

@@ -138,3 +138,22 @@ def poll_changes(user, nest, cursor):
 
 def get_ids(rows):
     return [row["id"] for row in rows]
+
+
+def build_guest_link(nest, trackers, **fields):
+    return {
+        "id": create_id(),
+        "nestId": nest["id"],
+        "guestName": "Maria",
+        "trackerIds": get_ids(trackers),
+        "expiresInDays": 1,
+        **fields,
+    }
+
+
+def create_guest_link(owner, nest, trackers, **fields):
+    return get_body(owner.post("/guest-links", build_guest_link(nest, trackers, **fields)))
+
+
+def post_guest_entries(client, link, *entries):
+    return client.post(f"/guest/{link['token']}/entries", {"entries": list(entries)})

@@ -5,8 +5,9 @@ from dataclasses import dataclass
 from typing import NamedTuple
 
 from tended.mail import mail
-from tests.support import factories
+from tests.support import factories, uploads
 from tests.support.api_client import ApiClient
+from tests.support.apple_server import APPLE_SERVER
 from tests.support.factories import create_id
 
 
@@ -17,7 +18,7 @@ class Request(NamedTuple):
     data: dict | None = None
 
     def send(self, client):
-        return client.request(self.method, self.path, self.json, data=self.data)
+        return client.request(self.method, self.path, self.json, data=self.data, buffered=True)
 
 
 @dataclass
@@ -51,6 +52,15 @@ class Household:
     def create_entry_path(self):
         return f"/entries/{factories.create_entry(self.owner, self.tracker)['id']}"
 
+    def create_photo(self):
+        return uploads.create_photo(self.owner, factories.create_entry(self.owner, self.tracker))
+
+    def create_guest_link(self):
+        return factories.create_guest_link(self.owner, self.nest, [self.tracker])
+
+    def create_draft_path(self):
+        return uploads.create_draft_path(self.owner, self.nest)
+
 
 def create_unique_user(app):
     return factories.create_user(app, create_id()[:8])
@@ -76,7 +86,13 @@ def build_verify_request(household):
     return Request("POST", "/auth/verify", {"token": token})
 
 
+def build_photo_removal_request(household):
+    photo = household.create_photo()
+    return Request("DELETE", f"/entries/{photo['entry']['id']}/photos/{photo['id']}")
+
+
 REQUEST_BUILDERS = {
+    "signInWithApple": lambda _: Request("POST", "/auth/apple", APPLE_SERVER.authorize()),
     "getHealth": lambda _: Request("GET", "/health"),
     "requestMagicLink": build_magic_link_request,
     "verifySignIn": build_verify_request,
@@ -130,4 +146,39 @@ REQUEST_BUILDERS = {
         "PUT", f"/reminders/{create_id()}", factories.build_reminder(home.tracker)
     ),
     "deleteReminder": lambda home: Request("DELETE", home.create_reminder_path()),
+    "addEntryPhoto": lambda home: Request(
+        "POST", f"{home.create_entry_path()}/photos", data=uploads.build_upload()
+    ),
+    "removeEntryPhoto": build_photo_removal_request,
+    "setSubjectPhoto": lambda home: Request(
+        "PUT", f"{home.create_subject_path()}/photo", data=uploads.build_upload()
+    ),
+    "removeSubjectPhoto": lambda home: Request("DELETE", f"{home.create_subject_path()}/photo"),
+    "setAvatar": lambda _: Request("PUT", "/me/avatar", data=uploads.build_upload()),
+    "removeAvatar": lambda _: Request("DELETE", "/me/avatar"),
+    "redirectToPhoto": lambda home: Request("GET", f"/photos/{home.create_photo()['id']}"),
+    "getSignedPhoto": lambda home: Request("GET", home.create_photo()["url"]),
+    "createGuestLink": lambda home: Request(
+        "POST", "/guest-links", factories.build_guest_link(home.nest, [home.tracker])
+    ),
+    "listGuestLinks": lambda home: Request("GET", f"{home.nest_path}/guest-links"),
+    "revokeGuestLink": lambda home: Request(
+        "DELETE", f"/guest-links/{home.create_guest_link()['id']}"
+    ),
+    "getGuestView": lambda home: Request("GET", f"/guest/{home.create_guest_link()['token']}"),
+    "createGuestEntries": lambda home: Request(
+        "POST",
+        f"/guest/{home.create_guest_link()['token']}/entries",
+        {"entries": [factories.build_entry(home.tracker)]},
+    ),
+    "createImport": lambda home: Request(
+        "POST", f"{home.nest_path}/imports", data=uploads.build_upload(uploads.ONE_ROW_CSV)
+    ),
+    "listImports": lambda home: Request("GET", f"{home.nest_path}/imports"),
+    "getImport": lambda home: Request("GET", home.create_draft_path()),
+    "previewImport": lambda home: Request("POST", f"{home.create_draft_path()}/preview", {}),
+    "confirmImport": lambda home: Request("POST", f"{home.create_draft_path()}/confirm", {}),
+    "undoImport": lambda home: Request(
+        "POST", f"/imports/{uploads.import_csv(home.owner, home.nest)['id']}/undo"
+    ),
 }

@@ -1,5 +1,5 @@
 // Exports the production iOS and Android bundles, prints their sizes, and fails if one holds
-// a file of dev/ or a test helper.
+// a file of dev/ or a test helper. Arguments are passed on to `expo export`.
 import { execFileSync } from "node:child_process";
 import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
@@ -20,7 +20,13 @@ function readOutputJson<Content>(file: string): Content {
 
 execFileSync(
   "expo",
-  ["export", "--source-maps", "--output-dir", OUTPUT_DIRECTORY],
+  [
+    "export",
+    "--source-maps",
+    "--output-dir",
+    OUTPUT_DIRECTORY,
+    ...process.argv.slice(2),
+  ],
   {
     cwd: ROOT_DIRECTORY,
     env: { EXPO_PUBLIC_API_URL: "https://tended.example.com", ...process.env },
@@ -32,7 +38,9 @@ const { fileMetadata } = readOutputJson<ExportMetadata>("metadata.json");
 for (const platform of PLATFORMS) {
   const { bundle } = fileMetadata[platform];
   const sizeMb = statSync(path.join(OUTPUT_DIRECTORY, bundle)).size / 1e6;
-  console.log(`${platform}: Hermes bundle of ${sizeMb.toFixed(2)} MB`);
+  console.log(
+    `${platform}: ${path.basename(bundle)} has ${sizeMb.toFixed(2)} MB`,
+  );
 
   const { sources } = readOutputJson<{ sources: string[] }>(`${bundle}.map`);
   for (const source of sources) {

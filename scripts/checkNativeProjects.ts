@@ -150,13 +150,15 @@ test("autolinking finds the widget bridge module", () => {
   assert.match(output, /"WidgetBridgeModule"/);
 });
 
-test("the iOS app asks only for the camera and the photo library", () => {
+test("the iOS app declares only the expected permissions", () => {
   const infoPlist = readFileSync(
     path.join(projectDirectory, "ios/Tended/Info.plist"),
     "utf8",
   );
   assert.deepEqual(infoPlist.match(/NS\w+(?=UsageDescription)/g)?.sort(), [
     "NSCamera",
+    // expo-dev-client adds this one, and removes it from a release build.
+    "NSLocalNetwork",
     "NSPhotoLibrary",
   ]);
 });

@@ -1,5 +1,4 @@
 import { type ChildProcess, execFile, spawn } from "node:child_process";
-import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { mkdirSync, mkdtempSync, openSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
@@ -10,18 +9,13 @@ import { expect } from "@playwright/test";
 import getPort from "get-port";
 
 import { getServerExecutable, SERVER_DIRECTORY } from "../../scripts/paths";
+import { createTestDatabaseUrl } from "../../scripts/testDatabase";
 import type { Environment } from "./environment";
 
 const START_TIMEOUT_MS = 60_000;
 
 interface Backend extends Omit<Environment, "appUrl"> {
   stop: () => Promise<void>;
-}
-
-function createDatabaseUrl(): string {
-  const url = new URL(process.env.TEST_DATABASE_URL ?? "postgresql:///");
-  url.pathname = `/tended_e2e_${randomBytes(6).toString("hex")}`;
-  return url.href;
 }
 
 // The run's data is discarded, so a graceful shutdown would only add seconds.
@@ -36,7 +30,7 @@ export async function startBackend(logPath: string): Promise<Backend> {
   mkdirSync(mailDirectory);
   const apiPort = await getPort();
   const apiUrl = `http://127.0.0.1:${apiPort}`;
-  const databaseUrl = createDatabaseUrl();
+  const databaseUrl = createTestDatabaseUrl("e2e");
   const options = {
     cwd: SERVER_DIRECTORY,
     env: {

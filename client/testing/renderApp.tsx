@@ -35,7 +35,7 @@ export async function renderApp({
       <NavigationHandle ref={navigation} />
     </App>,
   );
-  await waitFor(() => expect(navigation.current?.getState()).toBeDefined());
+  await waitFor(() => expect(navigation.current?.isReady()).toBe(true));
   if (route) await act(async () => navigation.current.navigate(...route));
   return { server, services, runtime, engine, navigation: navigation.current };
 }

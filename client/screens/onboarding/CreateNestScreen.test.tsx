@@ -50,7 +50,7 @@ it("opens the Paywall at the free limit", async () => {
   await submitName("Cabin");
 
   await waitFor(() =>
-    expect(navigation.getState().routes.at(-1)).toMatchObject({
+    expect(navigation.getCurrentRoute()).toMatchObject({
       name: "Paywall",
       params: { feature: "nests" },
     }),

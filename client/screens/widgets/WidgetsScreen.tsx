@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/AppText";
 import { BackHeader } from "@/components/BackHeader";
 import { Screen } from "@/components/Screen";
 import { SPACING } from "@/constants/theme";
@@ -22,12 +21,11 @@ export function WidgetsScreen({
       header={<BackHeader title={t("title")} onBack={closeScreen} />}
       contentStyle={styles.content}
     >
-      <AppText color="textSecondary">{t("introduction")}</AppText>
+      <HomeScreenSection />
+      <WatchSection />
       <PinnedTrackersSection
         onCreateTracker={() => navigation.navigate("TrackerEditor")}
       />
-      <HomeScreenSection />
-      <WatchSection />
     </Screen>
   );
 }

@@ -16,9 +16,10 @@ from tended.imports.schemas import ImportDecimalSeparator as Separator
 
 LOCALES = {Separator.POINT: Locale("en"), Separator.COMMA: Locale("de")}
 QUANTITY = re.compile(
-    r"([-+]?[\d.,]{0,20}\d(?:[eE][-+]?\d\d?)?)"
-    rf" ?((?:[^\W\d_]|[%°$€£])[^\d()]{{0,{limits.UNIT_MAX_LENGTH - 1}}})?"
+    r"(?P<currency>[$€£])? ?(?P<number>[-+]?[\d.,]{0,20}\d(?:[eE][-+]?\d\d?)?)"
+    rf" ?(?P<unit>(?:[^\W\d_]|[%°$€£])[^\d()]{{0,{limits.UNIT_MAX_LENGTH - 1}}})?"
 )
+GROUPING_SPACE = re.compile(r"(?<=\d)[ '\N{RIGHT SINGLE QUOTATION MARK}](?=\d{3}\b)")
 
 
 class Quantity(NamedTuple):
@@ -39,14 +40,14 @@ class SeparatorProposal(NamedTuple):
 @lru_cache(maxsize=limits.IMPORT_MAX_ROWS)
 def parse_quantity(cell: str) -> Quantity | None:
     text = unicodedata.normalize("NFKC", cell).strip().replace("\N{MINUS SIGN}", "-")
-    match = QUANTITY.fullmatch(text)
+    match = QUANTITY.fullmatch(GROUPING_SPACE.sub("", text))
     if match is None:
         return None
     readings = {}
     for separator, locale in LOCALES.items():
         with suppress(NumberFormatError, ArithmeticError):
-            readings[separator] = parse_decimal(match[1], locale, strict=True)
-    return Quantity(readings, match[2]) if readings else None
+            readings[separator] = parse_decimal(match["number"], locale, strict=True)
+    return Quantity(readings, match["unit"] or match["currency"]) if readings else None
 
 
 def propose_separator(cells: Iterable[str]) -> SeparatorProposal:

@@ -77,7 +77,7 @@ class RecordReader:
             raise CellError(Code.TRACKER_MISSING)
         unit = self.read_name(row, Role.UNIT, limits.UNIT_MAX_LENGTH)
         values = [
-            (self.build_label(name, unit, column), cell)
+            (self.build_label(name, unit, column), cell if self.layout.is_exact else cell.strip())
             for column in self.value_columns
             if (cell := row.get_cell(column.index)).strip()
         ]

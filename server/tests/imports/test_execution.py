@@ -1,0 +1,160 @@
+from datetime import timedelta
+from functools import partial
+
+import pytest
+
+from tended.imports import execution, tasks
+from tests.support.api_client import get_body, get_error
+from tests.support.concurrency import run_concurrently
+from tests.support.factories import get_history, get_ids, get_snapshot, poll_changes
+from tests.support.imported import list_entries, list_trackers
+from tests.support.uploads import create_draft_path, import_csv
+
+THREE_WALKS = "date,what,who\n2019-01-13,Walk,Alex\n2019-01-14,Walk,Kim\n2019-01-14,Walk,Kim\n"
+
+
+@pytest.fixture
+def draft_path(owner, nest, monkeypatch):
+    monkeypatch.setattr(execution, "ENTRIES_PER_INSERT", 2)
+    return create_draft_path(owner, nest, THREE_WALKS)
+
+
+@pytest.fixture
+def stalled_path(owner, draft_path, monkeypatch):
+    """A confirmed import whose task was lost."""
+    with monkeypatch.context() as lost_task:
+        lost_task.setattr(tasks.run_import, "delay", lambda _import_id: None)
+        owner.post(f"{draft_path}/confirm", {})
+    return draft_path
+
+
+@pytest.fixture
+def failed_path(owner, draft_path, monkeypatch):
+    def fail_after_first_insert(*_arguments):
+        raise OSError("Connection lost")
+
+    with monkeypatch.context() as outage:
+        outage.setattr(execution, "publish_progress", fail_after_first_insert)
+        owner.post(f"{draft_path}/confirm", {})
+    return draft_path
+
+
+def test_author_stays_text_even_if_member_has_that_name(owner, nest):
+    import_csv(owner, nest, THREE_WALKS)
+
+    oldest_entry = get_history(owner, nest)[-1]
+    assert (oldest_entry["authorName"], oldest_entry["authorUserId"]) == ("Alex", None)
+
+
+def test_equal_rows_of_one_file_are_all_kept(owner, nest):
+    assert import_csv(owner, nest, THREE_WALKS)["entryCount"] == len(get_history(owner, nest)) == 3
+
+
+def test_repeat_adds_nothing(owner, nest):
+    import_csv(owner, nest, THREE_WALKS)
+
+    repeat = import_csv(owner, nest, THREE_WALKS)
+
+    assert (repeat["entryCount"], repeat["duplicateCount"]) == (0, 3)
+
+
+def test_repeat_adds_nothing_after_rename_and_deletion(owner, nest):
+    [tracker_id] = import_csv(owner, nest, THREE_WALKS)["createdTrackerIds"]
+    owner.patch(f"/trackers/{tracker_id}", {"name": "Stroll"})
+    owner.delete(f"/entries/{get_history(owner, nest)[0]['id']}")
+
+    repeat = import_csv(owner, nest, THREE_WALKS)
+
+    assert (repeat["entryCount"], repeat["createdTrackerIds"]) == (0, [])
+
+
+def test_longer_file_adds_only_its_new_rows(owner, nest):
+    import_csv(owner, nest, THREE_WALKS)
+
+    second = import_csv(owner, nest, THREE_WALKS + "2019-01-15,Walk,Kim")
+
+    assert (second["entryCount"], second["createdTrackerIds"]) == (1, [])
+
+
+def test_concurrent_confirms_import_once(owner, nest, draft_path):
+    run_concurrently([partial(owner.post, f"{draft_path}/confirm", {})] * 3)
+
+    assert get_body(owner.get(draft_path))["entryCount"] == len(get_history(owner, nest)) == 3
+
+
+def test_import_makes_phones_reload(owner, nest):
+    cursor = get_snapshot(owner, nest)["cursor"]
+
+    import_csv(owner, nest)
+
+    assert get_error(poll_changes(owner, nest, cursor)) == (409, "cursor_expired")
+
+
+def test_progress_is_visible_before_entries(owner, nest, draft_path, monkeypatch):
+    publish_progress, observations = execution.publish_progress, []
+
+    def observe():
+        return get_body(owner.get(draft_path))["writtenCount"], len(get_history(owner, nest))
+
+    def publish_and_observe(*arguments):
+        publish_progress(*arguments)
+        observations.extend(run_concurrently([observe]))
+
+    monkeypatch.setattr(execution, "publish_progress", publish_and_observe)
+
+    owner.post(f"{draft_path}/confirm", {})
+
+    assert observations == [(2, 0), (3, 0)]
+
+
+def test_failure_stores_nothing(owner, nest, failed_path):
+    assert get_body(owner.get(failed_path))["state"] == "failed"
+    assert (list_trackers(owner, nest), list_entries(owner, nest)) == ({}, [])
+
+
+def test_failed_import_can_be_confirmed_again(owner, nest, failed_path):
+    owner.post(f"{failed_path}/confirm", {})
+
+    assert len(list_entries(owner, nest)) == 3
+
+
+@pytest.mark.parametrize(
+    ("minutes", "expected_state"), [(1, "running"), (3, "completed"), (16, "failed")]
+)
+def test_lost_task_is_resumed_until_timeout(
+    owner, stalled_path, time_machine, minutes, expected_state
+):
+    time_machine.shift(timedelta(minutes=minutes))
+
+    tasks.resume_stalled_imports()
+
+    assert get_body(owner.get(stalled_path))["state"] == expected_state
+
+
+def test_list_omits_drafts(owner, nest):
+    completed = import_csv(owner, nest)
+    create_draft_path(owner, nest)
+
+    assert get_ids(get_body(owner.get(f"/nests/{nest['id']}/imports"))["imports"]) == [
+        completed["id"]
+    ]
+
+
+def test_new_draft_replaces_previous_one(owner, nest, draft_path):
+    create_draft_path(owner, nest)
+
+    assert get_error(owner.get(draft_path)) == (404, "not_found")
+
+
+def test_abandoned_draft_is_pruned(owner, draft_path, time_machine):
+    time_machine.shift(timedelta(hours=25))
+
+    tasks.prune_unfinished_imports()
+
+    assert get_error(owner.get(draft_path)) == (404, "not_found")
+
+
+def test_nest_with_import_can_be_deleted(owner, nest):
+    import_csv(owner, nest)
+
+    assert owner.delete(f"/nests/{nest['id']}").status_code == 204

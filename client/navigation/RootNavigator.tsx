@@ -57,6 +57,7 @@ function useStage(): "signedOut" | "unnamed" | "withoutNest" | "inNest" {
 
 export function RootNavigator() {
   const stage = useStage();
+  const { session } = useSessionState();
   const currentNestId = useSyncState((state) => state.currentNestId);
 
   return (
@@ -133,7 +134,12 @@ export function RootNavigator() {
           />
         </>
       )}
-      <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
+      {/* The key closes this screen when its link has signed the user in. */}
+      <Stack.Screen
+        name="SignInLink"
+        component={SignInLinkScreen}
+        navigationKey={session?.sessionToken}
+      />
       <Stack.Screen name="JoinNest" component={JoinNestScreen} />
       <Stack.Screen name="GuestLog" component={GuestLogScreen} />
       <Stack.Screen

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
@@ -29,33 +29,32 @@ export function SignInLinkScreen({
   return <LinkVerification key={token} token={token} />;
 }
 
-/** Signs in at once, unless that would replace a session. */
+/** Signs in at once, unless that would replace a session. The navigator closes the screen when the session changes. */
 function LinkVerification({ token }: LinkVerificationProps): ReactNode {
   const { t } = useTranslation("onboarding");
   const getErrorMessage = useErrorMessage();
   const { colors } = useTheme();
   const closeScreen = useCloseScreen();
   const { session } = useSessionState();
-  const [initialUser] = useState(session?.user);
   const { mutate, error, isIdle } = useSignIn();
 
   function verifyToken(): void {
-    mutate({ token }, { onSuccess: closeScreen });
+    mutate({ token });
   }
 
   const verifyIfSignedOut = useEffectEvent(() => {
-    if (!initialUser) verifyToken();
+    if (!session) verifyToken();
   });
   useEffect(() => verifyIfSignedOut(), []);
 
   function renderContent(): ReactNode {
-    if (isIdle && initialUser) {
+    if (isIdle && session) {
       return (
         <EmptyState
           illustration="mail"
           title={t("link.signedInTitle")}
           message={t("link.signedInMessage", {
-            account: initialUser.email ?? initialUser.displayName,
+            account: session.user.email ?? session.user.displayName,
           })}
           action={{ label: t("link.stay"), onPress: closeScreen }}
           secondaryAction={{ label: t("link.switch"), onPress: verifyToken }}

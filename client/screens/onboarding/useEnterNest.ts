@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import type { Nest } from "@/api/types";
 import { useSession } from "@/hooks/useSession";
@@ -16,11 +16,17 @@ export function useEnterNest(): {
   const { engine } = useSession();
   const hasNoNest = useSyncState(({ nests }) => nests?.length === 0);
   const [isOnboarding] = useState(hasNoNest);
+  const [hasEntered, setHasEntered] = useState(false);
+
+  // In an effect, since the Main route exists only after the navigator has rendered with a nest.
+  useEffect(() => {
+    if (hasEntered) navigation.reset({ routes: [{ name: "Main" }] });
+  }, [hasEntered, navigation]);
 
   async function enterNest(nest: Nest): Promise<void> {
     await engine.selectNest(nest);
     await engine.syncNest(nest.id);
-    navigation.reset({ routes: [{ name: "Main" }] });
+    setHasEntered(true);
   }
 
   return { isOnboarding, enterNest };

@@ -49,10 +49,10 @@ export function EntryRow({
 }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const palette = useTrackerPalette(tracker.color);
-  const isCompact = useIsCompact();
+
   const hasLargeText = useIsCompact(MIN_TRAILING_VALUE_WIDTH);
   const isValueBelow = tracker.kind === "text" || hasLargeText;
-  const isBadgeBelow = Boolean(value) || isCompact;
+  const isBadgeBelow = Boolean(value);
   const label = joinLabels(
     title,
     value,
@@ -74,8 +74,8 @@ export function EntryRow({
     <>
       {!isIconHidden && <TrackerIcon tracker={tracker} />}
       <View style={styles.body}>
-        <View style={styles.summary}>
-          <View style={styles.body}>
+        <View style={[styles.summary, !isBadgeBelow && styles.wrapping]}>
+          <View style={isBadgeBelow ? styles.body : styles.besideBadge}>
             <AppText variant="label" numberOfLines={2}>
               {title}
             </AppText>
@@ -124,7 +124,14 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   body: { flex: 1 },
-  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  summary: {
+    flexDirection: "row",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+  },
+  // A badge that does not fit beside the text moves below it.
+  wrapping: { flexWrap: "wrap", rowGap: SPACING.xs },
+  besideBadge: { flexGrow: 1, flexShrink: 1 },
   trailingValue: { maxWidth: "45%", textAlign: "right" },
   detail: { marginTop: SPACING.xs },
   thumbnails: { paddingBottom: SPACING.md },

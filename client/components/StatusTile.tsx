@@ -10,11 +10,14 @@ import { getTrackerIcon } from "@/constants/icons";
 import { RADII, SPACING } from "@/constants/theme";
 import { useIsCompact } from "@/hooks/useIsCompact";
 import { useTrackerPalette } from "@/hooks/useTheme";
+import { joinCaption } from "@/lib/joinCaption";
 import { joinLabels } from "@/lib/joinLabels";
 
 interface StatusTileProps {
   tracker: Pick<Tracker, "icon" | "color" | "kind">;
   title: string;
+  /** Follows the title, in a lighter style. */
+  subjectName?: string;
   /** The time since the last entry. */
   headline: string;
   /** Such as `Sam · 120 ml`. */
@@ -31,6 +34,7 @@ const MIN_INLINE_HEADLINE_WIDTH = 375;
 export function StatusTile({
   tracker,
   title,
+  subjectName,
   headline,
   caption,
   onPress,
@@ -39,10 +43,11 @@ export function StatusTile({
   const { t } = useTranslation();
   const palette = useTrackerPalette(tracker.color);
   const isCompact = useIsCompact(MIN_INLINE_HEADLINE_WIDTH);
+  const fullTitle = joinCaption(title, subjectName);
   return (
     <View style={styles.container}>
       <AppPressable
-        label={joinLabels(title, headline, caption)}
+        label={joinLabels(fullTitle, headline, caption)}
         onPress={onPress}
         style={[styles.tile, { backgroundColor: palette.surface }]}
       >
@@ -53,6 +58,9 @@ export function StatusTile({
           })}
           <AppText variant="smallLabel" numberOfLines={2} style={styles.title}>
             {title}
+            {subjectName ? (
+              <AppText variant="secondary">{` ${subjectName}`}</AppText>
+            ) : null}
           </AppText>
         </View>
         <View>
@@ -83,7 +91,7 @@ export function StatusTile({
           <RoundAction
             tracker={tracker}
             size={ACTION_SIZE}
-            label={t("tracker.log", { name: title })}
+            label={t("tracker.log", { name: fullTitle })}
             onPress={onLog}
           />
         </View>

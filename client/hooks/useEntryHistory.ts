@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { useEntryView } from "@/hooks/useEntries";
 import { useNest } from "@/hooks/useNest";
@@ -68,8 +68,9 @@ export function useEntryHistory(filter: EntryFilter): EntryHistory {
   const { data, hasNextPage, isError, isFetching, fetchNextPage } =
     useOlderPages(filter, completeFrom);
   const filterKey = JSON.stringify(filter);
-  const [window, setWindow] = useState({ filterKey, size: PAGE_SIZE });
-  const windowSize = window.filterKey === filterKey ? window.size : PAGE_SIZE;
+  const [listWindow, setListWindow] = useState({ filterKey, size: PAGE_SIZE });
+  const windowSize =
+    listWindow.filterKey === filterKey ? listWindow.size : PAGE_SIZE;
 
   // The cache holds every tracker's latest entry, so an empty cache means an empty history.
   const isExhausted =
@@ -100,12 +101,19 @@ export function useEntryHistory(filter: EntryFilter): EntryHistory {
     if (status === "loading") void fetchNextPage({ cancelRefetch: false });
   }, [status, filterKey, completeFrom, pageCount, fetchNextPage]);
 
+  const retryFailedPage = useEffectEvent(() => {
+    if (isError) void fetchNextPage();
+  });
+  useEffect(() => {
+    if (isOnline) retryFailedPage();
+  }, [isOnline]);
+
   return {
     entries: matches.slice(0, windowSize),
     status,
     loadMore: () => {
       if (status === "partial")
-        setWindow({ filterKey, size: windowSize + PAGE_SIZE });
+        setListWindow({ filterKey, size: windowSize + PAGE_SIZE });
     },
     retry: () => void fetchNextPage(),
   };

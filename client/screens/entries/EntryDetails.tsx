@@ -45,7 +45,8 @@ export function EntryDetails({
   const hasFailed = entry.syncState === "failed";
   const isAllowed = !isReadOnly && canManage(entry.authorUserId);
   const canChange = isAllowed && !hasFailed;
-  const openEditor = tracker && (() => setIsEditing(true));
+  const openEditor =
+    tracker && !isReadOnly ? () => setIsEditing(true) : undefined;
 
   return (
     <Screen

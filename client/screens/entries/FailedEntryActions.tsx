@@ -13,7 +13,7 @@ import type { LocalEntry } from "@/sync/types";
 
 interface FailedEntryActionsProps {
   entry: LocalEntry;
-  /** Absent if the entry's tracker no longer exists. */
+  /** Absent if the nest is read-only or the entry's tracker no longer exists. */
   onEdit?: () => void;
   /** Called after an entry that the server never had is discarded. */
   onRemoved: () => void;

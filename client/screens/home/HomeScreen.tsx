@@ -37,10 +37,22 @@ function NestHome(): ReactNode {
   const hasEntries =
     isFiltered || history.entries.length > 0 || history.status !== "complete";
   const canLog = !isReadOnly && activeTrackers.length > 0;
+  const overview = (
+    <View style={styles.overview}>
+      <ReadOnlyBanner />
+      <StatusTiles />
+      <ConnectionNotice />
+      <FailedEntriesBanner />
+      {hasEntries && <EntryFilterBar filter={filter} onChange={setFilter} />}
+    </View>
+  );
+  const emptyFeed = (
+    <EmptyFeed isFiltered={isFiltered} onClearFilter={() => setFilter({})} />
+  );
 
   return (
     <Screen
-      scrollable={false}
+      scrollable={!hasEntries}
       header={
         <NestHeader
           name={nest.name}
@@ -61,28 +73,20 @@ function NestHome(): ReactNode {
         )
       }
     >
-      <EntryList
-        ref={listRef}
-        history={history}
-        hasFloatingButton={canLog}
-        header={
-          <View style={styles.header}>
-            <ReadOnlyBanner />
-            <StatusTiles />
-            <ConnectionNotice />
-            <FailedEntriesBanner />
-            {hasEntries && (
-              <EntryFilterBar filter={filter} onChange={setFilter} />
-            )}
-          </View>
-        }
-        emptyState={
-          <EmptyFeed
-            isFiltered={isFiltered}
-            onClearFilter={() => setFilter({})}
-          />
-        }
-      />
+      {hasEntries ? (
+        <EntryList
+          ref={listRef}
+          history={history}
+          hasFloatingButton={canLog}
+          header={overview}
+          emptyState={emptyFeed}
+        />
+      ) : (
+        <>
+          {overview}
+          {emptyFeed}
+        </>
+      )}
     </Screen>
   );
 }
@@ -93,5 +97,5 @@ export function HomeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm },
+  overview: { gap: SPACING.sm },
 });

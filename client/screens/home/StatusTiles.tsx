@@ -14,16 +14,17 @@ import { useNestAccess } from "@/hooks/useNestAccess";
 import { useNow } from "@/hooks/useNow";
 import { selectTileTrackers } from "@/lib/entries/selectTileTrackers";
 import { joinCaption } from "@/lib/joinCaption";
+import { preventWrapping } from "@/lib/preventWrapping";
 import { getZonedDay, getZonedDayStart } from "@/lib/time/zonedDays";
 
 export function StatusTiles(): ReactNode {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
-  const { nest, activeTrackers } = useNest();
+  const { nest, activeTrackers, subjectsById } = useNest();
   const { entriesByTrackerId } = useEntryView();
   const { isReadOnly } = useNestAccess();
   const { logTracker } = useLogging();
-  const { getShortAuthorName, getTrackerTitle } = useEntryLabels();
+  const { getShortAuthorName } = useEntryLabels();
   const {
     formatClockTime,
     formatDayHeading,
@@ -64,7 +65,7 @@ export function StatusTiles(): ReactNode {
       caption: joinCaption(
         getShortAuthorName(lastEntry),
         formatEntryValue(lastEntry, tracker.unit) ??
-          describeCompletions(tracker.id, time),
+          preventWrapping(describeCompletions(tracker.id, time)),
       ),
     };
   }
@@ -75,7 +76,8 @@ export function StatusTiles(): ReactNode {
         <StatusTile
           key={tracker.id}
           tracker={tracker}
-          title={getTrackerTitle(tracker)}
+          title={tracker.name}
+          subjectName={subjectsById.get(tracker.subjectId ?? "")?.name}
           {...describeStatus(tracker, entriesByTrackerId.get(tracker.id)?.[0])}
           onPress={() =>
             navigation.navigate("TrackerDetail", { trackerId: tracker.id })

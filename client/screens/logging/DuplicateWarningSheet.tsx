@@ -5,6 +5,7 @@ import type { Tracker } from "@/api/types";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { TrackerIcon } from "@/components/TrackerIcon";
 import { useFormatter } from "@/hooks/useFormatter";
+import { preventWrapping } from "@/lib/preventWrapping";
 import { MINUTE_MS } from "@/lib/time/durations";
 import { getZonedDay } from "@/lib/time/zonedDays";
 
@@ -43,7 +44,9 @@ export function DuplicateWarningSheet({
   if (!first) return null;
 
   function describeAuthor({ authorName, occurredAt }: RecentEntry): string {
-    const relativeTime = formatRelativeTime(Date.parse(occurredAt), now);
+    const relativeTime = preventWrapping(
+      formatRelativeTime(Date.parse(occurredAt), now),
+    );
     return authorName === null
       ? t("duplicate.loggedByYou", { relativeTime })
       : t("duplicate.loggedBy", { name: authorName, relativeTime });

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Tracker } from "@/api/types";
-import { SegmentedControl } from "@/components/SegmentedControl";
 import { TextField } from "@/components/TextField";
 import { LIMITS } from "@/constants/limits";
 import type { ValueInput } from "@/lib/entries/entryValue";
 import { NumberInput } from "@/screens/logging/NumberInput";
+import { YesNoInput } from "@/screens/logging/YesNoInput";
 
 interface EntryValueInputProps {
   tracker: Pick<Tracker, "name" | "kind" | "unit" | "color">;
@@ -22,7 +22,7 @@ interface EntryValueInputProps {
 
 /** The input for a tracker's kind. A completion has none. */
 export function EntryValueInput(props: EntryValueInputProps): ReactNode {
-  const { t } = useTranslation(["logging", "common"]);
+  const { t } = useTranslation("logging");
   const {
     tracker,
     value,
@@ -41,7 +41,7 @@ export function EntryValueInput(props: EntryValueInputProps): ReactNode {
       return (
         <TextField
           label={tracker.name}
-          isLabelHidden={isInline}
+          isLabelHidden
           placeholder={t("form.textPlaceholder")}
           value={value}
           onChangeText={onChange}
@@ -52,16 +52,6 @@ export function EntryValueInput(props: EntryValueInputProps): ReactNode {
         />
       );
     case "yesno":
-      return (
-        <SegmentedControl
-          label={tracker.name}
-          options={[
-            { value: "yes", label: t("common:yes") },
-            { value: "no", label: t("common:no") },
-          ]}
-          value={value}
-          onChange={onChange}
-        />
-      );
+      return <YesNoInput {...props} />;
   }
 }

@@ -64,7 +64,7 @@ export function NumberInput({
               aria-hidden
               allowFontScaling={false}
               numberOfLines={1}
-              style={[digitStyle, styles.sizer]}
+              style={[digitStyle, styles.sizer, isLarge && styles.largeSizer]}
             >
               {value || PLACEHOLDER}
             </AppText>
@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.input,
     borderRadius: RADII.input,
   },
-  tallField: { minHeight: 72 },
+  tallField: { minHeight: 76 },
   counterweight: { width: SIZES.touchTarget },
   number: {
     flex: 1,
@@ -140,12 +140,14 @@ const styles = StyleSheet.create({
   inputFrame: { flexShrink: 1, minWidth: SIZES.touchTarget },
   digits: { fontFamily: FONTS.bold, fontSize: 28, textAlign: "center" },
   largeDigits: { fontSize: 56 },
+
   sizer: {
     opacity: 0,
-    lineHeight: undefined,
+    lineHeight: 36,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
+  largeSizer: { lineHeight: 68 },
   input: { position: "absolute", width: "100%", height: "100%", padding: 0 },
   unit: { maxWidth: "50%" },
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 
 import { buildEntry } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
@@ -34,16 +34,6 @@ export async function renderNest(contents = {}, options = {}) {
   const app = await renderApp({ server: new FakeServer(contents), ...options });
   await advanceTime(100);
   return app;
-}
-
-export async function pressControl(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(10);
-}
-
-export async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(10);
 }
 
 export function listStoredEntries(server) {

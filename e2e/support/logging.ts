@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 import { MINUTE_MS } from "@/lib/time/durations";
 
@@ -16,4 +16,17 @@ export async function pressInQuickLog(
 
 export function getPastTimestamp(minutesAgo: number): string {
   return new Date(Date.now() - minutesAgo * MINUTE_MS).toISOString();
+}
+
+/** The texts of `rows` from top to bottom. FlashList recycles its rows, so the DOM order can differ. */
+export function readRowTexts(rows: Locator): Promise<string[]> {
+  return rows.evaluateAll((elements) =>
+    elements
+      .sort(
+        (first, second) =>
+          first.getBoundingClientRect().top -
+          second.getBoundingClientRect().top,
+      )
+      .map((element) => element.textContent ?? ""),
+  );
 }

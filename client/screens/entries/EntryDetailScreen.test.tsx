@@ -6,10 +6,9 @@ import {
   buildPastEntry,
   installFakeClock,
   listStoredEntries,
-  pressControl,
   renderNest,
-  typeText,
 } from "@/testing/loggingHelpers";
+import { fillField, pressControl } from "@/testing/userActions";
 
 const BOTTLE = buildTracker({ name: "Bottle", kind: "number", unit: "ml" });
 
@@ -80,7 +79,7 @@ describe("editing", () => {
     const { server } = await openEntry({ note: "Sleepy" });
     await pressControl("Edit entry");
 
-    await typeText("Bottle, ml", "130");
+    await fillField("Bottle, ml", "130");
     await pressControl("Save");
 
     expect(
@@ -94,7 +93,7 @@ describe("editing", () => {
     });
     await pressControl("Edit entry");
 
-    await typeText("Note", "First bottle");
+    await fillField("Note", "First bottle");
     await pressControl("Save");
 
     expect(listStoredEntries(server)).toMatchObject([{ note: "First bottle" }]);

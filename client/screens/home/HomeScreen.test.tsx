@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { useCalendars } from "expo-localization";
 
 import * as entryRowModule from "@/components/EntryRow";
@@ -14,9 +14,10 @@ import {
   buildPastEntry,
   installFakeClock,
   listStoredEntries,
-  pressControl,
   renderNest,
 } from "@/testing/loggingHelpers";
+import { startDevice } from "@/testing/startDevice";
+import { pressControl } from "@/testing/userActions";
 
 const MINUTES_PER_DAY = 24 * 60;
 const BY_SAM = { authorUserId: "user-2", authorName: "Sam" };
@@ -24,9 +25,15 @@ const BY_SAM = { authorUserId: "user-2", authorName: "Sam" };
 installFakeClock();
 afterEach(() => jest.restoreAllMocks());
 
+/** FlashList recycles its rows, so their order in the tree can differ from their order in the list. */
+function getListIndex(element) {
+  return element.props.index ?? getListIndex(element.parent);
+}
+
 function getRowLabels() {
   return screen
     .queryAllByLabelText(/^Feed, (Alex|Sam|Noor)/)
+    .sort((first, second) => getListIndex(first) - getListIndex(second))
     .map(({ props }) => props.accessibilityLabel);
 }
 
@@ -37,7 +44,7 @@ describe("feed", () => {
 
     await pressControl("Create a tracker");
 
-    expect(navigation.getState().routes.at(-1).name).toBe("TrackerEditor");
+    expect(navigation.getCurrentRoute().name).toBe("TrackerEditor");
   });
 
   it("lists entries under their days", async () => {
@@ -136,6 +143,23 @@ describe("feed", () => {
     await pressControl("Try again");
 
     expect(getRowLabels()).toHaveLength(2);
+  });
+
+  it("loads older entries when the connection returns", async () => {
+    const server = new FakeServer({
+      entries: [buildPastEntry(5), buildPastEntry(200 * MINUTES_PER_DAY)],
+    });
+    const { services } = await startDevice(server);
+    server.isOnline = false;
+    await renderNest({}, { server, services });
+    expect(
+      screen.getByText("Older entries load when you’re back online."),
+    ).toBeVisible();
+
+    server.isOnline = true;
+    await advanceTime(5_000);
+
+    await waitFor(() => expect(getRowLabels()).toHaveLength(2));
   });
 
   it("marks both entries that are within the minimum interval", async () => {

@@ -7,10 +7,9 @@ import {
   failOutboxWrites,
   installFakeClock,
   listStoredEntries,
-  pressControl,
   renderNest,
-  typeText,
 } from "@/testing/loggingHelpers";
+import { fillField, pressControl } from "@/testing/userActions";
 
 const BOTTLE = buildTracker({
   id: "bottle",
@@ -78,7 +77,7 @@ describe("Quick Log", () => {
     await pressControl("Quick log");
     await pressControl("Log Feed with details");
 
-    await typeText("Note", " Half a bowl ");
+    await fillField("Note", " Half a bowl ");
     await pressControl("15 min ago", "radio");
     await pressControl("Save");
 
@@ -98,7 +97,7 @@ describe("entry form", () => {
   ])("disables Save for %s", async (text, message) => {
     await openBottleForm();
 
-    await typeText("Bottle, ml", text);
+    await fillField("Bottle, ml", text);
 
     expect(screen.getByText(message)).toBeVisible();
     expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
@@ -107,8 +106,8 @@ describe("entry form", () => {
   it("stores 2.75 after 2,5 is changed to 2,75", async () => {
     const { server } = await openBottleForm();
 
-    await typeText("Bottle, ml", "2,5");
-    await typeText("Bottle, ml", "2,75");
+    await fillField("Bottle, ml", "2,5");
+    await fillField("Bottle, ml", "2,75");
     await pressControl("Save");
 
     expect(listStoredEntries(server)).toMatchObject([{ valueNumber: 2.75 }]);
@@ -117,7 +116,7 @@ describe("entry form", () => {
   it("shows 37.85 unrounded in the tile and the feed", async () => {
     await openBottleForm();
 
-    await typeText("Bottle, ml", "37.85");
+    await fillField("Bottle, ml", "37.85");
     await pressControl("Save");
 
     expect(screen.getByText("You · 37.85 ml")).toBeVisible();
@@ -127,7 +126,7 @@ describe("entry form", () => {
   it("enters a negative number with the sign button", async () => {
     const { server } = await openBottleForm();
 
-    await typeText("Bottle, ml", "5");
+    await fillField("Bottle, ml", "5");
     await pressControl("Switch between plus and minus");
     await pressControl("Save");
 
@@ -175,7 +174,7 @@ describe("entry form", () => {
 
   it("makes one entry when Save is pressed twice", async () => {
     const { server } = await openBottleForm();
-    await typeText("Bottle, ml", "120");
+    await fillField("Bottle, ml", "120");
 
     await pressTwice("Save");
 
@@ -184,7 +183,7 @@ describe("entry form", () => {
 
   it("keeps the input when the save fails", async () => {
     const { services } = await openBottleForm();
-    await typeText("Bottle, ml", "120");
+    await fillField("Bottle, ml", "120");
     failOutboxWrites(services);
 
     await pressControl("Save");
@@ -195,7 +194,7 @@ describe("entry form", () => {
 
   it("asks before discarding the input", async () => {
     await openBottleForm();
-    await typeText("Bottle, ml", "120");
+    await fillField("Bottle, ml", "120");
 
     await pressControl("Close");
     await pressControl("Keep editing");
@@ -283,7 +282,7 @@ describe("routines", () => {
   it("logs the trackers that are not archived as one run", async () => {
     const { server } = await openRoutineForm();
 
-    await typeText("Bottle, ml", "120");
+    await fillField("Bottle, ml", "120");
     await pressControl("Save");
 
     const [first, second] = listStoredEntries(server);
@@ -300,7 +299,7 @@ describe("routines", () => {
 
   it("removes the whole run with one undo", async () => {
     const { server } = await openRoutineForm();
-    await typeText("Bottle, ml", "120");
+    await fillField("Bottle, ml", "120");
     await pressControl("Save");
 
     await pressControl("Undo");

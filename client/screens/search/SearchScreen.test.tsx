@@ -6,8 +6,8 @@ import {
   buildPastEntry,
   installFakeClock,
   renderNest,
-  typeText,
 } from "@/testing/loggingHelpers";
+import { fillField } from "@/testing/userActions";
 
 installFakeClock();
 
@@ -26,7 +26,7 @@ function openSearch(params) {
 }
 
 async function searchEntries(text) {
-  await typeText("Search entries", text);
+  await fillField("Search entries", text);
   await advanceTime(200);
   await advanceTime(100);
 }

@@ -6,6 +6,7 @@ import type { ComponentType } from "react";
 
 import { App } from "@/App";
 import { i18n } from "@/locales/i18n";
+import { connectReminders } from "@/reminders/connectReminders";
 import type { Services } from "@/services/types";
 import { AppRuntime } from "@/stores/AppRuntime";
 import { connectWidgets } from "@/widgets/connectWidgets";
@@ -18,6 +19,7 @@ export function registerApp(
   const runtime = new AppRuntime(services, {
     getLanguage: () => i18n.language,
   });
+  connectReminders(runtime, services);
   connectWidgets(runtime, services);
   void preventAutoHideAsync();
   registerRootComponent(() => (

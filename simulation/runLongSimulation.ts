@@ -55,6 +55,15 @@ async function main(): Promise<void> {
 
   const cluster = await ScratchCluster.create();
   let server: ApiServer | undefined;
+  const stopServers = async () => {
+    await server?.killProcess();
+    await cluster.destroy();
+  };
+  // Both run in process groups of their own, which Ctrl-C does not reach.
+  process.once(
+    "SIGINT",
+    () => void stopServers().finally(() => process.exit(1)),
+  );
   try {
     server = await ApiServer.create(cluster.databaseUrl);
     const violationCount = await runRounds(
@@ -68,8 +77,7 @@ async function main(): Promise<void> {
     );
     process.exitCode = violationCount === 0 ? 0 : 1;
   } finally {
-    await server?.killProcess();
-    await cluster.destroy();
+    await stopServers();
   }
 }
 

@@ -13,6 +13,7 @@ import { RootNavigator } from "@/navigation/RootNavigator";
 import { LoggingProvider } from "@/providers/LoggingProvider";
 import { SyncNoticeSheet } from "@/screens/home/SyncNoticeSheet";
 import { LoggingSheets } from "@/screens/logging/LoggingSheets";
+import { ReminderResponses } from "@/screens/reminders/ReminderResponses";
 
 interface AppNavigationProps {
   /** Rendered beside the navigator, with access to navigation, sheets and toasts. */
@@ -35,6 +36,7 @@ export function AppNavigation({ children }: AppNavigationProps) {
           <RootNavigator />
           <LoggingSheets />
           <SyncNoticeSheet />
+          <ReminderResponses />
           {children}
         </OverlayProvider>
       </LoggingProvider>

@@ -8,6 +8,7 @@ import {
 } from "@/api/client";
 import type { Session, User } from "@/api/types";
 import type { Services } from "@/services/types";
+import { ReminderStore } from "@/stores/ReminderStore";
 import { clearCache, getCacheKey } from "@/sync/cache/cacheKeys";
 import { ServerClock } from "@/sync/ServerClock";
 import { SyncEngine } from "@/sync/SyncEngine";
@@ -16,6 +17,7 @@ import { tolerateFailure } from "@/sync/tolerateFailure";
 export interface ActiveSession extends Session {
   api: ApiClient;
   engine: SyncEngine;
+  reminders: ReminderStore;
 }
 
 export type SessionState =
@@ -121,20 +123,23 @@ export class AppRuntime {
           void tolerateFailure("clear the session", this.signOut("expired"));
       },
     });
+    const context = {
+      userId: user.id,
+      api,
+      storage,
+      photoFiles,
+      createId,
+      getNow: this.clock.getNow,
+      signal,
+    };
+    const reminders = new ReminderStore(context);
     const engine = new SyncEngine(
-      {
-        userId: user.id,
-        api,
-        storage,
-        photoFiles,
-        createId,
-        getNow: this.clock.getNow,
-        signal,
-      },
+      context,
       () => this.store.getState().session?.user.displayName ?? "",
     );
     await Promise.all([
       engine.load(),
+      tolerateFailure("read the cached reminders", reminders.load()),
       tolerateFailure(
         "clear other caches",
         clearCache(storage, getCacheKey(user.id, "")),
@@ -143,7 +148,7 @@ export class AppRuntime {
     if (!signal.aborted)
       this.store.setState({
         status: "signedIn",
-        session: { sessionToken, user, api, engine },
+        session: { sessionToken, user, api, engine, reminders },
       });
   }
 }

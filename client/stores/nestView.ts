@@ -61,7 +61,7 @@ function buildEntryView(cached: CachedNest, outbox: OutboxItem[]): EntryView {
 
 /** `null` until the nest's first load. */
 export function selectNestView(
-  state: SyncState,
+  state: Pick<SyncState, "cachedNests">,
   nestId: string,
 ): NestView | null {
   const metadata = state.cachedNests[nestId]?.metadata;
@@ -73,7 +73,7 @@ export function selectNestView(
 
 /** `null` until the nest's first load. */
 export function selectEntryView(
-  state: SyncState,
+  state: Pick<SyncState, "cachedNests" | "outbox">,
   nestId: string,
 ): EntryView | null {
   const cached = state.cachedNests[nestId];

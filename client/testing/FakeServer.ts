@@ -31,11 +31,16 @@ export class FakeServer {
   clockOffsetMs = 0;
   requests = [];
   entries = new Map();
+  reminders;
   snapshot;
   private revision = 0;
   private handlers = [];
 
-  constructor({ entries = [], ...snapshot }: Record<string, any> = {}) {
+  constructor({
+    entries = [],
+    reminders = [],
+    ...snapshot
+  }: Record<string, any> = {}) {
     this.snapshot = {
       nest: buildNest(),
       members: [buildMember()],
@@ -46,6 +51,7 @@ export class FakeServer {
       ...snapshot,
     };
     entries.forEach((entry) => this.putEntry(entry));
+    this.reminders = reminders;
     this.handleSyncRoutes();
   }
 
@@ -133,6 +139,7 @@ export class FakeServer {
   }
 
   private handleSyncRoutes() {
+    this.handle("GET /reminders", () => ({ reminders: this.reminders }));
     this.handle("GET /nests", () => ({
       nests: this.snapshot.nest ? [this.snapshot.nest] : [],
     }));

@@ -2,10 +2,13 @@ import { createServerBillingGateway } from "@/services/billingGateway";
 import { createSyncServices } from "@/testing/createTestRuntime";
 import { createTestWidgetBridge } from "@/testing/createTestWidgetBridge";
 
+import { createFakePushGateway } from "../../dev/fakes/pushGateway";
+
 export function createTestServices(session) {
   return {
     ...createSyncServices(session),
     appleSignIn: null,
+    backgroundTasks: { registerSyncTask: jest.fn(async () => {}) },
     createBillingGateway: createServerBillingGateway,
     DatePicker: jest.fn(() => null),
     deviceEvents: {
@@ -18,6 +21,7 @@ export function createTestServices(session) {
       printPdf: jest.fn(async (name) => ({ name })),
       shareFile: jest.fn(),
     },
+    pushGateway: createFakePushGateway(),
     textSharing: {
       shareText: jest.fn(async () => {}),
       copyText: jest.fn(async () => {}),

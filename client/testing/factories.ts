@@ -2,6 +2,7 @@ import type {
   Entry,
   Member,
   Nest,
+  Reminder,
   Session,
   Subject,
   Tracker,
@@ -99,4 +100,20 @@ export function buildSession(overrides: Partial<User> = {}): Session {
     ...overrides,
   };
   return { sessionToken: `token-of-${user.id}`, user };
+}
+
+export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
+  return {
+    id: "reminder-1",
+    nestId: "nest-1",
+    trackerId: "tracker-1",
+    userId: "user-1",
+    mode: "time",
+    time: "09:00",
+    weekdays: null,
+    overdueHours: null,
+    enabled: true,
+    createdAt: "2026-03-01T00:00:00.000Z",
+    ...overrides,
+  };
 }

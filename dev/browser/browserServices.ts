@@ -1,5 +1,6 @@
 import type { Services } from "@/services/types";
 
+import { createFakePushGateway } from "../fakes/pushGateway";
 import { BrowserDatePicker } from "./DatePicker";
 import { browserFileSharing } from "./fileSharing";
 import { createBrowserPhotoFiles } from "./photoFiles";
@@ -10,9 +11,11 @@ import { createBrowserWidgetBridge } from "./widgetBridge";
 /** Fakes for the device services that a browser lacks. */
 export function createBrowserServices(): Partial<Services> {
   return {
+    backgroundTasks: { registerSyncTask: async () => {} },
     DatePicker: BrowserDatePicker,
     fileSharing: browserFileSharing,
     photoFiles: createBrowserPhotoFiles(),
+    pushGateway: createFakePushGateway(),
     sessionStore: browserSessionStore,
     textSharing: browserTextSharing,
     widgetBridge: createBrowserWidgetBridge(),

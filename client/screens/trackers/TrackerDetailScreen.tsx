@@ -15,7 +15,9 @@ import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import type { ScreenProps } from "@/navigation/types";
 import { EntryList } from "@/screens/entries/EntryList";
+import { ConnectionNotice } from "@/screens/home/ConnectionNotice";
 import { TrackerCharts } from "@/screens/insights/TrackerCharts";
+import { TrackerReminders } from "@/screens/reminders/TrackerReminders";
 import { TrackerStatusCard } from "@/screens/trackers/TrackerStatusCard";
 
 export function TrackerDetailScreen({
@@ -67,7 +69,9 @@ export function TrackerDetailScreen({
         variant="tracker"
         header={
           <View style={styles.sections}>
+            <ConnectionNotice />
             <TrackerStatusCard tracker={tracker} />
+            {!tracker.archived && <TrackerReminders tracker={tracker} />}
             <TrackerCharts tracker={tracker} />
             <AppText
               role="heading"

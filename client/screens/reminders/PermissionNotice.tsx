@@ -1,0 +1,32 @@
+import BellOff from "lucide-react-native/icons/bell-off";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+
+import { Banner } from "@/components/Banner";
+import { useNotificationPermission } from "@/screens/reminders/useNotificationPermission";
+
+export function PermissionNotice() {
+  const { t } = useTranslation("reminders");
+  const { permission, requestPermission } = useNotificationPermission();
+  if (permission === undefined || permission === "granted") return null;
+
+  const action =
+    permission === "denied"
+      ? {
+          label: t("permission.openSettings"),
+          onPress: () => void Linking.openSettings(),
+        }
+      : {
+          label: t("permission.turnOn"),
+          onPress: () => void requestPermission(),
+        };
+  return (
+    <Banner
+      tone="warning"
+      icon={BellOff}
+      title={t("permission.title")}
+      message={t("permission.message")}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import Bell from "lucide-react-native/icons/bell";
+import { useTranslation } from "react-i18next";
+
+import { IconCircle } from "@/components/IconCircle";
+import { ListRow } from "@/components/ListRow";
+import { Toggle } from "@/components/Toggle";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useNow } from "@/hooks/useNow";
+import { useToast } from "@/hooks/useToast";
+import { getDueTime } from "@/lib/reminders/dueTime";
+import { useReminderSaving } from "@/screens/reminders/useReminderSaving";
+import { useReminderText } from "@/screens/reminders/useReminderText";
+import type { ReminderView } from "@/stores/reminderView";
+
+interface ReminderRowProps {
+  view: ReminderView;
+}
+
+export function ReminderRow({ view }: ReminderRowProps) {
+  const { reminder, tracker } = view;
+  const { t } = useTranslation("reminders");
+  const navigation = useNavigation();
+  const { describeRule, describeDueTime } = useReminderText();
+  const { showToast } = useToast();
+  const getErrorMessage = useErrorMessage();
+  const saving = useReminderSaving(reminder.id);
+  const now = useNow();
+  const title = describeRule(reminder);
+  const isEnabled = saving.isPending
+    ? saving.variables.enabled === true
+    : reminder.enabled;
+
+  function setEnabled(enabled: boolean): void {
+    const { trackerId, mode, time, weekdays, overdueHours } = reminder;
+    saving.mutate(
+      { trackerId, mode, time, weekdays, overdueHours, enabled },
+      {
+        onError: (error) =>
+          showToast({ tone: "error", message: getErrorMessage(error) }),
+      },
+    );
+  }
+
+  return (
+    <ListRow
+      leading={<IconCircle icon={Bell} color={tracker.color} />}
+      title={title}
+      subtitle={
+        isEnabled
+          ? describeDueTime(getDueTime(reminder, { ...view, now }), now)
+          : t("status.off")
+      }
+      onPress={() =>
+        navigation.navigate("ReminderEditor", { reminderId: reminder.id })
+      }
+      trailing={
+        <Toggle
+          label={t("toggle", { name: title })}
+          value={isEnabled}
+          disabled={saving.isPending}
+          onChange={setEnabled}
+        />
+      }
+    />
+  );
+}

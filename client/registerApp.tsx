@@ -9,6 +9,7 @@ import { i18n } from "@/locales/i18n";
 import { connectReminders } from "@/reminders/connectReminders";
 import type { Services } from "@/services/types";
 import { AppRuntime } from "@/stores/AppRuntime";
+import { connectImageCache } from "@/stores/connectImageCache";
 import { connectWidgets } from "@/widgets/connectWidgets";
 
 /** Called once by an entry point. `Overlay` is rendered above the navigator. */
@@ -19,6 +20,7 @@ export function registerApp(
   const runtime = new AppRuntime(services, {
     getLanguage: () => i18n.language,
   });
+  connectImageCache(runtime);
   connectReminders(runtime, services);
   connectWidgets(runtime, services);
   void preventAutoHideAsync();

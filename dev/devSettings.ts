@@ -5,7 +5,7 @@ export const DEV_SETTING_OPTIONS = {
   billingResult: ["success", "failure", "cancellation", "unreachable"],
   storePurchase: ["none", "restorable"],
   notificationPermission: ["granted", "denied"],
-  photoPermission: ["granted", "denied"],
+  cameraPermission: ["granted", "denied"],
   watch: [
     "inRange",
     "outOfRange",
@@ -26,6 +26,6 @@ export const useDevSettings = create<DevSettings>(() => ({
   billingResult: "success",
   storePurchase: "none",
   notificationPermission: "granted",
-  photoPermission: "granted",
+  cameraPermission: "granted",
   watch: "inRange",
 }));

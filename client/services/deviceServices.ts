@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { createAndroidWidgetBridge } from "@/services/androidWidgetBridge";
 import { deviceAppleSignIn } from "@/services/appleSignIn";
@@ -8,13 +8,16 @@ import { createServerBillingGateway } from "@/services/billingGateway";
 import { createId } from "@/services/createId";
 import { DeviceDatePicker } from "@/services/DatePicker";
 import { deviceEvents } from "@/services/deviceEvents";
+import { deviceDocumentPicker } from "@/services/documentPicker";
 import { deviceFileSharing } from "@/services/fileSharing";
 import { createIosWidgetBridge } from "@/services/iosWidgetBridge";
 import { devicePhotoFiles } from "@/services/photoFiles";
+import { devicePhotoSource } from "@/services/photoSource";
 import { devicePushGateway } from "@/services/pushGateway";
 import { secureSessionStore } from "@/services/sessionStore";
 import { deviceTextSharing } from "@/services/textSharing";
 import type { Services } from "@/services/types";
+import { DeviceViewfinder } from "@/services/Viewfinder";
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -25,12 +28,16 @@ export function createDeviceServices(apiUrl: string): Services {
     createId,
     DatePicker: DeviceDatePicker,
     deviceEvents,
+    documentPicker: deviceDocumentPicker,
     fileSharing: deviceFileSharing,
+    openSettings: () => Linking.openSettings(),
     photoFiles: devicePhotoFiles,
+    photoSource: devicePhotoSource,
     pushGateway: devicePushGateway,
     sessionStore: secureSessionStore,
     storage: AsyncStorage,
     textSharing: deviceTextSharing,
+    Viewfinder: DeviceViewfinder,
     widgetBridge:
       Platform.OS === "ios"
         ? createIosWidgetBridge()

@@ -1,5 +1,7 @@
 import { File, Paths } from "expo-file-system";
 
+import { createFormPart } from "@/services/createFormPart";
+
 /**
  * The JPEG files of photos that are not uploaded yet. They are addressed by id,
  * because iOS changes the document directory's path when the app is updated.
@@ -18,15 +20,14 @@ function getFile(photoId: string): File {
 
 export const devicePhotoFiles: PhotoFiles = {
   async save(photoId, sourceUri) {
-    await new File(sourceUri).copy(getFile(photoId));
+    await new File(sourceUri).copy(getFile(photoId), { overwrite: true });
   },
   getUri: (photoId) => getFile(photoId).uri,
   async createUploadForm(photoId) {
     const { uri, name } = getFile(photoId);
     const form = new FormData();
     form.append("id", photoId);
-    // React Native streams a part that has a `uri`; the DOM types do not declare that.
-    form.append("file", { uri, name, type: "image/jpeg" } as unknown as Blob);
+    form.append("file", createFormPart(uri, name, "image/jpeg"));
     return form;
   },
   async remove(photoId) {

@@ -1,6 +1,7 @@
 import { createServerBillingGateway } from "@/services/billingGateway";
 import { createSyncServices } from "@/testing/createTestRuntime";
 import { createTestWidgetBridge } from "@/testing/createTestWidgetBridge";
+import { createTestPhotoSource, TestViewfinder } from "@/testing/photoServices";
 
 import { createFakePushGateway } from "../../dev/fakes/pushGateway";
 
@@ -16,16 +17,20 @@ export function createTestServices(session) {
       onForegroundChange: jest.fn(() => () => {}),
       onReconnect: jest.fn(() => () => {}),
     },
+    documentPicker: { pickCsv: jest.fn(async () => null) },
     fileSharing: {
       writeCsv: jest.fn(async (name) => ({ name })),
       printPdf: jest.fn(async (name) => ({ name })),
       shareFile: jest.fn(),
     },
+    openSettings: jest.fn(async () => {}),
+    photoSource: createTestPhotoSource(),
     pushGateway: createFakePushGateway(),
     textSharing: {
       shareText: jest.fn(async () => {}),
       copyText: jest.fn(async () => {}),
     },
+    Viewfinder: TestViewfinder,
     widgetBridge: createTestWidgetBridge(),
   };
 }

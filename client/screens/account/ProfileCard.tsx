@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Avatar } from "@/components/Avatar";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { LIMITS } from "@/constants/limits";
@@ -11,6 +10,7 @@ import { SPACING } from "@/constants/theme";
 import { useRenameUser } from "@/hooks/useRenameUser";
 import { useSession } from "@/hooks/useSession";
 import { RenameSheet } from "@/screens/nest/RenameSheet";
+import { UserPhotoField } from "@/screens/photos/UserPhotoField";
 
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation("account");
@@ -21,7 +21,7 @@ export function ProfileCard(): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <Avatar name={name} size={80} />
+      <UserPhotoField />
       <View style={styles.text}>
         <AppText variant="title" align="center">
           {name}

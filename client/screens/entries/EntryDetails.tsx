@@ -22,6 +22,7 @@ import { EditEntrySheet } from "@/screens/entries/EditEntrySheet";
 import { EntryFacts } from "@/screens/entries/EntryFacts";
 import { EntrySummaryCard } from "@/screens/entries/EntrySummaryCard";
 import { FailedEntryActions } from "@/screens/entries/FailedEntryActions";
+import { EntryPhotos } from "@/screens/photos/EntryPhotos";
 import type { LocalEntry } from "@/sync/types";
 
 interface EntryDetailsProps {
@@ -89,6 +90,7 @@ export function EntryDetails({
           <AppText selectable>{entry.note}</AppText>
         </Card>
       )}
+      <EntryPhotos entry={entry} canEdit={canChange} />
       <EntryFacts entry={entry} />
       <ListGroup
         footer={

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Avatar } from "@/components/Avatar";
 import { Chip } from "@/components/Chip";
 import { ChipRow } from "@/components/ChipRow";
 import { MultiPickerSheet } from "@/components/MultiPickerSheet";
@@ -12,6 +11,8 @@ import { useNest } from "@/hooks/useNest";
 import { type EntryFilter, hasSelection } from "@/lib/entries/entryFilter";
 import { joinCaption } from "@/lib/joinCaption";
 import { joinLabels } from "@/lib/joinLabels";
+import { MemberAvatar } from "@/screens/photos/MemberAvatar";
+import { SubjectAvatar } from "@/screens/subjects/SubjectAvatar";
 
 const FIELDS = ["subjectIds", "trackerIds", "authorUserIds"] as const;
 type Field = (typeof FIELDS)[number];
@@ -35,7 +36,7 @@ function useFilterOptions(): Record<Field, PickerOption<string>[]> {
         value: subject.id,
         label: subject.name,
         description: subject.archived ? t("filters.archived") : undefined,
-        leading: <Avatar name={subject.name} />,
+        leading: <SubjectAvatar subject={subject} />,
       }),
     ),
     trackerIds: [...activeTrackers, ...trackers.filter(isArchived)].map(
@@ -54,7 +55,7 @@ function useFilterOptions(): Record<Field, PickerOption<string>[]> {
       label: member.displayName,
       description:
         member.status === "removed" ? t("filters.formerMember") : undefined,
-      leading: <Avatar name={member.displayName} />,
+      leading: <MemberAvatar member={member} />,
     })),
   };
 }

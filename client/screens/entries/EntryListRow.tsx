@@ -8,6 +8,8 @@ import { joinCaption } from "@/lib/joinCaption";
 import { DAY_MS } from "@/lib/time/durations";
 import { useDuplicateOf } from "@/screens/entries/useDuplicateOf";
 import { useEntryTracker } from "@/screens/entries/useEntryTracker";
+import { EntryThumbnails } from "@/screens/photos/EntryThumbnails";
+import { hasPhotos } from "@/screens/photos/useEntryPhotos";
 import type { LocalEntry } from "@/sync/types";
 
 /** `feed` and `tracker` rows are below a day heading; a `dated` row names its own day. */
@@ -59,6 +61,9 @@ export function EntryListRow({
       value={formatEntryValue(entry, tracker.unit)}
       note={entry.note}
       status={entry.syncState ?? (isDuplicate ? "duplicate" : undefined)}
+      thumbnails={
+        hasPhotos(entry) && <EntryThumbnails key={entry.id} entry={entry} />
+      }
       position={position}
       isIconHidden={isTrackerRow}
       onPress={() => onPress(entry.id)}

@@ -19,6 +19,8 @@ interface EntryFormSheetProps<Values extends FieldValues> {
   subtitle?: string;
   leading: ReactNode;
   isSaveDisabled?: boolean;
+  /** Input outside `form` that closing would discard. */
+  hasOtherInput?: boolean;
   /** Any conflict that this returns must be confirmed before `onSave` is called. */
   findConflicts?: (values: Values) => IntervalConflict[];
   /** If it rejects, the sheet stays open with its input. */
@@ -31,6 +33,7 @@ interface EntryFormSheetProps<Values extends FieldValues> {
 export function EntryFormSheet<Values extends FieldValues>({
   form,
   isSaveDisabled = false,
+  hasOtherInput = false,
   findConflicts,
   onSave,
   onClose,
@@ -61,7 +64,9 @@ export function EntryFormSheet<Values extends FieldValues>({
     <>
       <Sheet
         {...headerProps}
-        onClose={() => (isDirty ? setIsDiscardOpen(true) : onClose())}
+        onClose={() =>
+          isDirty || hasOtherInput ? setIsDiscardOpen(true) : onClose()
+        }
         footer={
           <>
             {hasSaveFailed && (

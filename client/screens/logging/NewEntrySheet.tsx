@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Tracker } from "@/api/types";
 import { TrackerIcon } from "@/components/TrackerIcon";
+import { LIMITS } from "@/constants/limits";
 import { useTrackerEntries } from "@/hooks/useEntries";
 import { useEntryCreation } from "@/hooks/useEntryCreation";
 import { useEntryLabels } from "@/hooks/useEntryLabels";
@@ -18,6 +19,12 @@ import {
 import { EntryFields } from "@/screens/logging/EntryFields";
 import { EntryFormSheet } from "@/screens/logging/EntryFormSheet";
 import { IntervalNotice } from "@/screens/logging/IntervalNotice";
+import {
+  type DraftPhoto,
+  storeDraftPhotos,
+} from "@/screens/photos/draftPhotos";
+import { PhotoField } from "@/screens/photos/PhotoField";
+import { usePhotoPicker } from "@/screens/photos/usePhotoPicker";
 import type { EntryDraft } from "@/sync/outbox/EntryCommands";
 
 interface NewEntrySheetProps {
@@ -30,22 +37,29 @@ export function NewEntrySheet({
   onClose,
 }: NewEntrySheetProps): ReactNode {
   const { t } = useTranslation("logging");
+  const { createId, photoFiles } = useServices();
   const { clock } = useRuntime();
   const { describeLastEntry, getTrackerTitle } = useEntryLabels();
   const { findConflicts, saveEntries } = useEntryCreation();
   const [lastEntry] = useTrackerEntries(tracker.id);
   const caption = describeLastEntry(lastEntry, useNow());
   // With one id for the form, a repeated save makes one entry.
-  const [entryId] = useState(useServices().createId);
+  const [entryId] = useState(createId);
   const form = useForm<EntryFormValues>({
     mode: "onChange",
     defaultValues: { value: "", time: CURRENT_TIME_INPUT, note: "" },
+  });
+  const [photos, setPhotos] = useState<DraftPhoto[]>([]);
+  const picker = usePhotoPicker({
+    maxCount: LIMITS.photosPerEntry - photos.length,
+    onPick: (drafts) => setPhotos((current) => [...current, ...drafts]),
   });
 
   function buildDraft(values: EntryFormValues): EntryDraft {
     return {
       id: entryId,
       trackerId: tracker.id,
+      photos,
       ...buildEntryContent(tracker.kind, values, clock.getNow()),
     };
   }
@@ -56,12 +70,19 @@ export function NewEntrySheet({
       title={getTrackerTitle(tracker)}
       subtitle={lastEntry ? t("form.lastEntry", { caption }) : caption}
       leading={<TrackerIcon tracker={tracker} />}
+      isSaveDisabled={picker.isPreparing}
+      hasOtherInput={photos.length > 0}
       findConflicts={(values) => findConflicts([buildDraft(values)])}
-      onSave={(values) => saveEntries([buildDraft(values)], tracker.name)}
+      onSave={(values) =>
+        storeDraftPhotos(photoFiles, photos, () =>
+          saveEntries([buildDraft(values)], tracker.name),
+        )
+      }
       onClose={onClose}
     >
       <IntervalNotice control={form.control} tracker={tracker} />
       <EntryFields control={form.control} tracker={tracker} autoFocus />
+      <PhotoField picker={picker} photos={photos} onChange={setPhotos} />
     </EntryFormSheet>
   );
 }

@@ -4,7 +4,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Member } from "@/api/types";
-import { Avatar } from "@/components/Avatar";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
@@ -12,6 +11,7 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { useNest } from "@/hooks/useNest";
 import { useNestMutation } from "@/hooks/useNestMutation";
 import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
+import { MemberAvatar } from "@/screens/photos/MemberAvatar";
 
 interface MemberActionsSheetProps {
   member: Member;
@@ -64,7 +64,7 @@ export function MemberActionsSheet({
     <Sheet
       title={name}
       subtitle={t("joined", { date: formatDate(Date.parse(member.joinedAt)) })}
-      leading={<Avatar name={name} />}
+      leading={<MemberAvatar member={member} />}
       onClose={onClose}
     >
       <ListGroup>

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Member } from "@/api/types";
-import { Avatar } from "@/components/Avatar";
 import { BackHeader } from "@/components/BackHeader";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
@@ -15,6 +14,7 @@ import { InviteButton } from "@/screens/members/InviteButton";
 import { MemberActionsSheet } from "@/screens/members/MemberActionsSheet";
 import { OpenInvites } from "@/screens/members/OpenInvites";
 import { LeaveNestRow } from "@/screens/nest/LeaveNestRow";
+import { MemberAvatar } from "@/screens/photos/MemberAvatar";
 
 export function MembersScreen(): ReactNode {
   const { t } = useTranslation("members");
@@ -31,7 +31,7 @@ export function MembersScreen(): ReactNode {
     return (
       <ListRow
         key={userId}
-        leading={<Avatar name={name} />}
+        leading={<MemberAvatar member={member} />}
         title={isViewer ? t("nameOfViewer", { name }) : name}
         subtitle={t(`roles.${role}`)}
         onPress={

@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 
 import { AppPressable } from "@/components/AppPressable";
 import { AppText } from "@/components/AppText";
-import { Avatar } from "@/components/Avatar";
 import { Card } from "@/components/Card";
 import { SPACING } from "@/constants/theme";
 import { useActiveMembers } from "@/hooks/useActiveMembers";
@@ -15,6 +14,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { getZoneCity } from "@/lib/timeZones";
 import { InviteButton } from "@/screens/members/InviteButton";
 import { NestSwitcherSheet } from "@/screens/nest/NestSwitcherSheet";
+import { MemberAvatar } from "@/screens/photos/MemberAvatar";
 
 const MAX_AVATAR_COUNT = 4;
 
@@ -49,7 +49,7 @@ export function NestSummaryCard(): ReactNode {
       <View style={[styles.row, styles.memberRow]}>
         <View style={styles.row}>
           {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
-            <Avatar key={member.userId} name={member.displayName} />
+            <MemberAvatar key={member.userId} member={member} />
           ))}
         </View>
         {isOwner && (

@@ -1,12 +1,31 @@
+import { StyleSheet, View } from "react-native";
+
 import type { Subject } from "@/api/types";
 import { IconCircle } from "@/components/IconCircle";
 import { SUBJECT_STYLES } from "@/constants/subjectTypes";
+import { RADII } from "@/constants/theme";
+import { PhotoImage } from "@/screens/photos/PhotoImage";
 
 interface SubjectAvatarProps {
-  subject: Pick<Subject, "type">;
+  subject: Pick<Subject, "type" | "photoId">;
   size?: number;
+  /** The file of a photo that is not uploaded yet. */
+  photoUri?: string;
 }
 
-export function SubjectAvatar({ subject, size }: SubjectAvatarProps) {
-  return <IconCircle {...SUBJECT_STYLES[subject.type]} size={size} />;
+export function SubjectAvatar({
+  subject: { type, photoId },
+  size,
+  photoUri,
+}: SubjectAvatarProps) {
+  return (
+    <View aria-hidden style={styles.circle}>
+      <IconCircle {...SUBJECT_STYLES[type]} size={size} />
+      {photoId && <PhotoImage photo={{ id: photoId, uri: photoUri }} />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  circle: { overflow: "hidden", borderRadius: RADII.pill },
+});

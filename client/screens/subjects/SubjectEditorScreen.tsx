@@ -2,9 +2,7 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import type { Subject } from "@/api/types";
 import { Button } from "@/components/Button";
 import { EditorScreen } from "@/components/EditorScreen";
 import { FormSection } from "@/components/FormSection";
@@ -15,21 +13,24 @@ import { SUBJECT_TYPES } from "@/constants/subjectTypes";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
-import { useNestMutation } from "@/hooks/useNestMutation";
 import { useServices } from "@/hooks/useServices";
 import { validateRequiredText } from "@/lib/validation";
 import type { ScreenProps } from "@/navigation/types";
+import { ProfilePhotoField } from "@/screens/photos/ProfilePhotoField";
+import { usePhotoPicker } from "@/screens/photos/usePhotoPicker";
 import { DeleteSubjectSheet } from "@/screens/subjects/DeleteSubjectSheet";
 import { SubjectAvatar } from "@/screens/subjects/SubjectAvatar";
-
-type SubjectFields = Pick<Subject, "type" | "name">;
+import {
+  type SubjectFields,
+  useSubjectSaving,
+} from "@/screens/subjects/useSubjectSaving";
 
 export function SubjectEditorScreen({
   navigation,
   route,
 }: ScreenProps<"SubjectEditor">) {
   const { t } = useTranslation("subjects");
-  const { nest, subjectsById } = useNest();
+  const { subjectsById } = useNest();
   const { canManage } = useNestAccess();
   const { createId } = useServices();
   const getErrorMessage = useErrorMessage();
@@ -40,25 +41,25 @@ export function SubjectEditorScreen({
   >("none");
 
   const { control, formState, handleSubmit } = useForm<SubjectFields>({
-    defaultValues: { type: subject?.type ?? "pet", name: subject?.name ?? "" },
+    defaultValues: {
+      type: subject?.type ?? "pet",
+      name: subject?.name ?? "",
+      photo: subject?.photoId ? { id: subject.photoId } : null,
+    },
   });
   const { field: type } = useController({ control, name: "type" });
-  const saving = useNestMutation((api, fields: SubjectFields) =>
-    subject
-      ? api.patch("/subjects/{subjectId}", {
-          path: { subjectId },
-          body: fields,
-        })
-      : api.post("/subjects", {
-          body: { ...fields, id: subjectId, nestId: nest.id },
-        }),
-  );
+  const { field: photo } = useController({ control, name: "photo" });
+  const picker = usePhotoPicker({
+    maxCount: 1,
+    onPick: ([draft]) => photo.onChange(draft),
+  });
+  const saving = useSubjectSaving(subjectId, subject);
 
   return (
     <EditorScreen
       title={t(subject ? "editor.editTitle" : "editor.newTitle")}
       isDirty={formState.isDirty}
-      isSaving={saving.isPending}
+      isSaving={saving.isPending || picker.isPreparing}
       isDone={saving.isSuccess || deletionStep === "deleted"}
       error={saving.error ? getErrorMessage(saving.error) : undefined}
       onSave={handleSubmit((values) =>
@@ -70,9 +71,18 @@ export function SubjectEditorScreen({
           : () => navigation.popTo("AddTrackers", { subjectId })
       }
     >
-      <View style={styles.picture}>
-        <SubjectAvatar subject={{ type: type.value }} size={96} />
-      </View>
+      <ProfilePhotoField
+        picker={picker}
+        hasPhoto={photo.value !== null}
+        isSaving={saving.isPending && photo.value !== null}
+        onRemove={() => photo.onChange(null)}
+      >
+        <SubjectAvatar
+          subject={{ type: type.value, photoId: photo.value?.id ?? null }}
+          photoUri={photo.value?.uri}
+          size={96}
+        />
+      </ProfilePhotoField>
       <FormSection label={t("editor.type")}>
         <SegmentedControl
           label={t("editor.type")}
@@ -113,7 +123,3 @@ export function SubjectEditorScreen({
     </EditorScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { alignItems: "center" },
-});

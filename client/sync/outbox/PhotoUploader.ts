@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 
 import { isRejection } from "@/api/errors";
+import { UPLOAD_TIMEOUT_MS } from "@/constants/timing";
 import { omitKey } from "@/sync/omitKey";
 import type { Delivery } from "@/sync/outbox/Delivery";
 import type { ItemOfType } from "@/sync/outbox/items";
@@ -9,8 +10,6 @@ import { selectUploadableItems } from "@/sync/outbox/selectBatch";
 import type { SyncContext } from "@/sync/types";
 
 const MAX_CONCURRENT_UPLOADS = 2;
-/** The usual request timeout is too short for a megabyte on a slow network. */
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** Uploads the photos of entries that the server already has. */
 export class PhotoUploader {

@@ -1,0 +1,80 @@
+import { Portal } from "@gorhom/portal";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useEffect, useId } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { HeaderBar } from "@/components/HeaderBar";
+import { IconButton } from "@/components/IconButton";
+import { Toast } from "@/components/overlay/Toast";
+import { useSheetStack } from "@/components/overlay/useSheetStack";
+import { ThemeProvider } from "@/components/ThemeProvider";
+import { SIZES, THEMES } from "@/constants/theme";
+
+interface FullScreenOverlayProps {
+  title: string;
+  headerAction?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const FADE_DURATION_MS = 160;
+
+function OverlayPanel({
+  title,
+  headerAction,
+  onClose,
+  children,
+}: FullScreenOverlayProps): ReactNode {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const isTopmost = useSheetStack(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isTopmost}
+      aria-hidden={!isTopmost}
+      onAccessibilityEscape={onClose}
+      entering={FadeIn.duration(FADE_DURATION_MS)}
+      exiting={FadeOut.duration(FADE_DURATION_MS)}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.panel,
+        { paddingTop: top, paddingBottom: bottom },
+      ]}
+    >
+      <HeaderBar
+        title={title}
+        leading={<IconButton icon={X} label={t("close")} onPress={onClose} />}
+        trailing={headerAction}
+      />
+      {children}
+      <View style={[styles.toast, { top: top + SIZES.header }]}>
+        {isTopmost && <Toast />}
+      </View>
+    </Animated.View>
+  );
+}
+
+/** A dark layer above the screens and any open sheet, in both themes. */
+export function FullScreenOverlay(props: FullScreenOverlayProps): ReactNode {
+  // The portal host renders its nodes as an array.
+  const key = useId();
+  return (
+    <Portal>
+      <ThemeProvider key={key} preference="dark">
+        <OverlayPanel {...props} />
+      </ThemeProvider>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { backgroundColor: THEMES.dark.colors.background },
+  toast: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
+});

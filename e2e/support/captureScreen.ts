@@ -5,8 +5,12 @@ import type { Page } from "@playwright/test";
 import { ROOT_DIRECTORY } from "../../scripts/paths";
 import { emulateScreen, SMALL_SCREEN, STANDARD_SCREEN } from "./phoneScreens";
 
-const LANGUAGE = process.env.SCREENSHOT_LANGUAGE ?? "en";
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots", LANGUAGE);
+export const SCREENSHOT_LANGUAGE = process.env.SCREENSHOT_LANGUAGE ?? "en";
+const OUTPUT_DIRECTORY = path.join(
+  ROOT_DIRECTORY,
+  "screenshots",
+  SCREENSHOT_LANGUAGE,
+);
 // A skeleton or spinner never stops moving, so the number of attempts is bounded.
 const MAX_ATTEMPT_COUNT = 6;
 const ATTEMPT_INTERVAL_MS = 120;
@@ -36,7 +40,7 @@ async function saveStableScreenshot(
  * The language changes only for the capture, so that tests find elements by their English text.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  await changeLanguage(page, LANGUAGE);
+  await changeLanguage(page, SCREENSHOT_LANGUAGE);
   for (const screen of [STANDARD_SCREEN, SMALL_SCREEN]) {
     await emulateScreen(page, screen);
     for (const colorScheme of ["light", "dark"] as const) {
@@ -48,4 +52,20 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.emulateMedia({ colorScheme: "light" });
   await emulateScreen(page, STANDARD_SCREEN);
   await changeLanguage(page, "en");
+}
+
+/** Saves the full height of a page that the server renders, in both color schemes and sizes. */
+export async function captureWebPage(page: Page, name: string): Promise<void> {
+  await page.evaluate(() => document.fonts.ready);
+  for (const { viewport } of [STANDARD_SCREEN, SMALL_SCREEN]) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ["light", "dark"] as const) {
+      await page.emulateMedia({ colorScheme });
+      const fileName = `${name}.${viewport.width}.${colorScheme}.png`;
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, fileName),
+        fullPage: true,
+      });
+    }
+  }
 }

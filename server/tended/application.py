@@ -16,6 +16,7 @@ from tended.config import Settings
 from tended.database import db
 from tended.errors import ApiError, handle_error, raise_validation_error
 from tended.jobs import create_celery_app
+from tended.localization import enable_localization
 from tended.mail import mail
 from tended.rate_limits import limiter
 from tended.request_log import enable_request_log
@@ -66,6 +67,8 @@ def create_app(settings: Settings | None = None) -> Application:
     limiter.init_app(app)
     app.extensions["celery"] = create_celery_app(app)
 
+    app.jinja_env.trim_blocks = app.jinja_env.lstrip_blocks = True
+    enable_localization(app)
     enable_request_log(app)
     register_blueprints(app)
     app.register_error_handler(Exception, handle_error)

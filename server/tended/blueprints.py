@@ -1,10 +1,11 @@
 from flask_openapi3 import OpenAPI
 
-from tended import app_links, backups, health
+from tended import app_links, backups, health, page_assets
 from tended.apple import routes as apple_routes
 from tended.auth import pages as auth_pages
 from tended.auth import routes as auth_routes
 from tended.entries import routes as entry_routes
+from tended.guests import pages as guest_pages
 from tended.guests import routes as guest_routes
 from tended.imports import routes as import_routes
 from tended.invites import pages as invite_pages
@@ -44,7 +45,9 @@ def register_blueprints(app: OpenAPI) -> None:
 
     app.register_blueprint(app_links.files)
     app.register_blueprint(auth_pages.pages)
+    app.register_blueprint(guest_pages.pages)
     app.register_blueprint(invite_pages.pages)
+    app.register_blueprint(page_assets.blueprint)
 
     app.cli.add_command(backups.commands)
     app.cli.add_command(subscription_commands.commands)

@@ -105,7 +105,10 @@ PUBLIC_ENDPOINTS = {
     "app_links.get_android_association",
     "app_links.get_apple_association",
     "auth_pages.show_sign_in_page",
+    "guest_pages.show_guest_page",
+    "guest_pages.submit_guest_entry",
     "invite_pages.show_join_page",
+    "page_assets.get_font",
 }
 
 

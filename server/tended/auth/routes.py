@@ -1,10 +1,7 @@
-from flask import request
-
 from tended.api import NO_CONTENT, EmptyResponse, create_api_blueprint, create_public_api_blueprint
 from tended.auth import schemas, service, sessions
+from tended.localization import get_locale
 from tended.rate_limits import limiter
-
-MAIL_LANGUAGES = ("en", "de", "es")
 
 public_api = create_public_api_blueprint("sign_in")
 api = create_api_blueprint("sessions")
@@ -14,9 +11,8 @@ api = create_api_blueprint("sessions")
 @limiter.limit("100 per hour")
 def request_magic_link(body: schemas.MagicLinkRequest) -> EmptyResponse:
     """Mail a sign-in link and code, whether or not the address has an account."""
-    language = request.accept_languages.best_match(MAIL_LANGUAGES, default="en")
     with limiter.limit("5 per 15 minutes", key_func=lambda: body.email):
-        service.request_sign_in(body.email, language)
+        service.request_sign_in(body.email, get_locale().language)
     return "", 202
 
 

@@ -11,6 +11,7 @@ from tended.auth.tokens import build_sign_in_code, build_sign_in_token
 from tended.clock import get_current_time
 from tended.codes import format_code
 from tended.database import db
+from tended.localization import gettext, set_language
 from tended.mail import MailError, send_mail
 
 
@@ -37,6 +38,7 @@ def is_mail_due() -> ColumnElement[bool]:
 
 
 def build_sign_in_message(sign_in_request: SignInRequest) -> Message:
+    set_language(sign_in_request.language)
     token = build_sign_in_token(sign_in_request.id)
     context = {
         "link": f"{current_app.config['PUBLIC_URL']}/sign-in/{token}",
@@ -44,7 +46,7 @@ def build_sign_in_message(sign_in_request: SignInRequest) -> Message:
         "lifetime_minutes": limits.SIGN_IN_LIFETIME_MINUTES,
     }
     return Message(
-        subject="Sign in to Tended",
+        subject=gettext("Sign in to Tended"),
         recipients=[sign_in_request.email],
         body=render_template("mail/sign_in.txt", **context),
         html=render_template("mail/sign_in.html", **context),

@@ -1,3 +1,10 @@
+@font-face {
+  font-family: Montserrat;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url("/fonts/montserrat.ttf") format("truetype");
+}
+
 :root {
   --background: #ffffff;
   --surface: #f4f6f2;
@@ -36,7 +43,7 @@
 body {
   max-width: 30rem;
   margin: 0 auto;
-  padding: max(24px, env(safe-area-inset-top)) 20px max(40px, env(safe-area-inset-bottom));
+  padding: max(24px, env(safe-area-inset-top)) 16px max(40px, env(safe-area-inset-bottom));
   background: var(--background);
   color: var(--text);
   font:
@@ -48,11 +55,12 @@ body {
 
 main {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 16px;
 }
 
 h1 {
-  font-size: 2rem;
+  font-size: 1.75rem;
   line-height: 1.25;
 }
 

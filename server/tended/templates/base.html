@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="en">
+<html lang="{{ get_locale().language }}">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
@@ -10,10 +10,12 @@
     {% block head %}{% endblock %}
   </head>
   <body>
+    {% block header %}
     <header class="brand">
       <img src="{{ url_for('static', filename='mark.svg') }}" alt="" width="32" height="32" />
       Tended
     </header>
+    {% endblock %}
     <main>{% block content %}{% endblock %}</main>
   </body>
 </html>

@@ -1,12 +1,12 @@
 {% extends "base.html" %}
-{% block title %}Join a nest{% endblock %}
+{% block title %}{{ _("Join a nest") }}{% endblock %}
 {% block content %}
-<h1>You’re invited to a nest</h1>
-<p class="secondary">See who fed, walked and watered, and add what you did.</p>
-<a class="button" href="tended://join/{{ code | urlencode }}">Join in Tended</a>
+<h1>{{ _("You’re invited to a nest") }}</h1>
+<p class="secondary">{{ _("See who fed, walked and watered, and add what you did.") }}</p>
+<a class="button" href="tended://join/{{ code | urlencode }}">{{ _("Join in Tended") }}</a>
 <section class="card">
-  <h2>Or type this invite code</h2>
+  <h2>{{ _("Or type this invite code") }}</h2>
   <p class="code">{{ formatted_code }}</p>
-  <p class="secondary">Install Tended, sign in and choose to join a nest. The code works once.</p>
+  <p class="secondary">{{ _("Install Tended, sign in and choose to join a nest. The code works once.") }}</p>
 </section>
 {% endblock %}

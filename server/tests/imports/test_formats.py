@@ -85,7 +85,8 @@ def test_sheet_with_column_for_each_tracker(owner, nest):
     import_csv(
         owner,
         nest,
-        "Day,Time,Weight (kg),Walked,Pill,Mood\n2026-01-13,8:00,12.4,x,yes,calm\n2026-01-14,9:00,,,no,\n",
+        "Day,Time,Weight (kg),Walked,Pill,Mood\n"
+        "2026-01-13,8:00,12.4,x,yes,calm\n2026-01-14,9:00,,,no,\n",
     )
 
     assert [row[:3] for row in list_entries(owner, nest)] == [

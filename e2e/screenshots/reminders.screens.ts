@@ -1,19 +1,13 @@
 import { captureScreen } from "../support/captureScreen";
+import { pressButton } from "../support/controls";
+import { openFromNestTab } from "../support/nestTab";
 import { expect, test } from "../support/test";
 import { createDemoHousehold } from "../support/users";
-
-const pressButton = (page, name) =>
-  page.getByRole("button", { name }).last().click();
-
-async function openReminders(page) {
-  await page.getByRole("tab", { name: "Nest" }).click();
-  await pressButton(page, /^Reminders/);
-}
 
 test("reminders", async ({ openDevice }) => {
   const { owner } = await createDemoHousehold();
   const page = await openDevice({ user: owner });
-  await openReminders(page);
+  await openFromNestTab(page, "Reminders");
   await expect(page.getByText("No reminders yet")).toBeVisible();
   await captureScreen(page, "reminders-empty");
   await pressButton(page, "Add a reminder");
@@ -34,7 +28,7 @@ test("reminders", async ({ openDevice }) => {
     user: owner,
     devSettings: { notificationPermission: "denied" },
   });
-  await openReminders(deniedPage);
+  await openFromNestTab(deniedPage, "Reminders");
   await expect(deniedPage.getByText("Notifications are off")).toBeVisible();
   await captureScreen(deniedPage, "reminders-permission-denied");
 });

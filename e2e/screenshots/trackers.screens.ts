@@ -1,12 +1,9 @@
 import { captureScreen } from "../support/captureScreen";
+import { openTab, pressButton } from "../support/controls";
 import { goOffline } from "../support/device";
 import { createNest, createSubject, createTracker } from "../support/nests";
 import { expect, test } from "../support/test";
 import { createDemoHousehold, createUser, setProDays } from "../support/users";
-
-const pressButton = (page, name) =>
-  page.getByRole("button", { name }).last().click();
-const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
 test("trackers of a household", async ({ openDevice }) => {
   const { owner } = await createDemoHousehold();

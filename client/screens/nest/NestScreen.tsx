@@ -21,12 +21,13 @@ import { TabHeader } from "@/components/TabHeader";
 import { useActiveMembers } from "@/hooks/useActiveMembers";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
+import { useReminders } from "@/hooks/useReminders";
 import { NestSummaryCard } from "@/screens/nest/NestSummaryCard";
 
 export function NestScreen(): ReactNode {
   const { t } = useTranslation("nest");
   const navigation = useNavigation();
-  const { activeSubjects } = useNest();
+  const { nest, activeSubjects } = useNest();
   const members = useActiveMembers();
   const { isOwner, isPro } = useNestAccess();
   const proBadge = !isPro && <ProBadge />;
@@ -38,6 +39,9 @@ export function NestScreen(): ReactNode {
       onPress={() => navigation.navigate("NestSettings")}
     />
   );
+  const reminderCount = (useReminders() ?? []).filter(
+    ({ reminder }) => reminder.enabled && reminder.nestId === nest.id,
+  ).length;
 
   return (
     <Screen header={<TabHeader title={t("title")} trailing={settingsButton} />}>
@@ -81,6 +85,11 @@ export function NestScreen(): ReactNode {
         <ListRow
           icon={BellIcon}
           title={t("menu.reminders")}
+          value={
+            reminderCount > 0
+              ? t("menu.remindersOn", { count: reminderCount })
+              : undefined
+          }
           onPress={() => navigation.navigate("Reminders")}
         />
         <ListRow

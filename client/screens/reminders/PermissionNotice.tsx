@@ -1,12 +1,13 @@
 import BellOff from "lucide-react-native/icons/bell-off";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
 import { Banner } from "@/components/Banner";
+import { useServices } from "@/hooks/useServices";
 import { useNotificationPermission } from "@/screens/reminders/useNotificationPermission";
 
 export function PermissionNotice() {
   const { t } = useTranslation("reminders");
+  const { openSettings } = useServices();
   const { permission, requestPermission } = useNotificationPermission();
   if (permission === undefined || permission === "granted") return null;
 
@@ -14,7 +15,7 @@ export function PermissionNotice() {
     permission === "denied"
       ? {
           label: t("permission.openSettings"),
-          onPress: () => void Linking.openSettings(),
+          onPress: () => void openSettings(),
         }
       : {
           label: t("permission.turnOn"),

@@ -19,6 +19,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { parseClockTime, toClockTime } from "@/lib/reminders/dueTime";
 import { MINUTE_MS } from "@/lib/time/durations";
 import { getZonedMinuteOfDay } from "@/lib/time/zonedDays";
+import { getZoneCity } from "@/lib/timeZones";
 import type { ReminderFormValues } from "@/screens/reminders/reminderForm";
 
 interface FieldProps {
@@ -109,7 +110,7 @@ export function ClockTimeField({ control }: FieldProps) {
     <FormSection
       label={t("editor.time")}
       hint={t("editor.timeZone", {
-        timeZone: timeZone.split("/").pop()?.replaceAll("_", " "),
+        timeZone: getZoneCity(timeZone),
       })}
     >
       <ListGroup>

@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { Linking } from "react-native";
 
 import { buildReminder } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
@@ -73,11 +72,11 @@ describe("without permission", () => {
   );
 
   it("links to the system's settings", async () => {
-    await renderReminders();
+    const { services } = await renderReminders();
 
     await pressControl("Open settings");
 
-    expect(Linking.openSettings).toHaveBeenCalled();
+    expect(services.openSettings).toHaveBeenCalled();
   });
 
   it("clears the notice on return from the settings", async () => {

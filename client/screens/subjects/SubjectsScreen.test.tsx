@@ -1,11 +1,9 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildSubject, buildTracker } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 import { renderApp } from "@/testing/renderApp";
-
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name }));
+import { fillField, pressControl } from "@/testing/userActions";
 
 it("offers the type's suggestions after a subject is added", async () => {
   const server = new FakeServer();
@@ -13,10 +11,10 @@ it("offers the type's suggestions after a subject is added", async () => {
     server.updateSnapshot({ subjects: [buildSubject(body)] }),
   );
   await renderApp({ server, route: ["SubjectEditor"] });
-  await userEvent.press(screen.getByRole("radio", { name: "Plant" }));
-  await userEvent.paste(screen.getByLabelText("Name"), "Fern");
+  await pressControl("Plant", "radio");
+  await fillField("Name", "Fern");
 
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(
     await screen.findByRole("button", { name: "Add Water" }),
@@ -31,10 +29,10 @@ it("archives a subject's trackers before it deletes the subject", async () => {
   server.handle("PATCH /trackers/{trackerId}", () => ({}));
   server.handle("DELETE /subjects/{subjectId}", () => ({}));
   await renderApp({ server, route: ["Subjects"] });
-  await pressButton("Biscuit, Pet · 1 tracker");
-  await pressButton("Delete subject");
+  await pressControl("Biscuit, Pet · 1 tracker");
+  await pressControl("Delete subject");
 
-  await pressButton("Archive and delete");
+  await pressControl("Archive and delete");
 
   await waitFor(() =>
     expect(

@@ -1,11 +1,10 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildEntry, buildSession, buildTracker } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 import { renderApp } from "@/testing/renderApp";
+import { fillField, pressControl } from "@/testing/userActions";
 
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 const getBodies = (server, route) =>
   server.getRequests(route).map(({ body }) => body);
 
@@ -25,11 +24,11 @@ const EXISTING = { trackerId: "tracker-1" };
 
 it("creates a number tracker with its unit", async () => {
   const server = await renderEditor();
-  await userEvent.paste(screen.getByLabelText("Name"), " Bottle ");
-  await userEvent.press(screen.getByRole("radio", { name: "Number" }));
-  await userEvent.paste(screen.getByLabelText("Unit"), "ml");
+  await fillField("Name", " Bottle ");
+  await pressControl("Number", "radio");
+  await fillField("Unit", "ml");
 
-  await pressButton("Save");
+  await pressControl("Save");
 
   await waitFor(() =>
     expect(getBodies(server, "POST /trackers")).toMatchObject([
@@ -41,17 +40,17 @@ it("creates a number tracker with its unit", async () => {
 it("explains an empty name", async () => {
   await renderEditor();
 
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(await screen.findByText("This can’t be empty.")).toBeOnTheScreen();
 });
 
 it("keeps the input when saving offline", async () => {
   const server = await renderEditor();
-  await userEvent.paste(screen.getByLabelText("Name"), "Walk");
+  await fillField("Name", "Walk");
   server.isOnline = false;
 
-  await pressButton("Save");
+  await pressControl("Save");
   await screen.findByText(/can’t be reached/);
 
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Walk");
@@ -59,18 +58,18 @@ it("keeps the input when saving offline", async () => {
 
 it("asks before discarding typed input", async () => {
   await renderEditor();
-  await userEvent.paste(screen.getByLabelText("Name"), "Walk");
+  await fillField("Name", "Walk");
 
-  await pressButton("Close");
+  await pressControl("Close");
 
   expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });
 
 it("sends only the changed fields of an edit", async () => {
   const server = await renderEditor({ params: EXISTING });
-  await userEvent.press(screen.getByRole("switch", { name: "Pin to Home" }));
+  await pressControl("Pin to Home", "switch");
 
-  await pressButton("Save");
+  await pressControl("Save");
 
   await waitFor(() =>
     expect(getBodies(server, "PATCH /trackers/tracker-1")).toEqual([
@@ -91,18 +90,18 @@ it("asks before changing the unit of a tracker with entries", async () => {
     trackers: [buildTracker({ kind: "number", unit: "ml" })],
     entries: [buildEntry({ valueNumber: 120 })],
   });
-  await userEvent.paste(screen.getByLabelText("Unit"), "oz");
+  await fillField("Unit", "oz");
 
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(await screen.findByText("Change the unit?")).toBeOnTheScreen();
 });
 
 it("archives after a confirmation", async () => {
   const server = await renderEditor({ params: EXISTING });
-  await pressButton("Archive tracker");
+  await pressControl("Archive tracker");
 
-  await pressButton("Archive");
+  await pressControl("Archive");
 
   await waitFor(() =>
     expect(getBodies(server, "PATCH /trackers/tracker-1")).toEqual([

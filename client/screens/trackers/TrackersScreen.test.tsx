@@ -1,11 +1,10 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildEntry, buildSubject, buildTracker } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 import { renderApp } from "@/testing/renderApp";
+import { pressControl } from "@/testing/userActions";
 
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 const getBodies = (server, route) =>
   server.getRequests(route).map(({ body }) => body);
 
@@ -43,10 +42,10 @@ describe("the Trackers tab", () => {
 
   it("saves a new order", async () => {
     const server = await renderNest(route, { trackers });
-    await pressButton("Reorder trackers");
-    await pressButton("Move Dishes up");
+    await pressControl("Reorder trackers");
+    await pressControl("Move Dishes up");
 
-    await pressButton("Save");
+    await pressControl("Save");
 
     await waitFor(() =>
       expect(getBodies(server, "PUT /nests/nest-1/tracker-order")).toEqual([
@@ -57,9 +56,9 @@ describe("the Trackers tab", () => {
 
   it("restores an archived tracker", async () => {
     await renderNest(route, { trackers });
-    await pressButton(/Archived trackers/);
+    await pressControl(/Archived trackers/);
 
-    await pressButton("Restore Bath");
+    await pressControl("Restore Bath");
 
     expect(await screen.findByText("Bath restored")).toBeOnTheScreen();
   });
@@ -71,7 +70,7 @@ describe("suggestions", () => {
   it("create a tracker for the subject in one tap", async () => {
     const server = await renderNest(route);
 
-    await pressButton("Add Walk");
+    await pressControl("Add Walk");
 
     await waitFor(() =>
       expect(getBodies(server, "POST /trackers")).toMatchObject([
@@ -82,9 +81,9 @@ describe("suggestions", () => {
 
   it("ask for a medicine's minimum interval", async () => {
     const server = await renderNest(route);
-    await pressButton("Add Medicine");
+    await pressControl("Add Medicine");
 
-    await userEvent.press(await screen.findByRole("radio", { name: "6 h" }));
+    await pressControl("6 h", "radio");
 
     await waitFor(() =>
       expect(getBodies(server, "POST /trackers")).toMatchObject([

@@ -1,8 +1,7 @@
-import { millisecondsInDay } from "date-fns/constants";
-
 import { hasErrorCode } from "@/api/errors";
 import { fetchHistoryPages } from "@/api/history";
 import type { Entry } from "@/api/types";
+import { DAY_MS } from "@/lib/time/durations";
 import {
   applyEntryChanges,
   createEntrySet,
@@ -67,7 +66,7 @@ export class NestReplica {
 
   private getCacheStart(): string {
     return new Date(
-      this.context.getNow() - CACHED_DAY_COUNT * millisecondsInDay,
+      this.context.getNow() - CACHED_DAY_COUNT * DAY_MS,
     ).toISOString();
   }
 

@@ -20,7 +20,7 @@ export function InsightsScreen(): ReactNode {
   const hasTrackers = activeTrackers.length > 0;
   const createAction = {
     label: t("empty.action"),
-    onPress: () => navigation.navigate("TrackerEditor"),
+    onPress: () => navigation.navigate("AddTrackers"),
   };
 
   return (

@@ -1,0 +1,79 @@
+import { DAY_MS } from "@/lib/time/durations";
+
+import { captureScreen } from "../support/captureScreen";
+import { seedEntries } from "../support/entries";
+import { createNest, createTracker } from "../support/nests";
+import { expect, test } from "../support/test";
+import { createDemoHousehold, createUser, setProDays } from "../support/users";
+
+async function openInsights(page) {
+  await page.getByRole("tab", { name: "Insights" }).click();
+}
+
+async function scrollToTop(locator) {
+  await locator.evaluate((element) => element.scrollIntoView());
+}
+
+test("insights", async ({ openDevice }) => {
+  const { owner } = await createDemoHousehold();
+  await setProDays(owner, 30);
+  const page = await openDevice({ user: owner });
+  await openInsights(page);
+  await expect(page.getByText("Estimate").first()).toBeVisible();
+  await captureScreen(page, "insights");
+
+  await page.getByRole("radio", { name: "30 days" }).click();
+  await page.getByRole("radio", { name: "Ivy" }).click();
+  await page.getByRole("slider").first().click();
+  await captureScreen(page, "insights-selected-day");
+
+  await page.getByRole("button", { name: "Calendar and time of day" }).first().click();
+  await scrollToTop(page.getByRole("heading", { name: "Calendar" }));
+  await captureScreen(page, "insights-patterns");
+});
+
+test("insights of a new free nest", async ({ openDevice }) => {
+  const alex = await createUser("Alex");
+  const { id: nestId } = await createNest(alex);
+  const page = await openDevice({ user: alex });
+  await openInsights(page);
+  await expect(page.getByText("Patterns start with a tracker")).toBeVisible();
+  await captureScreen(page, "insights-empty");
+
+  await createTracker(alex, { nestId, name: "Feed dog" });
+  await expect(page.getByText("See what’s likely next")).toBeVisible({ timeout: 10_000 });
+  await captureScreen(page, "insights-locked");
+});
+
+for (const entryCount of [1, 5, 2000]) {
+  test(`charts with ${entryCount} entries`, async ({ openDevice }) => {
+    const alex = await createUser("Alex");
+    await setProDays(alex, 30);
+    const { id: nestId } = await createNest(alex);
+    const { id: trackerId } = await createTracker(alex, {
+      nestId,
+      name: "Balcony temperature on the northern side",
+      kind: "number",
+      unit: "°C",
+      color: "#0E7194",
+      icon: "thermometer",
+    });
+    const spanMs = Math.min(entryCount, 90) * DAY_MS;
+    await seedEntries(
+      alex,
+      Array.from({ length: entryCount }, (_, index) => ({
+        trackerId,
+        time: Date.now() - (index / entryCount) ** 1.3 * spanMs,
+        valueNumber: Math.round(-850 * Math.cos((index / entryCount) * 7)) / 100,
+      })),
+    );
+    const page = await openDevice({ user: alex });
+    await openInsights(page);
+    await page.getByRole("radio", { name: entryCount > 7 ? "90 days" : "7 days" }).click();
+    await captureScreen(page, `insights-${entryCount}-entries`);
+
+    await page.getByRole("button", { name: "Calendar and time of day" }).click();
+    await scrollToTop(page.getByText("Mean interval").or(page.getByText("Not enough history")));
+    await captureScreen(page, `insights-${entryCount}-entries-patterns`);
+  });
+}

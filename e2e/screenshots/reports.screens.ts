@@ -1,0 +1,46 @@
+import { captureScreen } from "../support/captureScreen";
+import { goOffline } from "../support/device";
+import { createNest } from "../support/nests";
+import { expect, test } from "../support/test";
+import { createDemoHousehold, createUser } from "../support/users";
+
+async function openReports(page) {
+  await page.getByRole("tab", { name: "Insights" }).click();
+  await page.getByRole("button", { name: "Reports" }).click();
+}
+
+test("reports", async ({ openDevice }) => {
+  const { owner } = await createDemoHousehold();
+  const page = await openDevice({ user: owner });
+  await openReports(page);
+  await expect(page.getByText(/^Preview/)).toBeVisible();
+  await captureScreen(page, "reports");
+
+  await page.getByRole("button", { name: /^Trackers/ }).click();
+  await page.getByRole("checkbox").first().click();
+  await captureScreen(page, "reports-trackers");
+  await page.getByRole("button", { name: "Done" }).click();
+
+  await page.route("**/history*", () => {});
+  await page.getByRole("radio", { name: "Past year" }).click();
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "reports-loading");
+
+  await page.getByRole("button", { name: "Cancel" }).click();
+  await captureScreen(page, "reports-cancelled");
+
+  await page.unroute("**/history*");
+  await goOffline(page);
+  await page.getByRole("button", { name: "Try again" }).click();
+  await expect(page.getByText("These dates need a connection")).toBeVisible();
+  await captureScreen(page, "reports-offline");
+});
+
+test("reports without entries", async ({ openDevice }) => {
+  const alex = await createUser("Alex");
+  await createNest(alex);
+  const page = await openDevice({ user: alex });
+  await openReports(page);
+  await expect(page.getByText("Nothing to report")).toBeVisible();
+  await captureScreen(page, "reports-empty");
+});

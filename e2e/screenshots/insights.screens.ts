@@ -27,7 +27,10 @@ test("insights", async ({ openDevice }) => {
   await page.getByRole("slider").first().click();
   await captureScreen(page, "insights-selected-day");
 
-  await page.getByRole("button", { name: "Calendar and time of day" }).first().click();
+  await page
+    .getByRole("button", { name: "Calendar and time of day" })
+    .first()
+    .click();
   await scrollToTop(page.getByRole("heading", { name: "Calendar" }));
   await captureScreen(page, "insights-patterns");
 });
@@ -41,7 +44,9 @@ test("insights of a new free nest", async ({ openDevice }) => {
   await captureScreen(page, "insights-empty");
 
   await createTracker(alex, { nestId, name: "Feed dog" });
-  await expect(page.getByText("See what’s likely next")).toBeVisible({ timeout: 10_000 });
+  await expect(page.getByText("See what’s likely next")).toBeVisible({
+    timeout: 10_000,
+  });
   await captureScreen(page, "insights-locked");
 });
 
@@ -64,16 +69,23 @@ for (const entryCount of [1, 5, 2000]) {
       Array.from({ length: entryCount }, (_, index) => ({
         trackerId,
         time: Date.now() - (index / entryCount) ** 1.3 * spanMs,
-        valueNumber: Math.round(-850 * Math.cos((index / entryCount) * 7)) / 100,
+        valueNumber:
+          Math.round(-850 * Math.cos((index / entryCount) * 7)) / 100,
       })),
     );
     const page = await openDevice({ user: alex });
     await openInsights(page);
-    await page.getByRole("radio", { name: entryCount > 7 ? "90 days" : "7 days" }).click();
+    await page
+      .getByRole("radio", { name: entryCount > 7 ? "90 days" : "7 days" })
+      .click();
     await captureScreen(page, `insights-${entryCount}-entries`);
 
-    await page.getByRole("button", { name: "Calendar and time of day" }).click();
-    await scrollToTop(page.getByText("Mean interval").or(page.getByText("Not enough history")));
+    await page
+      .getByRole("button", { name: "Calendar and time of day" })
+      .click();
+    await scrollToTop(
+      page.getByText("Mean interval").or(page.getByText("Not enough history")),
+    );
     await captureScreen(page, `insights-${entryCount}-entries-patterns`);
   });
 }

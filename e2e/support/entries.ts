@@ -5,10 +5,14 @@ import { LIMITS } from "@/constants/limits";
 
 import type { TestUser } from "./users";
 
-type EntrySeed = Pick<NewEntry, "trackerId"> & Partial<NewEntry> & { time: number };
+type EntrySeed = Pick<NewEntry, "trackerId"> &
+  Partial<NewEntry> & { time: number };
 
 /** Creates many entries in batches. `time` is `occurredAt` in epoch milliseconds. */
-export async function seedEntries(author: TestUser, seeds: EntrySeed[]): Promise<void> {
+export async function seedEntries(
+  author: TestUser,
+  seeds: EntrySeed[],
+): Promise<void> {
   const loggedAt = new Date().toISOString();
   const entries = seeds.map(({ time, ...fields }) => ({
     id: randomUUID(),

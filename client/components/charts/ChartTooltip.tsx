@@ -29,7 +29,7 @@ export function ChartTooltip({ text, position }: ChartTooltipProps): ReactNode {
 const styles = StyleSheet.create({
   row: {
     position: "absolute",
-    top: -SPACING.sm,
+    top: -SPACING.xs,
     left: 0,
     right: 0,
     flexDirection: "row",

@@ -1,7 +1,7 @@
 /** Sizes in CSS pixels. The page fits both A4 and US Letter within half-inch margins. */
 export const PAGE_LAYOUT = {
   width: 650,
-  height: 880,
+  height: 870,
   titleHeight: 130,
   headingHeight: 44,
   fontSize: 11,
@@ -9,8 +9,9 @@ export const PAGE_LAYOUT = {
   cellPadding: 4,
 } as const;
 
-/** Slightly above the average glyph width, which leaves room for word wrapping. */
-const NARROW_GLYPH_WIDTH = PAGE_LAYOUT.fontSize * 0.54;
+const SPACE_WIDTH = PAGE_LAYOUT.fontSize * 0.3;
+/** The width of a digit, which is above the average letter's. */
+const NARROW_GLYPH_WIDTH = PAGE_LAYOUT.fontSize * 0.56;
 const WIDE_GLYPH_WIDTH = PAGE_LAYOUT.fontSize * 1.1;
 /** East Asian scripts and emoji. */
 const WIDE_GLYPH_PATTERN = /[\u2600-\u{10FFFF}]/gu;
@@ -84,12 +85,31 @@ function estimateRowHeight(
   );
 }
 
+/** Wraps at spaces, and within a word that is wider than the column. */
 function estimateLineCount(text: string, availableWidth: number): number {
-  return text.split("\n").reduce((lineCount, line) => {
-    const narrowGlyphCount = line.replace(WIDE_GLYPH_PATTERN, "").length;
-    const width =
-      narrowGlyphCount * NARROW_GLYPH_WIDTH +
-      (line.length - narrowGlyphCount) * WIDE_GLYPH_WIDTH;
-    return lineCount + Math.max(1, Math.ceil(width / availableWidth));
-  }, 0);
+  let lineCount = 0;
+  for (const paragraph of text.split("\n")) {
+    let remainingWidth = -Infinity;
+    for (const word of paragraph.split(" ")) {
+      const wordWidth = estimateTextWidth(word);
+      remainingWidth -= SPACE_WIDTH + wordWidth;
+      if (remainingWidth < 0) {
+        const wordLineCount = Math.max(
+          1,
+          Math.ceil(wordWidth / availableWidth),
+        );
+        lineCount += wordLineCount;
+        remainingWidth = wordLineCount * availableWidth - wordWidth;
+      }
+    }
+  }
+  return lineCount;
+}
+
+function estimateTextWidth(text: string): number {
+  const narrowGlyphCount = text.replace(WIDE_GLYPH_PATTERN, "").length;
+  return (
+    narrowGlyphCount * NARROW_GLYPH_WIDTH +
+    (text.length - narrowGlyphCount) * WIDE_GLYPH_WIDTH
+  );
 }

@@ -117,12 +117,12 @@ function buildEntryTable(
   return {
     heading: t("document.entries"),
     columns: [
-      { title: t("columns.date"), width: 85 },
-      { title: t("columns.time"), width: 65 },
+      { title: t("columns.date"), width: 90 },
+      { title: t("columns.time"), width: 72 },
       { title: t("columns.tracker"), width: 100 },
-      { title: t("columns.subject"), width: 70 },
-      { title: t("columns.value"), width: 100 },
-      { title: t("columns.note"), width: 150 },
+      { title: t("columns.subject"), width: 68 },
+      { title: t("columns.value"), width: 95 },
+      { title: t("columns.note"), width: 145 },
       { title: t("columns.author"), width: 80 },
     ],
     trackerColumnIndex: 2,

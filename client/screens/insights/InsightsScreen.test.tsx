@@ -1,7 +1,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { DAY_MS, HOUR_MS } from "@/lib/time/durations";
-import { buildEntry, buildNest, buildSubject, buildTracker } from "@/testing/factories";
+import {
+  buildEntry,
+  buildNest,
+  buildSubject,
+  buildTracker,
+} from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 import { renderApp } from "@/testing/renderApp";
 
@@ -10,14 +15,22 @@ const PRO_NEST = buildNest({ proExpiresAt: "2027-01-01T00:00:00.000Z" });
 
 function buildEntries(fieldsList) {
   return fieldsList.map(({ ageMs = HOUR_MS, ...fields }, index) =>
-    buildEntry({ id: `entry-${index}`, occurredAt: new Date(NOW - ageMs).toISOString(), ...fields }),
+    buildEntry({
+      id: `entry-${index}`,
+      occurredAt: new Date(NOW - ageMs).toISOString(),
+      ...fields,
+    }),
   );
 }
 
-const buildEntriesHoursAgo = (hours) => buildEntries(hours.map((hour) => ({ ageMs: hour * HOUR_MS })));
+const buildEntriesHoursAgo = (hours) =>
+  buildEntries(hours.map((hour) => ({ ageMs: hour * HOUR_MS })));
 
 function renderInsights(data) {
-  return renderApp({ server: new FakeServer(data), route: ["Main", { screen: "Insights" }] });
+  return renderApp({
+    server: new FakeServer(data),
+    route: ["Main", { screen: "Insights" }],
+  });
 }
 
 beforeEach(() => jest.spyOn(Date, "now").mockReturnValue(NOW));
@@ -32,7 +45,9 @@ describe("InsightsScreen", () => {
 
   it("includes older entries when the period grows", async () => {
     await renderInsights({ entries: buildEntries([{ ageMs: 10 * DAY_MS }]) });
-    expect(screen.getByText("Nothing logged in the last 7 days")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Nothing logged in the last 7 days"),
+    ).toBeOnTheScreen();
 
     fireEvent.press(screen.getByRole("radio", { name: "30 days" }));
 
@@ -40,10 +55,16 @@ describe("InsightsScreen", () => {
   });
 
   it("counts an entry that is waiting to sync", async () => {
-    const { server, engine } = await renderInsights({ entries: buildEntries([{}]) });
+    const { server, engine } = await renderInsights({
+      entries: buildEntries([{}]),
+    });
     server.isOnline = false;
 
-    await act(() => engine.entries.createEntries("nest-1", [{ id: "pending", trackerId: "tracker-1" }]));
+    await act(() =>
+      engine.entries.createEntries("nest-1", [
+        { id: "pending", trackerId: "tracker-1" },
+      ]),
+    );
 
     expect(screen.getByText("2 times")).toBeOnTheScreen();
   });
@@ -63,7 +84,10 @@ describe("InsightsScreen", () => {
   it("summarizes the chart in text, with yes and no apart", async () => {
     await renderInsights({
       trackers: [buildTracker({ kind: "yesno" })],
-      entries: buildEntries([{ valueBool: true }, { valueBool: false, ageMs: DAY_MS }]),
+      entries: buildEntries([
+        { valueBool: true },
+        { valueBool: false, ageMs: DAY_MS },
+      ]),
     });
 
     expect(screen.getByRole("adjustable")).toHaveAccessibleName(
@@ -72,70 +96,116 @@ describe("InsightsScreen", () => {
   });
 
   it("groups the smallest of five authors' shares as Others", async () => {
-    const authors = ["A", "B", "C", "D", "E"].map((name, index) => ({ authorUserId: name, authorName: name, ageMs: index * HOUR_MS }));
+    const authors = ["A", "B", "C", "D", "E"].map((name, index) => ({
+      authorUserId: name,
+      authorName: name,
+      ageMs: index * HOUR_MS,
+    }));
     await renderInsights({ entries: buildEntries(authors) });
 
-    expect(screen.getByLabelText("Who logged it: A 20%, B 20%, C 20%, Others 40%")).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText("Who logged it: A 20%, B 20%, C 20%, Others 40%"),
+    ).toBeOnTheScreen();
   });
 
   it("expands to the calendar and the time of day", async () => {
     await renderInsights({ entries: buildEntries([{}]) });
 
-    fireEvent.press(screen.getByRole("button", { name: "Calendar and time of day" }));
+    fireEvent.press(
+      screen.getByRole("button", { name: "Calendar and time of day" }),
+    );
 
-    expect(screen.getByLabelText("Calendar of the last 13 weeks: logged on 1 day.")).toBeOnTheScreen();
-    expect(screen.getByText("Most often between 11:00 AM and 12:00 PM")).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText("Calendar of the last 13 weeks: logged on 1 day."),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByText("Most often between 11:00 AM and 12:00 PM"),
+    ).toBeOnTheScreen();
   });
 
   it("filters by subject", async () => {
     await renderInsights({
       subjects: [buildSubject(), buildSubject({ id: "ivy", name: "Ivy" })],
-      trackers: [buildTracker({ subjectId: "subject-1" }), buildTracker({ id: "bottle", name: "Bottle", subjectId: "ivy" })],
+      trackers: [
+        buildTracker({ subjectId: "subject-1" }),
+        buildTracker({ id: "bottle", name: "Bottle", subjectId: "ivy" }),
+      ],
     });
 
     fireEvent.press(screen.getByRole("radio", { name: "Ivy" }));
 
-    expect(screen.getAllByRole("button", { name: /Nothing logged in the last/ })).toHaveLength(1);
-    expect(screen.getByRole("button", { name: /^Bottle · Ivy, Nothing logged/ })).toBeOnTheScreen();
+    expect(
+      screen.getAllByRole("button", { name: /Nothing logged in the last/ }),
+    ).toHaveLength(1);
+    expect(
+      screen.getByRole("button", { name: /^Bottle · Ivy, Nothing logged/ }),
+    ).toBeOnTheScreen();
   });
 });
 
 describe("forecast", () => {
   it("opens the Paywall for the owner of a free nest", async () => {
-    const { navigation } = await renderInsights({ entries: buildEntriesHoursAgo([1, 2, 3, 4, 5]) });
+    const { navigation } = await renderInsights({
+      entries: buildEntriesHoursAgo([1, 2, 3, 4, 5]),
+    });
 
-    await act(async () => fireEvent.press(screen.getByRole("button", { name: /See what’s likely next/ })));
+    await act(async () =>
+      fireEvent.press(
+        screen.getByRole("button", { name: /See what’s likely next/ }),
+      ),
+    );
 
-    expect(navigation.getState().routes.at(-1)).toMatchObject({ name: "Paywall", params: { feature: "forecasts" } });
+    expect(navigation.getState().routes.at(-1)).toMatchObject({
+      name: "Paywall",
+      params: { feature: "forecasts" },
+    });
   });
 
   it("tells a member of a free nest that the owner needs Pro", async () => {
     await renderInsights({ nest: buildNest({ ownerId: "user-2" }) });
 
-    expect(screen.getByText("Estimates appear once the nest’s owner has Pro.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Estimates appear once the nest’s owner has Pro."),
+    ).toBeOnTheScreen();
   });
 
   it("says how many entries are missing", async () => {
-    await renderInsights({ nest: PRO_NEST, entries: buildEntriesHoursAgo([1, 2, 3]) });
+    await renderInsights({
+      nest: PRO_NEST,
+      entries: buildEntriesHoursAgo([1, 2, 3]),
+    });
 
-    expect(screen.getByText("Log it 2 more times to see when it’s likely next.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Log it 2 more times to see when it’s likely next."),
+    ).toBeOnTheScreen();
   });
 
   it("shows the estimate with its standard deviation", async () => {
-    await renderInsights({ nest: PRO_NEST, entries: buildEntriesHoursAgo([1, 25, 29, 32, 34]) });
+    await renderInsights({
+      nest: PRO_NEST,
+      entries: buildEntriesHoursAgo([1, 25, 29, 32, 34]),
+    });
 
     expect(screen.getByText("Expected around 2:00 PM")).toBeOnTheScreen();
     expect(screen.getByText("± 1 h")).toBeOnTheScreen();
   });
 
   it("words a past estimate in the past tense", async () => {
-    await renderInsights({ nest: PRO_NEST, entries: buildEntriesHoursAgo([24, 25, 26, 27, 28]) });
+    await renderInsights({
+      nest: PRO_NEST,
+      entries: buildEntriesHoursAgo([24, 25, 26, 27, 28]),
+    });
 
-    expect(screen.getByText("Was expected around 1:00 PM yesterday")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Was expected around 1:00 PM yesterday"),
+    ).toBeOnTheScreen();
   });
 
   it("shows no NaN for five entries at one instant", async () => {
-    await renderInsights({ nest: PRO_NEST, entries: buildEntriesHoursAgo([0, 0, 0, 0, 0]) });
+    await renderInsights({
+      nest: PRO_NEST,
+      entries: buildEntriesHoursAgo([0, 0, 0, 0, 0]),
+    });
 
     expect(screen.getByText("± 0 min")).toBeOnTheScreen();
     expect(screen.getByTestId("estimate-marker")).toHaveProp("x1", "12%");

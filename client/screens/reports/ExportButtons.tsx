@@ -1,3 +1,4 @@
+import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
@@ -58,13 +59,17 @@ export function ExportButtons({ rows, scope }: ExportButtonsProps): ReactNode {
       <View style={styles.row}>
         <Button
           variant="outline"
+          icon={Share}
           label={t("export.csv")}
+          accessibilityLabel={t("export.shareCsv")}
           disabled={isEmpty}
           onPress={() => void startExport("csv")}
           style={styles.button}
         />
         <Button
+          icon={Share}
           label={t("export.pdf")}
+          accessibilityLabel={t("export.sharePdf")}
           disabled={isEmpty || isTooLongForPdf}
           onPress={() => void startExport("pdf")}
           style={styles.button}
@@ -82,5 +87,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   status: { flex: 1 },
-  button: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+  button: { flexGrow: 1 },
 });

@@ -6,13 +6,20 @@ import { renderApp } from "@/testing/renderApp";
 
 const HISTORY_ROUTE = "GET /nests/{nestId}/history";
 const RECENT_FEED = buildEntry({ id: "recent", note: "Recent meal" });
-const OLD_FEED = buildEntry({ id: "old", occurredAt: "2025-06-01T12:00:00.000Z", note: "Old meal" });
+const OLD_FEED = buildEntry({
+  id: "old",
+  occurredAt: "2025-06-01T12:00:00.000Z",
+  note: "Old meal",
+});
 const WALK = buildEntry({ id: "walk", trackerId: "walk", note: "Park" });
 
 function renderReports(params) {
   const server = new FakeServer({
     subjects: [buildSubject()],
-    trackers: [buildTracker(), buildTracker({ id: "walk", name: "Walk", subjectId: "subject-1" })],
+    trackers: [
+      buildTracker(),
+      buildTracker({ id: "walk", name: "Walk", subjectId: "subject-1" }),
+    ],
     entries: [RECENT_FEED, OLD_FEED, WALK],
   });
   return renderApp({ server, route: ["Reports", params] });
@@ -28,7 +35,9 @@ function createDeferred() {
   return deferred;
 }
 
-beforeEach(() => jest.spyOn(Date, "now").mockReturnValue(Date.parse("2026-03-20T16:00:00Z")));
+beforeEach(() =>
+  jest.spyOn(Date, "now").mockReturnValue(Date.parse("2026-03-20T16:00:00Z")),
+);
 afterEach(() => jest.restoreAllMocks());
 
 describe("selection", () => {
@@ -91,19 +100,27 @@ describe("a range beyond the cache", () => {
 
     await pressControl("radio", "Past year");
 
-    expect(await screen.findByText("These dates need a connection")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("These dates need a connection"),
+    ).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Share CSV" })).toBeDisabled();
     expect(screen.getByRole("button", { name: "Share PDF" })).toBeDisabled();
   });
 
   it("shows progress between pages", async () => {
     const { server } = await renderReports();
-    server.handle(HISTORY_ROUTE, ({ query }) => (query.pageToken ? createDeferred().promise : { entries: [OLD_FEED], nextPageToken: "next" }));
+    server.handle(HISTORY_ROUTE, ({ query }) =>
+      query.pageToken
+        ? createDeferred().promise
+        : { entries: [OLD_FEED], nextPageToken: "next" },
+    );
 
     await pressControl("radio", "Past year");
 
     expect(await screen.findByText("1 entry so far")).toBeOnTheScreen();
-    expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 73 });
+    expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({
+      now: 73,
+    });
   });
 
   it("can be cancelled and fetched again", async () => {
@@ -127,7 +144,9 @@ describe("export", () => {
 
     await pressControl("button", "Share CSV");
 
-    await waitFor(() => expect(services.fileSharing.shareFile).toHaveBeenCalled());
+    await waitFor(() =>
+      expect(services.fileSharing.shareFile).toHaveBeenCalled(),
+    );
     expect(services.fileSharing.writeCsv).toHaveBeenCalledWith(
       "Tended-Maple-Street_2026-02-19_2026-03-20.csv",
       "\uFEFFdate,tracker,subject,value,note,author\r\n2026-03-10T08:00:00-04:00,Walk,Biscuit,,Park,Alex\r\n",
@@ -139,7 +158,9 @@ describe("export", () => {
     const printing = createDeferred();
     services.fileSharing.printPdf.mockReturnValue(printing.promise);
     await pressControl("button", "Share PDF");
-    await waitFor(() => expect(services.fileSharing.printPdf).toHaveBeenCalled());
+    await waitFor(() =>
+      expect(services.fileSharing.printPdf).toHaveBeenCalled(),
+    );
 
     await pressControl("button", "Cancel");
     await act(async () => printing.resolve({ name: "Report.pdf" }));
@@ -150,10 +171,14 @@ describe("export", () => {
   it("says when the file could not be created", async () => {
     jest.spyOn(console, "warn").mockImplementation();
     const { services } = await renderReports();
-    services.fileSharing.printPdf.mockRejectedValue(new Error("No space left on device"));
+    services.fileSharing.printPdf.mockRejectedValue(
+      new Error("No space left on device"),
+    );
 
     await pressControl("button", "Share PDF");
 
-    expect(await screen.findByText(/The file couldn’t be created/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/The file couldn’t be created/),
+    ).toBeOnTheScreen();
   });
 });

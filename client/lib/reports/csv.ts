@@ -8,30 +8,35 @@ import type { ReportRow } from "./reportRows";
 
 const HEADER = ["date", "tracker", "subject", "value", "note", "author"];
 const BYTE_ORDER_MARK = "\uFEFF";
+const CHUNK_ROW_COUNT = 250;
 const LINE_BREAK = "\r\n";
 /** Also matches text that already looks escaped, so that removing one apostrophe always restores the original. */
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
-type CsvRecord = [date: string, ...fields: (string | number)[]];
+type CsvRecord = (string | number)[];
 
 /** Serializes `rows` as RFC 4180 with a byte order mark, which Excel needs to read UTF-8. */
 export function buildCsv(rows: readonly ReportRow[], timeZone: string): string {
-  const records = rows
-    .map((row) => ({
-      epochSeconds: Math.floor(row.time / 1000),
-      record: buildRecord(row, timeZone),
-    }))
-    .sort(
-      (first, second) =>
-        first.epochSeconds - second.epochSeconds ||
-        compareRecords(first.record, second.record),
-    )
-    .map(({ record }) => record);
-  const content = Papa.unparse([HEADER, ...records], {
+  const sortedRows = [...rows].sort((first, second) =>
+    compareRows(first, second, timeZone),
+  );
+  const chunks = [BYTE_ORDER_MARK, serializeRecords([HEADER])];
+  for (let index = 0; index < sortedRows.length; index += CHUNK_ROW_COUNT) {
+    const chunkRows = sortedRows.slice(index, index + CHUNK_ROW_COUNT);
+    chunks.push(
+      serializeRecords(chunkRows.map((row) => buildRecord(row, timeZone))),
+    );
+  }
+  return chunks.join("");
+}
+
+function serializeRecords(records: CsvRecord[]): string {
+  const content = Papa.unparse(records, {
     escapeFormulae: FORMULA_PATTERN,
     newline: LINE_BREAK,
   });
-  return BYTE_ORDER_MARK + content + LINE_BREAK;
+  // Unlike +, join copies into a flat string, which frees the many small ones that unparse concatenated.
+  return [content, LINE_BREAK].join("");
 }
 
 function buildRecord(
@@ -48,10 +53,17 @@ function buildRecord(
   ];
 }
 
-/** Orders simultaneous records by content, not by id, so that an imported export exports identically. */
-function compareRecords(first: CsvRecord, second: CsvRecord): number {
-  const firstKey = first.join();
-  const secondKey = second.join();
+/** Orders rows of the same second by content, not by id, so that an imported export exports identically. */
+function compareRows(
+  first: ReportRow,
+  second: ReportRow,
+  timeZone: string,
+): number {
+  const differenceSeconds =
+    Math.floor(first.time / 1000) - Math.floor(second.time / 1000);
+  if (differenceSeconds !== 0) return differenceSeconds;
+  const firstKey = buildRecord(first, timeZone).join();
+  const secondKey = buildRecord(second, timeZone).join();
   if (firstKey === secondKey) return 0;
   return firstKey < secondKey ? -1 : 1;
 }

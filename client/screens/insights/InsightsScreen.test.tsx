@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { DAY_MS, HOUR_MS } from "@/lib/time/durations";
 import {
@@ -9,6 +9,7 @@ import {
 } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 import { renderApp } from "@/testing/renderApp";
+import { pressControl } from "@/testing/userActions";
 
 const NOW = Date.parse("2026-03-20T12:00:00-04:00");
 const PRO_NEST = buildNest({ proExpiresAt: "2027-01-01T00:00:00.000Z" });
@@ -49,7 +50,7 @@ describe("InsightsScreen", () => {
       screen.getByText("Nothing logged in the last 7 days"),
     ).toBeOnTheScreen();
 
-    fireEvent.press(screen.getByRole("radio", { name: "30 days" }));
+    await pressControl("30 days", "radio");
 
     expect(screen.getByText("1 time")).toBeOnTheScreen();
   });
@@ -76,7 +77,7 @@ describe("InsightsScreen", () => {
     });
     expect(screen.getByText("0.3 ml in total")).toBeOnTheScreen();
 
-    fireEvent.press(screen.getByRole("radio", { name: "Average" }));
+    await pressControl("Average", "radio");
 
     expect(screen.getByText("0.15 ml on average")).toBeOnTheScreen();
   });
@@ -111,9 +112,7 @@ describe("InsightsScreen", () => {
   it("expands to the calendar and the time of day", async () => {
     await renderInsights({ entries: buildEntries([{}]) });
 
-    fireEvent.press(
-      screen.getByRole("button", { name: "Calendar and time of day" }),
-    );
+    await pressControl("Calendar and time of day");
 
     expect(
       screen.getByLabelText("Calendar of the last 13 weeks: logged on 1 day."),
@@ -132,7 +131,7 @@ describe("InsightsScreen", () => {
       ],
     });
 
-    fireEvent.press(screen.getByRole("radio", { name: "Ivy" }));
+    await pressControl("Ivy", "radio");
 
     expect(
       screen.getAllByRole("button", { name: /Nothing logged in the last/ }),
@@ -149,11 +148,7 @@ describe("forecast", () => {
       entries: buildEntriesHoursAgo([1, 2, 3, 4, 5]),
     });
 
-    await act(async () =>
-      fireEvent.press(
-        screen.getByRole("button", { name: /See what’s likely next/ }),
-      ),
-    );
+    await pressControl(/See what’s likely next/);
 
     expect(navigation.getState().routes.at(-1)).toMatchObject({
       name: "Paywall",

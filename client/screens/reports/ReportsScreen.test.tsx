@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { buildEntry, buildSubject, buildTracker } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 import { renderApp } from "@/testing/renderApp";
+import { pressControl } from "@/testing/userActions";
 
 const HISTORY_ROUTE = "GET /nests/{nestId}/history";
 const RECENT_FEED = buildEntry({ id: "recent", note: "Recent meal" });
@@ -23,10 +24,6 @@ function renderReports(params) {
     entries: [RECENT_FEED, OLD_FEED, WALK],
   });
   return renderApp({ server, route: ["Reports", params] });
-}
-
-function pressControl(role, name) {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
 }
 
 function createDeferred() {
@@ -56,9 +53,9 @@ describe("selection", () => {
   it("deselects a tracker that the chosen subject does not have", async () => {
     await renderReports({ trackerId: "tracker-1" });
 
-    await pressControl("button", /^Subjects/);
-    await pressControl("checkbox", "Biscuit");
-    await pressControl("button", "Done");
+    await pressControl(/^Subjects/);
+    await pressControl("Biscuit", "checkbox");
+    await pressControl("Done");
 
     expect(screen.getByText("Park")).toBeOnTheScreen();
     expect(screen.queryByText("Recent meal")).toBeNull();
@@ -67,7 +64,7 @@ describe("selection", () => {
   it("disables export when nothing matches", async () => {
     await renderReports();
 
-    await pressControl("radio", "7 days");
+    await pressControl("7 days", "radio");
 
     expect(screen.getByText("Nothing to report")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Share CSV" })).toBeDisabled();
@@ -78,14 +75,14 @@ describe("a range beyond the cache", () => {
   it("adds the server's older entries to the cached ones", async () => {
     await renderReports();
 
-    await pressControl("radio", "Past year");
+    await pressControl("Past year", "radio");
 
     expect(await screen.findByText("Preview · 3 entries")).toBeOnTheScreen();
   });
 
   it("drops a fetched entry that is deleted afterwards", async () => {
     const { server, engine } = await renderReports();
-    await pressControl("radio", "Past year");
+    await pressControl("Past year", "radio");
     await screen.findByText("Old meal");
 
     server.putEntry({ id: "old", deletedAt: "2026-03-20T16:00:00.000Z" });
@@ -98,7 +95,7 @@ describe("a range beyond the cache", () => {
     const { server } = await renderReports();
     server.isOnline = false;
 
-    await pressControl("radio", "Past year");
+    await pressControl("Past year", "radio");
 
     expect(
       await screen.findByText("These dates need a connection"),
@@ -115,7 +112,7 @@ describe("a range beyond the cache", () => {
         : { entries: [OLD_FEED], nextPageToken: "next" },
     );
 
-    await pressControl("radio", "Past year");
+    await pressControl("Past year", "radio");
 
     expect(await screen.findByText("1 entry so far")).toBeOnTheScreen();
     expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({
@@ -126,12 +123,12 @@ describe("a range beyond the cache", () => {
   it("can be cancelled and fetched again", async () => {
     const { server } = await renderReports();
     server.handle(HISTORY_ROUTE, () => createDeferred().promise);
-    await pressControl("radio", "Past year");
+    await pressControl("Past year", "radio");
 
-    await pressControl("button", "Cancel");
+    await pressControl("Cancel");
     await screen.findByText("Stopped");
     server.removeLastHandler();
-    await pressControl("button", "Try again");
+    await pressControl("Try again");
 
     expect(await screen.findByText("Old meal")).toBeOnTheScreen();
   });
@@ -142,7 +139,7 @@ describe("export", () => {
     const { server, services } = await renderReports({ trackerId: "walk" });
     server.isOnline = false;
 
-    await pressControl("button", "Share CSV");
+    await pressControl("Share CSV");
 
     await waitFor(() =>
       expect(services.fileSharing.shareFile).toHaveBeenCalled(),
@@ -157,12 +154,12 @@ describe("export", () => {
     const { services } = await renderReports();
     const printing = createDeferred();
     services.fileSharing.printPdf.mockReturnValue(printing.promise);
-    await pressControl("button", "Share PDF");
+    await pressControl("Share PDF");
     await waitFor(() =>
       expect(services.fileSharing.printPdf).toHaveBeenCalled(),
     );
 
-    await pressControl("button", "Cancel");
+    await pressControl("Cancel");
     await act(async () => printing.resolve({ name: "Report.pdf" }));
 
     expect(services.fileSharing.shareFile).not.toHaveBeenCalled();
@@ -175,7 +172,7 @@ describe("export", () => {
       new Error("No space left on device"),
     );
 
-    await pressControl("button", "Share PDF");
+    await pressControl("Share PDF");
 
     expect(
       await screen.findByText(/The file couldn’t be created/),

@@ -33,6 +33,15 @@ test("insights", async ({ openDevice }) => {
     .click();
   await scrollToTop(page.getByRole("heading", { name: "Calendar" }));
   await captureScreen(page, "insights-patterns");
+
+  await scrollToTop(page.getByRole("button", { name: /^Slept well/ }));
+  await captureScreen(page, "insights-yes-and-no");
+
+  await page.getByRole("button", { name: /^Slept well/ }).click();
+  await expect(
+    page.getByRole("heading", { name: "Times per day" }),
+  ).toBeVisible();
+  await captureScreen(page, "insights-tracker-detail");
 });
 
 test("insights of a new free nest", async ({ openDevice }) => {
@@ -86,6 +95,9 @@ for (const entryCount of [1, 5, 2000]) {
     await scrollToTop(
       page.getByText("Mean interval").or(page.getByText("Not enough history")),
     );
+    await captureScreen(page, `insights-${entryCount}-entries-forecast`);
+
+    await scrollToTop(page.getByRole("heading", { name: "Time of day" }));
     await captureScreen(page, `insights-${entryCount}-entries-patterns`);
   });
 }

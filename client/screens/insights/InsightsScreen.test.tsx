@@ -150,7 +150,7 @@ describe("forecast", () => {
 
     await pressControl(/See what’s likely next/);
 
-    expect(navigation.getState().routes.at(-1)).toMatchObject({
+    expect(navigation.getCurrentRoute()).toMatchObject({
       name: "Paywall",
       params: { feature: "forecasts" },
     });
@@ -203,6 +203,8 @@ describe("forecast", () => {
     });
 
     expect(screen.getByText("± 0 min")).toBeOnTheScreen();
-    expect(screen.getByTestId("estimate-marker")).toHaveProp("x1", "12%");
+    expect(
+      screen.getByTestId("estimate-marker", { includeHiddenElements: true }),
+    ).toHaveProp("x1", "12%");
   });
 });

@@ -61,6 +61,17 @@ describe("selection", () => {
     expect(screen.queryByText("Recent meal")).toBeNull();
   });
 
+  it("warns offline that recent entries may be missing", async () => {
+    const { server, engine } = await renderReports();
+    server.isOnline = false;
+
+    await act(() => engine.syncAll());
+
+    expect(
+      screen.getByText(/last updated \(Today, 12:00 PM\) are missing/),
+    ).toBeOnTheScreen();
+  });
+
   it("disables export when nothing matches", async () => {
     await renderReports();
 
@@ -163,6 +174,23 @@ describe("export", () => {
     await act(async () => printing.resolve({ name: "Report.pdf" }));
 
     expect(services.fileSharing.shareFile).not.toHaveBeenCalled();
+  });
+
+  it("offers only CSV above 10,000 entries", async () => {
+    const { server } = await renderReports();
+    const entries = Array.from({ length: 10_001 }, (_, index) => ({
+      ...OLD_FEED,
+      id: `old-${index}`,
+    }));
+    server.handle(HISTORY_ROUTE, () => ({ entries, nextPageToken: null }));
+
+    await pressControl("Past year", "radio");
+
+    expect(
+      await screen.findByText(/A PDF holds up to 10,000 entries/),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Share PDF" })).toBeDisabled();
+    expect(screen.getByRole("button", { name: "Share CSV" })).toBeEnabled();
   });
 
   it("says when the file could not be created", async () => {

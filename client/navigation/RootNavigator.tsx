@@ -7,6 +7,7 @@ import { useSessionState } from "@/hooks/useSession";
 import { useSyncState } from "@/hooks/useSyncState";
 import { MainTabNavigator } from "@/navigation/MainTabNavigator";
 import type { RootStackParamList } from "@/navigation/types";
+import { useNestSwitchCount } from "@/navigation/useNestSwitchCount";
 import { AccountScreen } from "@/screens/account/AccountScreen";
 import { EntryDetailScreen } from "@/screens/entries/EntryDetailScreen";
 import { GuestLinkEditorScreen } from "@/screens/guests/GuestLinkEditorScreen";
@@ -58,7 +59,7 @@ function useStage(): "signedOut" | "unnamed" | "withoutNest" | "inNest" {
 export function RootNavigator() {
   const stage = useStage();
   const { session } = useSessionState();
-  const currentNestId = useSyncState((state) => state.currentNestId);
+  const nestSwitchCount = useNestSwitchCount();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -81,7 +82,7 @@ export function RootNavigator() {
           <Stack.Screen name="Main" component={MainTabNavigator} />
           <Stack.Screen name="LogTracker" component={LogTrackerScreen} />
           {/* The key closes these screens when the current nest changes. */}
-          <Stack.Group navigationKey={currentNestId ?? undefined}>
+          <Stack.Group navigationKey={String(nestSwitchCount)}>
             <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen

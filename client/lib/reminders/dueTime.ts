@@ -3,6 +3,7 @@ import { HOUR_MS } from "@/lib/time/durations";
 import { getWeekday, getZonedDay, getZonedTime } from "@/lib/time/zonedDays";
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+export const WORKDAYS = [1, 2, 3, 4, 5];
 
 export type ReminderRule = Pick<
   Reminder,

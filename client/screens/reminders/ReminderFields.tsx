@@ -2,9 +2,8 @@ import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
-import { Chip } from "@/components/Chip";
-import { ChipRow } from "@/components/ChipRow";
 import { FieldError } from "@/components/FieldError";
 import { FormSection } from "@/components/FormSection";
 import { ListGroup } from "@/components/ListGroup";
@@ -21,6 +20,7 @@ import { MINUTE_MS } from "@/lib/time/durations";
 import { getZonedMinuteOfDay } from "@/lib/time/zonedDays";
 import { getZoneCity } from "@/lib/timeZones";
 import type { ReminderFormValues } from "@/screens/reminders/reminderForm";
+import { WeekdayButton } from "@/screens/reminders/WeekdayButton";
 
 interface FieldProps {
   control: Control<ReminderFormValues>;
@@ -64,7 +64,7 @@ export function TrackerField({ control }: FieldProps) {
 
 export function WeekdaysField({ control }: FieldProps) {
   const { t } = useTranslation("reminders");
-  const { weekdays, formatWeekday } = useFormatter();
+  const { weekdays } = useFormatter();
   const { field, fieldState } = useController({
     control,
     name: "weekdays",
@@ -81,18 +81,16 @@ export function WeekdaysField({ control }: FieldProps) {
 
   return (
     <FormSection label={t("editor.weekdays")}>
-      <ChipRow>
+      <View style={styles.week}>
         {weekdays.map((weekday) => (
-          <Chip
+          <WeekdayButton
             key={weekday}
-            role="checkbox"
-            label={formatWeekday(weekday, "short")}
-            accessibilityLabel={formatWeekday(weekday, "long")}
+            weekday={weekday}
             selected={field.value.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}
           />
         ))}
-      </ChipRow>
+      </View>
       <FieldError message={fieldState.error?.message} />
     </FormSection>
   );
@@ -135,3 +133,5 @@ export function ClockTimeField({ control }: FieldProps) {
     </FormSection>
   );
 }
+
+const styles = StyleSheet.create({ week: { flexDirection: "row" } });

@@ -6,6 +6,7 @@ import { IconCircle } from "@/components/IconCircle";
 import { ListRow } from "@/components/ListRow";
 import { Toggle } from "@/components/Toggle";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useNow } from "@/hooks/useNow";
 import { useToast } from "@/hooks/useToast";
 import { getDueTime } from "@/lib/reminders/dueTime";
@@ -25,6 +26,7 @@ export function ReminderRow({ view }: ReminderRowProps) {
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
   const saving = useReminderSaving(reminder.id);
+  const isCompact = useIsCompact();
   const now = useNow();
   const title = describeRule(reminder);
   const isEnabled = saving.isPending
@@ -44,7 +46,7 @@ export function ReminderRow({ view }: ReminderRowProps) {
 
   return (
     <ListRow
-      leading={<IconCircle icon={Bell} color={tracker.color} />}
+      leading={!isCompact && <IconCircle icon={Bell} color={tracker.color} />}
       title={title}
       subtitle={
         isEnabled

@@ -1,6 +1,6 @@
 import type { Reminder } from "@/api/types";
 import { LIMITS } from "@/constants/limits";
-import type { ReminderRule } from "@/lib/reminders/dueTime";
+import { WORKDAYS, type ReminderRule } from "@/lib/reminders/dueTime";
 
 /** Holds the fields of every mode, so that switching modes loses no input. */
 export interface ReminderFormValues {
@@ -19,7 +19,7 @@ export function toFormValues(
     trackerId,
     mode: reminder?.mode ?? "time",
     time: reminder?.time ?? "08:00",
-    weekdays: reminder?.weekdays ?? [1, 2, 3, 4, 5],
+    weekdays: reminder?.weekdays ?? WORKDAYS,
     overdueHours: String(reminder?.overdueHours ?? 8),
   };
 }

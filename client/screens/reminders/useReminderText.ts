@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useFormatter } from "@/hooks/useFormatter";
 import {
   ALL_WEEKDAYS,
+  WORKDAYS,
   parseClockTime,
   type ReminderRule,
 } from "@/lib/reminders/dueTime";
@@ -27,6 +28,8 @@ export function useReminderText(): ReminderText {
       const clockTime = formatter.formatMinuteOfDay(parseClockTime(time));
       if (weekdays === null || weekdays.length === ALL_WEEKDAYS.length)
         return t("rule.daily", { time: clockTime });
+      if ([...weekdays].sort().join() === WORKDAYS.join())
+        return t("rule.workdays", { time: clockTime });
       const days = formatter.weekdays
         .filter((day) => weekdays.includes(day))
         .map((day) => formatter.formatWeekday(day, "short"));

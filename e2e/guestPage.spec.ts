@@ -55,7 +55,9 @@ for (const javaScriptEnabled of [true, false]) {
       await page.getByLabel("Amount").fill("2,5");
 
       await page.getByRole("button", { name: "Save" }).click();
-      await expect(page.getByRole("status")).toHaveText("Feed logged");
+      await expect(page.getByRole("status")).toHaveText(
+        "Logged just now: Feed",
+      );
       await page.reload();
 
       expect(await listEntries()).toMatchObject([
@@ -76,11 +78,11 @@ test("the guest page keeps the input while offline", async ({
 
   await context.setOffline(true);
   await page.getByRole("button", { name: "Save" }).click();
-  await expect(page.getByRole("alert")).toContainText("That wasn’t saved");
+  await expect(page.getByRole("alert")).toContainText("Tended didn’t answer");
   await context.setOffline(false);
   await page.getByRole("button", { name: "Save" }).click();
 
-  await expect(page.getByRole("status")).toHaveText("Feed logged");
+  await expect(page.getByRole("status")).toHaveText("Logged just now: Feed");
   expect(await listEntries()).toMatchObject([{ note: "Ate half" }]);
 });
 
@@ -98,7 +100,7 @@ test("the guest page warns of an entry made while its form was open", async ({
   await expect(page.getByText("Alex logged this just now")).toBeVisible();
   await page.getByRole("button", { name: "Log anyway" }).click();
 
-  await expect(page.getByRole("status")).toHaveText("Feed logged");
+  await expect(page.getByRole("status")).toHaveText("Logged just now: Feed");
   expect(await listEntries()).toHaveLength(2);
 });
 

@@ -62,6 +62,7 @@ main {
 h1 {
   font-size: 1.75rem;
   line-height: 1.25;
+  text-wrap: balance;
 }
 
 h2 {

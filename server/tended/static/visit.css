@@ -37,7 +37,9 @@ svg {
   line-height: 1.4;
 }
 
-.centered {
+.centered,
+.notice {
+  text-wrap: balance;
   text-align: center;
 }
 
@@ -178,7 +180,6 @@ footer a:active {
   display: grid;
   gap: 12px;
   padding-top: 6vh;
-  text-align: center;
 }
 
 .notice .icon-circle {

@@ -68,7 +68,7 @@ textarea {
 
 textarea:focus,
 .number-input:focus-within {
-  border-color: var(--tracker);
+  border-color: var(--primary);
   outline: none;
 }
 

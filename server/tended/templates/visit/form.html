@@ -74,6 +74,6 @@
 
   {{ render_submit_failure() }}
   <button class="button">{{ _("Save") }}</button>
-  <p class="caption centered">{{ _("Saved as %(name)s. You can’t change it afterwards.", name=view.guest_name) }}</p>
+  <p class="caption centered">{{ _("You’re logging as %(name)s. You can’t change an entry later.", name=view.guest_name) }}</p>
 </form>
 {% endblock %}

@@ -21,6 +21,6 @@
 {% macro render_submit_failure() %}
 <p class="banner warning" role="alert" data-submit-failure hidden>
   {{ render_icon("cloud-off") }}
-  {{ _("That wasn’t saved. Check your connection and try again.") }}
+  {{ _("Tended didn’t answer. Check your connection and try again.") }}
 </p>
 {% endmacro %}

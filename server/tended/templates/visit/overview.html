@@ -11,7 +11,7 @@
 {% if logged_entry %}
 <p class="banner success" role="status">
   {{ render_icon("circle-check") }}
-  {{ _("%(tracker)s logged", tracker=format_label(trackers_by_id[logged_entry.tracker_id])) }}
+  {{ _("Logged %(age)s: %(tracker)s", age=logged_entry.occurred_at | format_age, tracker=format_label(trackers_by_id[logged_entry.tracker_id])) }}
 </p>
 {% endif %}
 

@@ -10,6 +10,7 @@ import { useActiveMembers } from "@/hooks/useActiveMembers";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useSession } from "@/hooks/useSession";
+import { ReadOnlyBanner } from "@/screens/home/ReadOnlyBanner";
 import { InviteButton } from "@/screens/members/InviteButton";
 import { MemberActionsSheet } from "@/screens/members/MemberActionsSheet";
 import { OpenInvites } from "@/screens/members/OpenInvites";
@@ -46,6 +47,7 @@ export function MembersScreen(): ReactNode {
       header={<BackHeader title={t("title")} onBack={closeScreen} />}
       footer={isOwner && <InviteButton label={t("invites.create")} />}
     >
+      <ReadOnlyBanner />
       <ListGroup footer={isOwner ? ownerHint : t("memberHint")}>
         {members.map(renderMember)}
       </ListGroup>

@@ -22,6 +22,7 @@ import { useActiveMembers } from "@/hooks/useActiveMembers";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useReminders } from "@/hooks/useReminders";
+import { ReadOnlyBanner } from "@/screens/home/ReadOnlyBanner";
 import { NestSummaryCard } from "@/screens/nest/NestSummaryCard";
 
 export function NestScreen(): ReactNode {
@@ -45,6 +46,7 @@ export function NestScreen(): ReactNode {
 
   return (
     <Screen header={<TabHeader title={t("title")} trailing={settingsButton} />}>
+      <ReadOnlyBanner />
       <NestSummaryCard />
       <ListGroup label={t("menu.household")}>
         <ListRow

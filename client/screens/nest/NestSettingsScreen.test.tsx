@@ -1,5 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
+import { buildNest } from "@/testing/factories";
+import { FakeServer } from "@/testing/FakeServer";
 import {
   createHouseholdServer,
   logUnsentEntry,
@@ -71,6 +73,14 @@ it("deletes the nest after confirmation", async () => {
   await pressControl("Delete for everyone");
 
   expect(await screen.findByText("Welcome, Alex")).toBeOnTheScreen();
+});
+
+it("explains why a read-only nest cannot be edited", async () => {
+  const server = new FakeServer({ nest: buildNest({ isPrimary: false }) });
+  await renderApp({ server, route: ["NestSettings"] });
+
+  expect(screen.getByText(/read-only/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /Nest name/ })).toBeNull();
 });
 
 describe("for a member", () => {

@@ -17,6 +17,7 @@ import { useNestMutation } from "@/hooks/useNestMutation";
 import { useToast } from "@/hooks/useToast";
 import { getZoneCity } from "@/lib/timeZones";
 import type { ScreenProps } from "@/navigation/types";
+import { ReadOnlyBanner } from "@/screens/home/ReadOnlyBanner";
 import { DeleteNestRow } from "@/screens/nest/DeleteNestRow";
 import { LeaveNestRow } from "@/screens/nest/LeaveNestRow";
 import { RenameSheet } from "@/screens/nest/RenameSheet";
@@ -56,6 +57,7 @@ export function NestSettingsScreen({
     <Screen
       header={<BackHeader title={t("settings.title")} onBack={closeScreen} />}
     >
+      <ReadOnlyBanner />
       <ListGroup
         footer={isOwner ? t("timeZone.explanation") : t("settings.ownerOnly")}
       >

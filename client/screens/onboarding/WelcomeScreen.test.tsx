@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { Button } from "react-native";
+import { Pressable } from "react-native";
 
 import { buildSession } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
@@ -50,7 +50,9 @@ describe("with Apple", () => {
     const server = new FakeServer();
     server.handle("POST /auth/apple", () => buildSession());
     const appleSignIn = {
-      Button: ({ onPress }) => <Button title="Apple" onPress={onPress} />,
+      Button: ({ onPress }) => (
+        <Pressable role="button" aria-label="Apple" onPress={onPress} />
+      ),
       requestCredential,
     };
     const app = await renderApp({

@@ -34,6 +34,8 @@ function createProject(platform, testMatch) {
 
 // Tests that render run under both presets. The others do not depend on the platform.
 module.exports = {
+  // The first test of a file that renders the app also loads React Native's lazy modules.
+  testTimeout: 30_000,
   projects: [
     createProject("ios", ["**/*.test.{ts,tsx}"]),
     createProject("android", ["**/*.test.tsx"]),

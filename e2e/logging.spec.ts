@@ -212,3 +212,26 @@ test("a log link opens the form and logs nothing", async ({ openDevice }) => {
   await expect(page.getByRole("dialog", { name: "Feed dog" })).toBeVisible();
   expect(await fetchEntries()).toEqual([]);
 });
+
+test("a log link switches to the nest of its tracker", async ({
+  openDevice,
+}) => {
+  const { alex } = await createHousehold();
+  await setProDays(alex, 30);
+  const cabin = await createNest(alex, "Cabin");
+  const tracker = await createTracker(alex, {
+    nestId: cabin.id,
+    name: "Water fern",
+  });
+  const page = await openDevice({ user: alex });
+  await expect(page.getByRole("heading", { name: "Home" })).toBeVisible();
+
+  await page.goto(`/log/${tracker.id}`);
+  await page
+    .getByRole("dialog", { name: "Water fern" })
+    .getByRole("button", { name: "Save" })
+    .click();
+
+  await expect(page.getByRole("heading", { name: "Cabin" })).toBeVisible();
+  await expect(page.getByText("Alex · just now")).toBeVisible();
+});

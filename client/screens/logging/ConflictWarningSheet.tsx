@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 
-import { useEntryLabels } from "@/hooks/useEntryLabels";
 import { useNow } from "@/hooks/useNow";
-import { useSession } from "@/hooks/useSession";
 import { DuplicateWarningSheet } from "@/screens/logging/DuplicateWarningSheet";
+import { useRecentEntries } from "@/screens/logging/useRecentEntries";
 import type { IntervalConflict } from "@/stores/loggingStore";
 
 interface ConflictWarningSheetProps {
@@ -17,15 +16,8 @@ export function ConflictWarningSheet({
   conflicts,
   ...handlers
 }: ConflictWarningSheetProps): ReactNode {
-  const { user } = useSession();
-  const { getAuthorName, getTrackerTitle } = useEntryLabels();
   const now = useNow();
-  const recentEntries = conflicts.map(({ tracker, entry }) => ({
-    tracker,
-    trackerTitle: getTrackerTitle(tracker),
-    authorName: entry.authorUserId === user.id ? null : getAuthorName(entry),
-    occurredAt: entry.occurredAt,
-  }));
+  const recentEntries = useRecentEntries(conflicts);
 
   return (
     <DuplicateWarningSheet

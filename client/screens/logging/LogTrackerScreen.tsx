@@ -5,9 +5,11 @@ import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useLogging } from "@/hooks/useLogging";
+import { useLoggingStore } from "@/hooks/useLoggingStore";
 import { useNest } from "@/hooks/useNest";
 import { useSession } from "@/hooks/useSession";
 import { useSyncState } from "@/hooks/useSyncState";
+import { useToast } from "@/hooks/useToast";
 import type { ScreenProps } from "@/navigation/types";
 
 /** The target of a `log/:trackerId` link. Any app can open a link, so it only ever opens a sheet. */
@@ -18,6 +20,8 @@ export function LogTrackerScreen({
   const { trackerId } = route.params;
   const { engine } = useSession();
   const { confirmTracker } = useLogging();
+  const loggingStore = useLoggingStore();
+  const { showToast } = useToast();
   const closeScreen = useCloseScreen();
   const currentNest = useNest().nest;
   const metadata = useSyncState(
@@ -34,7 +38,12 @@ export function LogTrackerScreen({
   const followLink = useEffectEvent(() => {
     const tracker = metadata?.trackers.find(({ id }) => id === trackerId);
     if (!metadata || !tracker) return;
-    if (isInCurrentNest) {
+    const sheetType = loggingStore.getState().sheet?.type;
+    if (sheetType === "entryForm" || sheetType === "routineForm") {
+      // Replacing the open form would discard its input.
+      closeScreen();
+      showToast({ tone: "info", message: t("formAlreadyOpen") });
+    } else if (isInCurrentNest) {
       closeScreen();
       confirmTracker(tracker);
     } else {

@@ -239,6 +239,17 @@ describe("duplicate warning", () => {
     expect(listStoredEntries(server)).toHaveLength(2);
   });
 
+  it("names who logged and when as soon as the form opens", async () => {
+    const entries = [
+      buildPastEntry(12, { ...BY_SAM, trackerId: "vitamin", valueBool: true }),
+    ];
+    await renderNest({ trackers: [VITAMIN], entries });
+
+    await pressControl("Log Vitamin D");
+
+    expect(screen.getByText("Sam logged this 12 min ago")).toBeVisible();
+  });
+
   it("holds a Yes until it is confirmed", async () => {
     const { server } = await saveVitamin("Yes");
     expect(listStoredEntries(server)).toHaveLength(1);
@@ -351,6 +362,18 @@ describe("log link", () => {
     );
 
     expect(screen.getByText("You logged this 12 min ago")).toBeVisible();
+  });
+
+  it("keeps the input of a form that is already open", async () => {
+    const { navigation } = await renderNest({
+      trackers: [buildTracker(), BOTTLE],
+    });
+    await pressControl("Log Bottle");
+    await fillField("Bottle, ml", "120");
+
+    await act(async () => navigation.navigate(...route));
+
+    expect(screen.getByLabelText("Bottle, ml")).toHaveDisplayValue("120");
   });
 
   it("explains an archived tracker", async () => {

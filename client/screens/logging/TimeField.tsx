@@ -16,6 +16,7 @@ import { SectionLabel } from "@/components/SectionLabel";
 import { LIMITS } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useNow } from "@/hooks/useNow";
 import { useServices } from "@/hooks/useServices";
 import { useRuntime } from "@/hooks/useSession";
@@ -49,6 +50,8 @@ export function TimeField<Values extends FieldValues>({
     timeZone,
   } = useFormatter();
   const now = useNow();
+  // On a narrow screen the picker's chip wraps to a line of its own, which has room for its label.
+  const isCompact = useIsCompact();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function validateTime(input: TimeInput): string | undefined {
@@ -100,7 +103,7 @@ export function TimeField<Values extends FieldValues>({
           label={
             isAbsolute ? formatDateTime(input.time, now) : t("form.pickTime")
           }
-          isLabelHidden={!isAbsolute}
+          isLabelHidden={!isAbsolute && !isCompact}
           selected={isAbsolute}
           onPress={togglePicker}
         />

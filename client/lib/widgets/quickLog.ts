@@ -1,5 +1,5 @@
+import { findConflictingEntry } from "@/lib/duplicates";
 import { isNestReadOnly } from "@/lib/nestAccess";
-import { MINUTE_MS } from "@/lib/time/durations";
 import type { PinnedTracker, WidgetSnapshot } from "@/lib/widgets/types";
 
 export const QUICK_LOG_TRACKER_COUNT = 4;
@@ -22,11 +22,12 @@ export function getQuickLogAction(
   now: number,
 ): QuickLogAction {
   if (isNestReadOnly(nest, now)) return "readOnly";
-  if (!lastDoneEntry || tracker.minIntervalMinutes === null) return "log";
-  const elapsedMs = now - Date.parse(lastDoneEntry.occurredAt);
-  return elapsedMs < tracker.minIntervalMinutes * MINUTE_MS
-    ? "confirmInApp"
-    : "log";
+  const conflictingEntry = findConflictingEntry(
+    tracker,
+    lastDoneEntry ? [lastDoneEntry] : [],
+    { occurredAt: new Date(now).toISOString() },
+  );
+  return conflictingEntry ? "confirmInApp" : "log";
 }
 
 export function isRepeatedTap(

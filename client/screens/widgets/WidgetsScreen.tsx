@@ -24,7 +24,7 @@ export function WidgetsScreen({
       <HomeScreenSection />
       <WatchSection />
       <PinnedTrackersSection
-        onCreateTracker={() => navigation.navigate("TrackerEditor")}
+        onCreateTracker={() => navigation.navigate("AddTrackers")}
       />
     </Screen>
   );

@@ -82,6 +82,7 @@ export function CameraOverlay({
 const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: "center" },
   viewfinder: {
+    alignSelf: "center",
     flexShrink: 1,
     width: "100%",
     aspectRatio: 3 / 4,

@@ -85,9 +85,10 @@ const styles = StyleSheet.create({
   tile: { width: "100%", aspectRatio: 1 },
   removeButton: {
     position: "absolute",
-    top: 0,
-    right: 0,
-    alignItems: "flex-end",
+    top: -SPACING.sm,
+    right: -SPACING.sm,
+    alignItems: "center",
+    justifyContent: "center",
   },
   removeMark: { padding: SPACING.xs, borderWidth: 2, borderRadius: RADII.pill },
 });

@@ -13,7 +13,7 @@ import {
 
 import { Banner } from "@/components/Banner";
 import { IconButton } from "@/components/IconButton";
-import { SIZES, SPACING } from "@/constants/theme";
+import { SIZES, SPACING, THEMES } from "@/constants/theme";
 import { FullScreenOverlay } from "@/screens/photos/FullScreenOverlay";
 import { PhotoImage } from "@/screens/photos/PhotoImage";
 import type { DisplayPhoto } from "@/screens/photos/useEntryPhotos";
@@ -43,7 +43,9 @@ export function PhotoViewer({
 
   function renderPhoto(item: DisplayPhoto) {
     return (
-      <View style={fitContainer(item.width / item.height, stage)}>
+      <View
+        style={[styles.frame, fitContainer(item.width / item.height, stage)]}
+      >
         <PhotoImage photo={item} />
         <PhotoImage
           photo={item}
@@ -114,6 +116,10 @@ export function PhotoViewer({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: "hidden" },
+  frame: {
+    justifyContent: "center",
+    backgroundColor: THEMES.dark.colors.surface,
+  },
   problem: { padding: SPACING.lg },
   footer: {
     flexDirection: "row",

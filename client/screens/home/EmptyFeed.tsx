@@ -43,7 +43,7 @@ export function EmptyFeed({
 
   const createAction = {
     label: t("empty.action"),
-    onPress: () => navigation.navigate("TrackerEditor"),
+    onPress: () => navigation.navigate("AddTrackers"),
   };
   const hasTrackers = activeTrackers.length > 0;
   return (

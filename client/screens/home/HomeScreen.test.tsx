@@ -44,7 +44,7 @@ describe("feed", () => {
 
     await pressControl("Create a tracker");
 
-    expect(navigation.getCurrentRoute().name).toBe("TrackerEditor");
+    expect(navigation.getCurrentRoute().name).toBe("AddTrackers");
   });
 
   it("lists entries under their days", async () => {

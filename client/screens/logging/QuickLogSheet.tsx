@@ -30,9 +30,9 @@ export function QuickLogSheet({ onClose }: QuickLogSheetProps): ReactNode {
   const labelWithoutSubject =
     groups.length > 1 ? t("quickLog.withoutSubject") : undefined;
 
-  function openTrackerEditor(): void {
+  function openAddTrackers(): void {
     onClose();
-    navigation.navigate("TrackerEditor");
+    navigation.navigate("AddTrackers");
   }
 
   return (
@@ -66,7 +66,7 @@ export function QuickLogSheet({ onClose }: QuickLogSheetProps): ReactNode {
           message={t("quickLog.empty.message")}
           action={{
             label: t("quickLog.empty.action"),
-            onPress: openTrackerEditor,
+            onPress: openAddTrackers,
           }}
         />
       )}

@@ -1,13 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import type { Routine, Tracker } from "@/api/types";
 import { useEntryCreation } from "@/hooks/useEntryCreation";
 import { useLoggingStore } from "@/hooks/useLoggingStore";
 import { useNest } from "@/hooks/useNest";
+import { usePaywall } from "@/hooks/usePaywall";
+import { useProGate } from "@/hooks/useProGate";
 import { useRuntime } from "@/hooks/useSession";
 import { useToast } from "@/hooks/useToast";
-import { isNestPro, isNestReadOnly } from "@/lib/nestAccess";
+import { isNestReadOnly } from "@/lib/nestAccess";
 import type { LoggingSheet } from "@/stores/loggingStore";
 
 const DOUBLE_PRESS_WINDOW_MS = 700;
@@ -26,7 +27,8 @@ interface Logging {
 
 export function useLogging(): Logging {
   const { t } = useTranslation("logging");
-  const navigation = useNavigation();
+  const openPaywall = usePaywall();
+  const requirePro = useProGate();
   const store = useLoggingStore();
   const { nest } = useNest();
   const { clock } = useRuntime();
@@ -44,7 +46,7 @@ export function useLogging(): Logging {
         message: t("readOnly.message"),
         action: {
           label: t("readOnly.action"),
-          onPress: () => navigation.navigate("Paywall", { feature: "nests" }),
+          onPress: () => openPaywall("readOnly"),
         },
       });
     };
@@ -77,10 +79,8 @@ export function useLogging(): Logging {
   }
 
   function logRoutine(routine: Routine): void {
-    if (isNestPro(nest, clock.getNow()))
-      return openSheet({ type: "routineForm", routine });
     store.setState({ sheet: null });
-    navigation.navigate("Paywall", { feature: "routines" });
+    requirePro("routines", () => openSheet({ type: "routineForm", routine }));
   }
 
   return {

@@ -1,7 +1,10 @@
+import { useStore } from "zustand";
+
 import { useNest } from "@/hooks/useNest";
 import { useNow } from "@/hooks/useNow";
 import { useSession } from "@/hooks/useSession";
-import { isNestPro, isNestReadOnly } from "@/lib/nestAccess";
+import { isNestReadOnly } from "@/lib/nestAccess";
+import { canUseProFeatures } from "@/lib/subscription";
 
 interface NestAccess {
   isOwner: boolean;
@@ -13,12 +16,15 @@ interface NestAccess {
 
 export function useNestAccess(): NestAccess {
   const { nest } = useNest();
-  const { user } = useSession();
+  const { user, subscription } = useSession();
   const now = useNow();
   const isOwner = nest.ownerId === user.id;
+  const isPro = useStore(subscription.store, (state) =>
+    canUseProFeatures(nest, user.id, state, now),
+  );
   return {
     isOwner,
-    isPro: isNestPro(nest, now),
+    isPro,
     isReadOnly: isNestReadOnly(nest, now),
     canManage: (creatorId) => isOwner || creatorId === user.id,
   };

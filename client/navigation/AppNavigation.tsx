@@ -11,6 +11,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { createLinking } from "@/navigation/linking";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { LoggingProvider } from "@/providers/LoggingProvider";
+import { ProProvider } from "@/providers/ProProvider";
 import { SyncNoticeSheet } from "@/screens/home/SyncNoticeSheet";
 import { LoggingSheets } from "@/screens/logging/LoggingSheets";
 import { ReminderResponses } from "@/screens/reminders/ReminderResponses";
@@ -31,15 +32,17 @@ export function AppNavigation({ children }: AppNavigationProps) {
 
   return (
     <NavigationContainer theme={theme} linking={createLinking(apiUrl)}>
-      <LoggingProvider>
-        <OverlayProvider>
-          <RootNavigator />
-          <LoggingSheets />
-          <SyncNoticeSheet />
-          <ReminderResponses />
-          {children}
-        </OverlayProvider>
-      </LoggingProvider>
+      <ProProvider>
+        <LoggingProvider>
+          <OverlayProvider>
+            <RootNavigator />
+            <LoggingSheets />
+            <SyncNoticeSheet />
+            <ReminderResponses />
+            {children}
+          </OverlayProvider>
+        </LoggingProvider>
+      </ProProvider>
     </NavigationContainer>
   );
 }

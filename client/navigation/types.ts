@@ -10,7 +10,9 @@ export type MainTabParamList = {
   Nest: undefined;
 };
 
-export type ProFeature = "nests" | "forecasts" | "routines" | "guestLinks";
+/** `nests` is the creation of another nest, and `readOnly` a change to one that is read-only after a lapse. */
+export type ProFeature =
+  "nests" | "readOnly" | "forecasts" | "routines" | "guestLinks";
 
 export type RootStackParamList = {
   // Before the first nest
@@ -47,7 +49,7 @@ export type RootStackParamList = {
   ReminderEditor: { reminderId?: string; trackerId?: string } | undefined;
   Routines: undefined;
   RoutineEditor: { routineId?: string } | undefined;
-  GuestLinks: undefined;
+  GuestLinks: { guestLinkId?: string } | undefined;
   GuestLinkEditor: undefined;
   Widgets: undefined;
   Import: undefined;

@@ -9,6 +9,7 @@ import {
 import type { Session, User } from "@/api/types";
 import type { Services } from "@/services/types";
 import { ReminderStore } from "@/stores/ReminderStore";
+import { SubscriptionStore } from "@/stores/SubscriptionStore";
 import { clearCache, getCacheKey } from "@/sync/cache/cacheKeys";
 import { ServerClock } from "@/sync/ServerClock";
 import { SyncEngine } from "@/sync/SyncEngine";
@@ -18,6 +19,7 @@ export interface ActiveSession extends Session {
   api: ApiClient;
   engine: SyncEngine;
   reminders: ReminderStore;
+  subscription: SubscriptionStore;
 }
 
 export type SessionState =
@@ -133,6 +135,7 @@ export class AppRuntime {
       signal,
     };
     const reminders = new ReminderStore(context);
+    const subscription = new SubscriptionStore(context);
     const engine = new SyncEngine(
       context,
       () => this.store.getState().session?.user.displayName ?? "",
@@ -140,6 +143,7 @@ export class AppRuntime {
     await Promise.all([
       engine.load(),
       tolerateFailure("read the cached reminders", reminders.load()),
+      tolerateFailure("read the cached subscription", subscription.load()),
       tolerateFailure(
         "clear other caches",
         clearCache(storage, getCacheKey(user.id, "")),
@@ -148,7 +152,7 @@ export class AppRuntime {
     if (!signal.aborted)
       this.store.setState({
         status: "signedIn",
-        session: { sessionToken, user, api, engine, reminders },
+        session: { sessionToken, user, api, engine, reminders, subscription },
       });
   }
 }

@@ -140,6 +140,10 @@ export class FakeServer {
 
   private handleSyncRoutes() {
     this.handle("GET /reminders", () => ({ reminders: this.reminders }));
+    this.handle("GET /me/subscription", () => {
+      const expiresAt = this.snapshot.nest?.proExpiresAt ?? null;
+      return { isPro: Date.parse(expiresAt) > Date.now(), expiresAt };
+    });
     this.handle("GET /nests", () => ({
       nests: this.snapshot.nest ? [this.snapshot.nest] : [],
     }));

@@ -1,3 +1,85 @@
-export function GuestLinksScreen() {
-  return null;
+import PlusIcon from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { hasErrorCode } from "@/api/errors";
+import { BackHeader } from "@/components/BackHeader";
+import { EmptyState } from "@/components/EmptyState";
+import { ErrorState } from "@/components/ErrorState";
+import { IconButton } from "@/components/IconButton";
+import { Screen } from "@/components/Screen";
+import { SkeletonList } from "@/components/SkeletonList";
+import { useProGate } from "@/hooks/useProGate";
+import type { ScreenProps } from "@/navigation/types";
+import { GuestLinkGroups } from "@/screens/guests/GuestLinkGroups";
+import { GuestLinkSheet } from "@/screens/guests/GuestLinkSheet";
+import { useGuestLinks } from "@/screens/guests/useGuestLinks";
+
+export function GuestLinksScreen({
+  navigation,
+  route,
+}: ScreenProps<"GuestLinks">): ReactNode {
+  const { t } = useTranslation("guests");
+  const requirePro = useProGate();
+  const { data: links, error, isFetching, refetch } = useGuestLinks();
+  const selectedLink = links?.find(
+    ({ id }) => id === route.params?.guestLinkId,
+  );
+
+  function openEditor(): void {
+    requirePro("guestLinks", () => navigation.navigate("GuestLinkEditor"));
+  }
+
+  function selectLink(guestLinkId: string | undefined): void {
+    navigation.setParams({ guestLinkId });
+  }
+
+  function renderContent(): ReactNode {
+    if (error) {
+      return (
+        <ErrorState
+          isOffline={hasErrorCode(error, "unreachable")}
+          isRetrying={isFetching}
+          onRetry={() => void refetch()}
+        />
+      );
+    }
+    if (!links) return <SkeletonList rowCount={3} />;
+    if (links.length > 0)
+      return <GuestLinkGroups links={links} onSelect={selectLink} />;
+    return (
+      <EmptyState
+        illustration="guests"
+        title={t("links.empty.title")}
+        message={t("links.empty.message")}
+        action={{ label: t("links.empty.action"), onPress: openEditor }}
+      />
+    );
+  }
+
+  const header = (
+    <BackHeader
+      title={t("links.title")}
+      onBack={navigation.goBack}
+      trailing={
+        <IconButton
+          icon={PlusIcon}
+          label={t("links.add")}
+          onPress={openEditor}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen header={header}>
+      {renderContent()}
+      {selectedLink && (
+        <GuestLinkSheet
+          link={selectedLink}
+          onClose={() => selectLink(undefined)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -19,8 +19,8 @@ import { ConnectionNotice } from "@/screens/home/ConnectionNotice";
 import { EmptyFeed } from "@/screens/home/EmptyFeed";
 import { FailedEntriesBanner } from "@/screens/home/FailedEntriesBanner";
 import { NestHeader } from "@/screens/home/NestHeader";
-import { ReadOnlyBanner } from "@/screens/home/ReadOnlyBanner";
 import { StatusTiles } from "@/screens/home/StatusTiles";
+import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
 
 function NestHome(): ReactNode {
   const { t } = useTranslation(["home", "common"]);

@@ -12,12 +12,10 @@ import { Card } from "@/components/Card";
 import { SectionLabel } from "@/components/SectionLabel";
 import { Sheet } from "@/components/Sheet";
 import { SPACING } from "@/constants/theme";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNest } from "@/hooks/useNest";
-import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
-import { useToast } from "@/hooks/useToast";
+import { useTextSharing } from "@/hooks/useTextSharing";
 import { formatCode } from "@/lib/typedCodes";
 import { useReloadInvites } from "@/screens/members/useInvites";
 import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
@@ -29,29 +27,17 @@ interface InviteSheetProps {
 
 export function InviteSheet({ invite, onClose }: InviteSheetProps): ReactNode {
   const { t } = useTranslation("members");
-  const getErrorMessage = useErrorMessage();
   const { formatDate } = useFormatter();
-  const { showToast } = useToast();
-  const { textSharing } = useServices();
+  const { shareText, copyText } = useTextSharing();
   const { api } = useSession();
   const { name } = useNest().nest;
   const reloadInvites = useReloadInvites();
   const [isRevoking, setIsRevoking] = useState(false);
   const code = formatCode(invite.code);
 
-  function showError(error: unknown): void {
-    showToast({ tone: "error", message: getErrorMessage(error) });
-  }
-
   function shareInvite(): void {
     const message = t("invites.message", { name, url: invite.url, code });
-    textSharing.shareText(message).catch(showError);
-  }
-
-  function copyCode(): void {
-    textSharing
-      .copyText(code)
-      .then(() => showToast({ message: t("invites.copied") }), showError);
+    shareText(message);
   }
 
   async function revokeInvite(): Promise<void> {
@@ -101,7 +87,7 @@ export function InviteSheet({ invite, onClose }: InviteSheetProps): ReactNode {
         variant="outline"
         icon={CopyIcon}
         label={t("invites.copy")}
-        onPress={copyCode}
+        onPress={() => copyText(code, t("invites.copied"))}
       />
       <Button
         variant="dangerText"

@@ -16,6 +16,7 @@ import { MemberActionsSheet } from "@/screens/members/MemberActionsSheet";
 import { OpenInvites } from "@/screens/members/OpenInvites";
 import { LeaveNestRow } from "@/screens/nest/LeaveNestRow";
 import { MemberAvatar } from "@/screens/photos/MemberAvatar";
+import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
 
 export function MembersScreen(): ReactNode {
   const { t } = useTranslation("members");

@@ -24,6 +24,7 @@ import { useNestAccess } from "@/hooks/useNestAccess";
 import { useReminders } from "@/hooks/useReminders";
 import { ReadOnlyBanner } from "@/screens/home/ReadOnlyBanner";
 import { NestSummaryCard } from "@/screens/nest/NestSummaryCard";
+import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
 
 export function NestScreen(): ReactNode {
   const { t } = useTranslation("nest");

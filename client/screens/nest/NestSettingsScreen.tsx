@@ -22,6 +22,7 @@ import { DeleteNestRow } from "@/screens/nest/DeleteNestRow";
 import { LeaveNestRow } from "@/screens/nest/LeaveNestRow";
 import { RenameSheet } from "@/screens/nest/RenameSheet";
 import { TimeZoneRow } from "@/screens/nest/TimeZoneRow";
+import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
 
 export function NestSettingsScreen({
   navigation,

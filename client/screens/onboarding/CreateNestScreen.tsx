@@ -11,21 +11,20 @@ import { ListGroup } from "@/components/ListGroup";
 import { LIMITS } from "@/constants/limits";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { usePaywall } from "@/hooks/usePaywall";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
 import { getDefaultTimeZone } from "@/lib/timeZones";
 import { validateNestName } from "@/lib/validation";
-import type { ScreenProps } from "@/navigation/types";
 import { TimeZoneRow } from "@/screens/nest/TimeZoneRow";
 import { OnboardingStep } from "@/screens/onboarding/OnboardingStep";
 import { useEnterNest } from "@/screens/onboarding/useEnterNest";
 
-export function CreateNestScreen({
-  navigation,
-}: ScreenProps<"CreateNest">): ReactNode {
+export function CreateNestScreen(): ReactNode {
   const { t } = useTranslation(["onboarding", "nest"]);
   const getErrorMessage = useErrorMessage();
   const closeScreen = useCloseScreen();
+  const openPaywall = usePaywall();
   const { createId } = useServices();
   const { api } = useSession();
   const { isOnboarding, enterNest } = useEnterNest();
@@ -38,9 +37,9 @@ export function CreateNestScreen({
     defaultValues: { name: "" },
   });
 
-  function handleError(error: Error): void {
+  function handleError(error: Error, name: string): void {
     if (hasErrorCode(error, "pro_required")) {
-      navigation.navigate("Paywall", { feature: "nests" });
+      openPaywall("nests", () => createNest.mutate(name));
       return;
     }
     const message = hasErrorCode(error, "limit_reached")

@@ -10,6 +10,7 @@ import { Screen } from "@/components/Screen";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import type { ScreenProps } from "@/navigation/types";
+import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
 import { SubjectAvatar } from "@/screens/subjects/SubjectAvatar";
 
 export function SubjectsScreen({ navigation }: ScreenProps<"Subjects">) {
@@ -37,6 +38,7 @@ export function SubjectsScreen({ navigation }: ScreenProps<"Subjects">) {
         />
       }
     >
+      <ReadOnlyBanner />
       {activeSubjects.length === 0 ? (
         <EmptyState
           illustration="subjects"

@@ -17,6 +17,7 @@ import type { ScreenProps } from "@/navigation/types";
 import { EntryList } from "@/screens/entries/EntryList";
 import { ConnectionNotice } from "@/screens/home/ConnectionNotice";
 import { TrackerCharts } from "@/screens/insights/TrackerCharts";
+import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
 import { TrackerReminders } from "@/screens/reminders/TrackerReminders";
 import { TrackerStatusCard } from "@/screens/trackers/TrackerStatusCard";
 
@@ -69,6 +70,7 @@ export function TrackerDetailScreen({
         variant="tracker"
         header={
           <View style={styles.sections}>
+            <ReadOnlyBanner />
             <ConnectionNotice />
             <TrackerStatusCard tracker={tracker} />
             {!tracker.archived && <TrackerReminders tracker={tracker} />}

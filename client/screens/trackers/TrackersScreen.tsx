@@ -14,6 +14,7 @@ import { TabHeader } from "@/components/TabHeader";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { groupTrackersBySubject } from "@/lib/groupTrackersBySubject";
+import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
 import { ArchivedTrackersSheet } from "@/screens/trackers/ArchivedTrackersSheet";
 import { TrackerGroupCard } from "@/screens/trackers/TrackerGroupCard";
 import { TrackerOrderSheet } from "@/screens/trackers/TrackerOrderSheet";
@@ -47,6 +48,7 @@ export function TrackersScreen() {
         <TabHeader title={t("title")} trailing={!isReadOnly && actions} />
       }
     >
+      <ReadOnlyBanner />
       {activeTrackers.length === 0 && (
         <EmptyState
           illustration="trackers"

@@ -40,7 +40,7 @@ export function createFakeBillingGateway(
   return {
     async getPlans() {
       throwIfResultIs("unreachable");
-      return PLANS;
+      return useDevSettings.getState().storePlans === "none" ? [] : PLANS;
     },
     async purchase(planId) {
       throwIfResultIs("unreachable", "failure");

@@ -9,6 +9,7 @@ import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/TabHeader";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
+import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
 
 import { InsightList } from "./InsightList";
 
@@ -39,6 +40,7 @@ export function InsightsScreen(): ReactNode {
         />
       }
     >
+      {!hasTrackers && <ReadOnlyBanner />}
       {hasTrackers ? (
         <InsightList />
       ) : (

@@ -10,7 +10,6 @@ import { useActiveMembers } from "@/hooks/useActiveMembers";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useSession } from "@/hooks/useSession";
-import { ReadOnlyBanner } from "@/screens/home/ReadOnlyBanner";
 import { InviteButton } from "@/screens/members/InviteButton";
 import { MemberActionsSheet } from "@/screens/members/MemberActionsSheet";
 import { OpenInvites } from "@/screens/members/OpenInvites";

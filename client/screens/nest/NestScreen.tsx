@@ -22,7 +22,6 @@ import { useActiveMembers } from "@/hooks/useActiveMembers";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useReminders } from "@/hooks/useReminders";
-import { ReadOnlyBanner } from "@/screens/home/ReadOnlyBanner";
 import { NestSummaryCard } from "@/screens/nest/NestSummaryCard";
 import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
 

@@ -17,7 +17,6 @@ import { useNestMutation } from "@/hooks/useNestMutation";
 import { useToast } from "@/hooks/useToast";
 import { getZoneCity } from "@/lib/timeZones";
 import type { ScreenProps } from "@/navigation/types";
-import { ReadOnlyBanner } from "@/screens/home/ReadOnlyBanner";
 import { DeleteNestRow } from "@/screens/nest/DeleteNestRow";
 import { LeaveNestRow } from "@/screens/nest/LeaveNestRow";
 import { RenameSheet } from "@/screens/nest/RenameSheet";

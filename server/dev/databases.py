@@ -1,5 +1,7 @@
 import os
 import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 import psycopg
 from psycopg import sql
@@ -28,6 +30,17 @@ def connect_to_server(database_url: str) -> psycopg.Connection:
         autocommit=True,
         connect_timeout=DATABASE_CONNECT_TIMEOUT_SECONDS,
     )
+
+
+@contextmanager
+def use_scratch_database(name_prefix: str) -> Iterator[str]:
+    """Yield the URL of an empty database that is dropped afterwards."""
+    url = build_scratch_database_url(name_prefix)
+    create_database_if_missing(url)
+    try:
+        yield url
+    finally:
+        drop_database(url)
 
 
 def build_scratch_database_url(name_prefix: str) -> str:

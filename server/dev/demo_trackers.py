@@ -54,11 +54,11 @@ DEMO_TRACKERS = [
         notes=["Loved it", "Not convinced"],
     ),
     DemoTracker(
-        "Water", "Fern", TrackerKind.COMPLETION, TrackerColor.TEAL, "droplet", [9.5],
+        "Water", "Fern", TrackerKind.COMPLETION, TrackerColor.TEAL, "droplets", [9.5],
         interval_days=3, notes=["Misted the leaves too"],
     ),
     DemoTracker(
-        "Bins out", None, TrackerKind.COMPLETION, TrackerColor.BROWN, "trash", [21],
+        "Bins out", None, TrackerKind.COMPLETION, TrackerColor.BROWN, "trash-2", [21],
         interval_days=7,
     ),
 ]  # fmt: skip

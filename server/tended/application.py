@@ -1,8 +1,9 @@
 from pathlib import Path
 from typing import Any
 
-from flask import Response
+from flask import Flask, Request, Response
 from flask.json.provider import DefaultJSONProvider
+from flask.sessions import SessionInterface
 from flask.typing import ResponseReturnValue
 from flask_migrate import Migrate
 from flask_openapi3 import Info, OpenAPI
@@ -32,10 +33,18 @@ class JsonProvider(DefaultJSONProvider):
             raise ValueError("JSON is nested too deeply") from error
 
 
+class NoCookieSessions(SessionInterface):
+    """Nothing uses Flask's cookie session, whose signer would be built for every request."""
+
+    def open_session(self, app: Flask, request: Request) -> None:
+        return None
+
+
 class Application(OpenAPI):
     """A Flask application whose handlers may return a pydantic model as the response body."""
 
     json_provider_class = JsonProvider
+    session_interface = NoCookieSessions()
 
     def make_response(self, rv: ResponseReturnValue | BaseModel | tuple[Any, ...]) -> Response:
         body, *status_and_headers = rv if isinstance(rv, tuple) else (rv,)

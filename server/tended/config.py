@@ -2,6 +2,7 @@ from pathlib import Path
 from typing import Annotated, Any, Self
 
 from pydantic import AfterValidator, Field, model_validator
+from pydantic_core import from_json
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -13,6 +14,7 @@ ENGINE_OPTIONS = {
     "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
     # Parameters hold addresses and notes, which must not reach a logged exception.
     "hide_parameters": True,
+    "json_deserializer": from_json,
 }
 
 BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
@@ -69,6 +71,8 @@ class Settings(BaseSettings):
             "MEDIA_DIRECTORY": self.MEDIA_DIRECTORY.resolve(),
             "CELERY_BROKER_URL": self.CELERY_BROKER_URL or f"sqla+{database_uri}",
             "MAX_CONTENT_LENGTH": limits.JSON_BODY_MAX_BYTES,
+            # While Redis is down each process counts for itself, so that sign-in keeps working.
+            "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
             "SQLALCHEMY_DATABASE_URI": database_uri,
             "SQLALCHEMY_ENGINE_OPTIONS": ENGINE_OPTIONS,
             "SQLALCHEMY_BINDS": {

@@ -1,3 +1,4 @@
+import errno
 import logging
 from enum import StrEnum
 from typing import Any, NoReturn
@@ -111,7 +112,7 @@ def convert_error(error: Exception) -> RequestError:
             return RequestError(code, str(error))
         case IntegrityError(orig=UniqueViolation()):
             return RequestError(ErrorCode.ID_CONFLICT, "id is taken")
-        case OperationalError() | PoolTimeoutError() | BrokerError():
+        case OperationalError() | PoolTimeoutError() | BrokerError() | OSError(errno=errno.ENOSPC):
             return RequestError(ErrorCode.SERVICE_UNAVAILABLE, "Storage is unavailable; retry")
         case _:
             return RequestError(ErrorCode.INTERNAL_ERROR, "Unexpected server error")

@@ -1,9 +1,16 @@
+from flask import request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
 from tended.auth.sessions import get_user_id
 
 limiter = Limiter(key_func=get_remote_address)
+
+
+@limiter.request_filter
+def is_feed_request() -> bool:
+    """Spare polls the search for limits. The feed has none, and is most of the traffic."""
+    return request.blueprint == "feed"
 
 
 def get_user_key() -> str:

@@ -4,7 +4,7 @@ from aiosmtpd.controller import Controller
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import event
 
-from dev.databases import build_scratch_database_url, create_database_if_missing, drop_database
+from dev.databases import use_scratch_database
 from dev.mail_catcher import MailHandler
 from dev.processes import find_free_port
 from tended import create_app
@@ -21,10 +21,14 @@ hypothesis_settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = build_scratch_database_url("tended_test")
-    create_database_if_missing(url)
-    yield url
-    drop_database(url)
+    with use_scratch_database("tended_test") as url:
+        yield url
+
+
+@pytest.fixture
+def empty_database_url():
+    with use_scratch_database("tended_test") as url:
+        yield url
 
 
 @pytest.fixture(scope="session")

@@ -1,8 +1,21 @@
-import pytest
+import errno
+from io import BytesIO
+from tempfile import SpooledTemporaryFile
+from unittest.mock import Mock
 
+import pytest
+from sqlalchemy import text
+
+from tended.database import db
 from tended.users import service as user_service
 from tests.support.api_client import get_error
-from tests.support.factories import START_TIME
+from tests.support.factories import START_TIME, build_entry, create_id, get_snapshot, post_entries
+
+CREATE_DISK_FULL_TRIGGER = """
+    CREATE FUNCTION fail_with_disk_full() RETURNS trigger LANGUAGE plpgsql
+        AS 'BEGIN RAISE disk_full; END';
+    CREATE TRIGGER disk_full AFTER INSERT ON entries EXECUTE FUNCTION fail_with_disk_full()
+"""
 
 
 @pytest.mark.parametrize(
@@ -47,6 +60,37 @@ def test_unexpected_error_reveals_nothing(owner, monkeypatch):
 
     assert response.status_code == 500
     assert response.json == {"code": "internal_error", "message": "Unexpected server error"}
+
+
+@pytest.fixture
+def full_database_disk(app):
+    """Make PostgreSQL fail each insert of an entry as it does when its disk is full."""
+    with app.app_context():
+        db.session.execute(text(CREATE_DISK_FULL_TRIGGER))
+        db.session.commit()
+    yield
+    with app.app_context():
+        db.session.execute(text("DROP FUNCTION fail_with_disk_full CASCADE"))
+        db.session.commit()
+
+
+@pytest.mark.usefixtures("full_database_disk")
+def test_full_database_disk_asks_for_retry_and_stores_nothing(owner, nest, tracker):
+    snapshot = get_snapshot(owner, nest)
+
+    response = post_entries(owner, build_entry(tracker))
+
+    assert get_error(response) == (503, "service_unavailable")
+    assert get_snapshot(owner, nest) == snapshot
+
+
+def test_full_temporary_disk_asks_for_retry(owner, monkeypatch):
+    disk_full_error = OSError(errno.ENOSPC, "No space left on device")
+    monkeypatch.setattr(SpooledTemporaryFile, "write", Mock(side_effect=disk_full_error))
+
+    response = owner.put("/me/avatar", data={"id": create_id(), "file": (BytesIO(b"x"), "a.jpg")})
+
+    assert get_error(response) == (503, "service_unavailable")
 
 
 def test_error_response_carries_server_time(anonymous, time_machine):

@@ -4,6 +4,7 @@ from celery import shared_task
 from flask import current_app, render_template
 from flask_mail import Message
 from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.exc import OperationalError
 
 from tended import limits
 from tended.auth.models import SignInRequest
@@ -15,7 +16,7 @@ from tended.localization import gettext, set_language
 from tended.mail import MailError, send_mail
 
 
-@shared_task(autoretry_for=(MailError,), retry_backoff=True, max_retries=5)
+@shared_task(autoretry_for=(MailError, OperationalError), retry_backoff=True, max_retries=5)
 def send_sign_in_mail(request_id: str) -> None:
     """Send the mail unless it is sent, expired or being sent. Only the id crosses the broker."""
     statement = select(SignInRequest).where(SignInRequest.id == UUID(request_id), is_mail_due())

@@ -19,6 +19,7 @@ READ_ONLY = "nest_read_only"
 
 class Outcomes(NamedTuple):
     no_token: str
+    guest: str
     non_member: str
     removed_member: str
     member: str
@@ -26,9 +27,9 @@ class Outcomes(NamedTuple):
     lapsed_owner: str
 
 
-ANYONE = Outcomes(OK, OK, OK, OK, OK, OK)
-ANY_USER = Outcomes(NO_SESSION, OK, OK, OK, OK, OK)
-MEMBER = Outcomes(NO_SESSION, HIDDEN, REMOVED, OK, OK, OK)
+ANYONE = Outcomes(OK, OK, OK, OK, OK, OK, OK)
+ANY_USER = Outcomes(NO_SESSION, NO_SESSION, OK, OK, OK, OK, OK)
+MEMBER = Outcomes(NO_SESSION, NO_SESSION, HIDDEN, REMOVED, OK, OK, OK)
 MEMBER_WRITE = MEMBER._replace(lapsed_owner=READ_ONLY)
 OWNER = MEMBER._replace(member=FORBIDDEN)
 OWNER_WRITE = OWNER._replace(lapsed_owner=READ_ONLY)
@@ -120,6 +121,13 @@ def get_outcome(response):
     return OK
 
 
+def create_guest(app, household):
+    """Return a client that presents an active guest link's token as its bearer token."""
+    guest = ApiClient(app)
+    guest.headers = {"Authorization": f"Bearer {household.create_guest_link()['token']}"}
+    return guest
+
+
 def send_as_lapsed_owner(app, build_request):
     household = create_household(app)
     request = build_request(household)
@@ -135,6 +143,7 @@ def test_operation_allows_only_expected_callers(app, operation_id):
     remove_member(household.owner, household.nest, removed_member)
     callers = [
         ApiClient(app),
+        create_guest(app, household),
         create_unique_user(app),
         removed_member,
         household.member,

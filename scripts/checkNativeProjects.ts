@@ -201,3 +201,12 @@ test("the Android app's own manifest requests only the expected permissions", as
     .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
   assert.deepEqual(permissions?.sort(), ["CAMERA", "INTERNET", "VIBRATE"]);
 });
+
+test("the iOS app has no remote push entitlement", () => {
+  const entitlements = readFileSync(
+    path.join(projectDirectory, "ios/Tended/Tended.entitlements"),
+    "utf8",
+  );
+
+  assert.doesNotMatch(entitlements, /aps-environment/);
+});

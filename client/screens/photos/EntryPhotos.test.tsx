@@ -53,6 +53,28 @@ it("shows the progress of an upload", async () => {
   ).toBeOnTheScreen();
 });
 
+it("keeps a photo's file until it is stored when the screen closes during its conversion", async () => {
+  const { server, services } = await openEntry();
+  const { photoFiles, photoSource } = services;
+  let finishConversion;
+  photoSource.convertToJpeg.mockReturnValue(
+    new Promise((resolve) => (finishConversion = resolve)),
+  );
+  server.isOnline = false;
+  await pressControl("Library");
+  await pressControl("Back");
+  let removedBeforeSave;
+  photoFiles.save.mockImplementation(async () => {
+    removedBeforeSave = photoSource.removeFile.mock.calls.flat();
+  });
+
+  await act(async () =>
+    finishConversion({ ...PHOTO, uri: "file:///late.jpg" }),
+  );
+
+  expect(removedBeforeSave).toEqual(["file:///library.heic"]);
+});
+
 it("uploads a rejected photo again on Retry", async () => {
   const { server } = await openEntry();
   server.refuse(UPLOAD_ROUTE, 422, "photo_invalid");

@@ -38,7 +38,10 @@ export function UserPhotoField(): ReactNode {
   });
   const picker = usePhotoPicker({
     maxCount: 1,
-    onPick: ([draft]) => saving.mutate(draft),
+    // The banner below shows a failure.
+    onPick: async ([draft]) => {
+      await Promise.allSettled([saving.mutateAsync(draft)]);
+    },
   });
 
   return (

@@ -10,35 +10,33 @@ export type ConversionProblem = "unreadable" | "tooLarge";
 interface DraftConversion {
   /** Removes the file at `sourceUri`, whatever the result. */
   convertImage: (sourceUri: string) => Promise<DraftPhoto | ConversionProblem>;
+  /** Keeps the drafts past an unmount until `task` has resolved. */
+  retainDrafts: (task: Promise<void>) => void;
   removeFile: (uri: string) => void;
 }
 
 /** The files of the drafts exist until the calling component unmounts. */
 export function useDraftConversion(): DraftConversion {
   const { createId, photoSource } = useServices();
-  /** `null` while unmounted. */
-  const draftUrisRef = useRef<string[] | null>(null);
+  const draftUrisRef = useRef<string[]>([]);
+  const lastTaskRef = useRef(Promise.resolve());
 
   const removeFile = (uri: string) =>
     void tolerateFailure("remove a draft photo", photoSource.removeFile(uri));
 
-  const removeDraftFile = useEffectEvent(removeFile);
-  useEffect(() => {
-    const draftUris: string[] = [];
-    draftUrisRef.current = draftUris;
-    return () => {
-      draftUrisRef.current = null;
-      for (const uri of draftUris) removeDraftFile(uri);
-    };
-  }, []);
+  const removeDrafts = useEffectEvent(() => {
+    void lastTaskRef.current.then(() =>
+      draftUrisRef.current.splice(0).forEach(removeFile),
+    );
+  });
+  useEffect(() => () => removeDrafts(), []);
 
   async function createDraft(
     sourceUri: string,
   ): Promise<DraftPhoto | ConversionProblem> {
     const { uri, width, height } = await photoSource.convertToJpeg(sourceUri);
+    draftUrisRef.current.push(uri);
     const byteCount = await photoSource.getByteCount(uri);
-    if (draftUrisRef.current) draftUrisRef.current.push(uri);
-    else removeFile(uri);
     if (byteCount > LIMITS.photoMaxBytes) return "tooLarge";
     return { id: createId(), uri, width, height };
   }
@@ -48,6 +46,9 @@ export function useDraftConversion(): DraftConversion {
       createDraft(sourceUri)
         .catch(() => "unreadable" as const)
         .finally(() => removeFile(sourceUri)),
+    retainDrafts: (task) => {
+      lastTaskRef.current = task;
+    },
     removeFile,
   };
 }

@@ -11,6 +11,7 @@ type PickerProblem = ConversionProblem | "cameraDenied" | "tooMany";
 
 interface PhotoPickerOptions {
   maxCount: number;
+  /** The files exist until this has resolved, even if the screen closes. It must not reject. */
   onPick: (drafts: [DraftPhoto, ...DraftPhoto[]]) => void | Promise<void>;
 }
 
@@ -31,7 +32,7 @@ export function usePhotoPicker({
   onPick,
 }: PhotoPickerOptions): PhotoPicker {
   const { photoSource } = useServices();
-  const { convertImage, removeFile } = useDraftConversion();
+  const { convertImage, retainDrafts, removeFile } = useDraftConversion();
   const [isPreparing, setIsPreparing] = useState(false);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [problem, setProblem] = useState<PickerProblem | null>(null);
@@ -55,9 +56,11 @@ export function usePhotoPicker({
   function prepareImages(sourceUris: Promise<string[]>): void {
     setProblem(null);
     setIsPreparing(true);
-    void sourceUris
-      .then(convertImages, () => setProblem("unreadable"))
-      .finally(() => setIsPreparing(false));
+    retainDrafts(
+      sourceUris
+        .then(convertImages, () => setProblem("unreadable"))
+        .finally(() => setIsPreparing(false)),
+    );
   }
 
   async function openCamera(): Promise<void> {

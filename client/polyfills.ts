@@ -7,8 +7,4 @@ import "@formatjs/intl-pluralrules/locale-data/de.js";
 import "@formatjs/intl-pluralrules/locale-data/es.js";
 import "@formatjs/intl-datetimeformat/polyfill.js";
 import "@formatjs/intl-datetimeformat/locale-data/en.js";
-// The closest match for the English-speaking regions that put the day before the month.
-import "@formatjs/intl-datetimeformat/locale-data/en-GB.js";
-import "@formatjs/intl-datetimeformat/locale-data/de.js";
-import "@formatjs/intl-datetimeformat/locale-data/es.js";
 import "@formatjs/intl-datetimeformat/add-all-tz.js";

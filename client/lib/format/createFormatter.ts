@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 
+import { getDateConventions } from "@/lib/format/dateConventions";
 import {
   createDateFormatter,
   type DateFormatter,
@@ -43,7 +44,6 @@ export function createFormatter({
   t,
 }: FormatterOptions): Formatter {
   const { region } = new Intl.Locale(locale);
-  const dateLocale = new Intl.Locale(language, { region }).toString();
   return {
     timeZone,
     uses24HourClock,
@@ -51,7 +51,7 @@ export function createFormatter({
     weekdays: Array.from({ length: 7 }, (_, index) => (weekStart + index) % 7),
     ...createValueFormatter(locale, t),
     ...createDateFormatter({
-      locale: dateLocale,
+      conventions: getDateConventions(language, region),
       uses24HourClock,
       timeZone,
       t,

@@ -1,7 +1,7 @@
+import { format } from "date-fns/format";
 import type { TFunction } from "i18next";
 
-import { createUtcFormat } from "@/lib/format/createUtcFormat";
-import { DAY_MS, MINUTE_MS } from "@/lib/time/durations";
+import type { DateConventions, DayStyle } from "@/lib/format/dateConventions";
 import {
   type DayNumber,
   formatIsoDay,
@@ -11,16 +11,14 @@ import {
 
 /** 1970-01-04. */
 const FIRST_SUNDAY: DayNumber = 3;
+const WEEKDAY_PATTERNS = { long: "cccc", short: "ccc", narrow: "ccccc" };
 
 interface DateFormatterOptions {
-  locale: string;
+  conventions: DateConventions;
   uses24HourClock: boolean;
   timeZone: string;
   t: TFunction;
 }
-
-/** `Mar 8, 2026`, `Mar 8`, `Sun, Mar 8` and `Mar`. */
-type DayStyle = "date" | "monthDay" | "weekdayMonthDay" | "month";
 
 export interface DateFormatter {
   /** `2:25 PM` or `14:25`, in the formatter's time zone. */
@@ -41,43 +39,39 @@ export interface DateFormatter {
 }
 
 export function createDateFormatter({
-  locale,
+  conventions: { locale, patterns },
   uses24HourClock,
   timeZone,
   t,
 }: DateFormatterOptions): DateFormatter {
   const ns = "time";
-  const clockFormat = createUtcFormat(locale, {
-    hour: uses24HourClock ? "2-digit" : "numeric",
-    minute: "2-digit",
-    hourCycle: uses24HourClock ? "h23" : "h12",
-  });
-  const dayFormats = {
-    date: createUtcFormat(locale, {
-      year: "numeric",
-      month: "short",
-      day: "numeric",
-    }),
-    monthDay: createUtcFormat(locale, { month: "short", day: "numeric" }),
-    weekdayMonthDay: createUtcFormat(locale, {
-      weekday: "short",
-      month: "short",
-      day: "numeric",
-    }),
-    month: createUtcFormat(locale, { month: "short" }),
-  };
-  const weekdayFormats = {
-    long: createUtcFormat(locale, { weekday: "long" }),
-    short: createUtcFormat(locale, { weekday: "short" }),
-    narrow: createUtcFormat(locale, { weekday: "narrow" }),
-  };
+  const clockPattern = uses24HourClock ? "HH:mm" : "h:mm a";
+  const textsByKey = new Map<string, string>();
+
+  /** date-fns reads the device's zone, so the date is built in it. Results are cached, as reports repeat them. */
+  function formatFields(
+    pattern: string,
+    day: DayNumber,
+    minuteOfDay = 0,
+  ): string {
+    const key = `${pattern}|${day}|${minuteOfDay}`;
+    const text =
+      textsByKey.get(key) ??
+      format(new Date(1970, 0, 1 + day, 0, minuteOfDay), pattern, { locale });
+    textsByKey.set(key, text);
+    return text;
+  }
+
+  function formatMinuteOfDay(minuteOfDay: number): string {
+    return formatFields(clockPattern, FIRST_SUNDAY, minuteOfDay);
+  }
 
   function formatClockTime(time: number): string {
-    return clockFormat(getZonedMinuteOfDay(time, timeZone) * MINUTE_MS);
+    return formatMinuteOfDay(getZonedMinuteOfDay(time, timeZone));
   }
 
   function formatDay(day: DayNumber, style: DayStyle = "date"): string {
-    return dayFormats[style](day * DAY_MS);
+    return formatFields(patterns[style], day);
   }
 
   function formatDayHeading(day: DayNumber, now: number): string {
@@ -91,7 +85,7 @@ export function createDateFormatter({
         return t("yesterday", { ns });
     }
     if (day < today && day > today - 7) {
-      return weekdayFormats.long(day * DAY_MS);
+      return formatFields(WEEKDAY_PATTERNS.long, day);
     }
     return formatDay(
       day,
@@ -101,11 +95,11 @@ export function createDateFormatter({
 
   return {
     formatClockTime,
-    formatMinuteOfDay: (minuteOfDay) => clockFormat(minuteOfDay * MINUTE_MS),
+    formatMinuteOfDay,
     formatDate: (time) => formatDay(getZonedDay(time, timeZone)),
     formatDay,
     formatWeekday: (weekday, width = "long") =>
-      weekdayFormats[width]((FIRST_SUNDAY + weekday) * DAY_MS),
+      formatFields(WEEKDAY_PATTERNS[width], FIRST_SUNDAY + weekday),
     formatDayHeading,
     formatDateTime: (time, now) =>
       t("dayAndTime", {

@@ -28,13 +28,9 @@ def get_history_page(nest: NestState, query: schemas.HistoryQuery) -> schemas.Hi
     if query.page_token is not None:
         statement = SELECT_LATER_PAGE
         parameters |= PageToken.decode(query.page_token)._asdict()
-    for condition in build_conditions(query):
-        statement = statement.where(condition)
-
-    if query.search:
-        # Not `read_rows`, which would reuse one plan for rare and common words.
-        statement = statement.where(*build_search_conditions(nest.id, query.search))
-        entries = store.fetch_entries(statement, parameters)
+    if conditions := list(build_conditions(nest.id, query)):
+        # Not `read_rows`, which reuses one plan: the best one depends on the filter's values.
+        entries = store.fetch_entries(statement.where(*conditions), parameters)
     else:
         entries = store.convert_rows(read_rows(statement, parameters))
     page = entries[: query.page_size]
@@ -45,7 +41,7 @@ def get_history_page(nest: NestState, query: schemas.HistoryQuery) -> schemas.Hi
     )
 
 
-def build_conditions(query: schemas.HistoryQuery) -> Iterator[ColumnElement[bool]]:
+def build_conditions(nest_id: UUID, query: schemas.HistoryQuery) -> Iterator[ColumnElement[bool]]:
     if query.start:
         yield Entry.occurred_at >= query.start
     if query.before:
@@ -58,6 +54,8 @@ def build_conditions(query: schemas.HistoryQuery) -> Iterator[ColumnElement[bool
         )
     if query.author_user_ids:
         yield Entry.author_user_id.in_(query.author_user_ids)
+    if query.search:
+        yield from build_search_conditions(nest_id, query.search)
 
 
 def list_latest_entries(nest_id: UUID) -> list[schemas.Entry]:

@@ -14,6 +14,7 @@ from tended.imports.names import fold_keyword
 from tended.imports.schemas import ImportDateFormat as DateFormat
 from tended.schemas import TIMESTAMP_YEARS
 
+CACHE_SIZE = 20_000
 LOCALES = ("en", "en_GB", "de", "es")
 MONTH_NUMBERS = {
     fold_keyword(name): number
@@ -36,6 +37,7 @@ PATTERNS = {
 SERIAL_EPOCH = date(1899, 12, 30)
 SERIAL = re.compile(r"(\d{5})(?:[.,](\d+))?")
 MERIDIEM = r"\s?[ap]m"
+DOTTED_MERIDIEM = re.compile(r"\.(?<=[ap]\.) ?m\.?")
 CLOCK_TIME = re.compile(
     rf"(?<![\d:])(\d\d?:\d\d(?::\d\d(?:\.\d+)?)?(?:{MERIDIEM})?|\d\d?{MERIDIEM})"
     r"(?: uhr| h)?\s?(z|utc|[+-]\d\d(?::?\d\d)?)?$"
@@ -57,14 +59,14 @@ def parse_timestamp(text: str, date_format: DateFormat, zone: tzinfo) -> datetim
 def split_timestamp(text: str) -> tuple[str, str]:
     """Return the day and the clock time. Either is empty if the text has none."""
     text = unicodedata.normalize("NFKC", text).strip().lower()
-    text = re.sub(r"([ap])\. ?m\.?", r"\1m", text)
+    text = DOTTED_MERIDIEM.sub("m", text)
     match = CLOCK_TIME.search(text)
     if match is None:
         return text, ""
     return text[: match.start()].strip(), f"{match[1]} {match[2] or ''}".strip().upper()
 
 
-@lru_cache(maxsize=100_000)
+@lru_cache(maxsize=CACHE_SIZE)
 def parse_clock_time(text: str) -> time | None:
     with suppress(ValueError):
         return time.fromisoformat(text.replace(" ", "") or "00:00")
@@ -75,7 +77,7 @@ def parse_clock_time(text: str) -> time | None:
     return None
 
 
-@lru_cache(maxsize=100_000)
+@lru_cache(maxsize=CACHE_SIZE)
 def parse_day(text: str, date_format: DateFormat) -> date | None:
     """A month name or a leading four-digit year is unambiguous, and is read in every format."""
     if serial := SERIAL.fullmatch(text):

@@ -2,11 +2,13 @@
 
 import unicodedata
 from dataclasses import dataclass
+from functools import cached_property
 from itertools import islice
 
 from tended import limits
 from tended.errors import ErrorCode, RequestError
 from tended.imports.dates import is_date
+from tended.imports.names import split_label
 from tended.imports.roles import SINGLE_COLUMN_ROLES, is_known_name, propose_roles
 from tended.imports.schemas import ImportBlocker, ImportSettings
 from tended.imports.schemas import ImportColumnRole as Role
@@ -24,6 +26,12 @@ class Column:
     role: Role
     sample_cells: list[str]
 
+    @cached_property
+    def unit(self) -> str | None:
+        """The unit after the name. A header in capitals says nothing about its case."""
+        _, unit = split_label(self.name)
+        return unit.lower() if unit and self.name.isupper() else unit
+
 
 @dataclass(frozen=True)
 class Layout:
@@ -32,7 +40,7 @@ class Layout:
     data_rows: list[Row]
     tracker_name: str | None
 
-    @property
+    @cached_property
     def is_exact(self) -> bool:
         """Whether this is Tended's own export, in which every spelling is deliberate."""
         return self.header.cells == EXPORT_HEADER

@@ -14,6 +14,7 @@ from babel.numbers import NumberFormatError, parse_decimal
 from tended import limits
 from tended.imports.schemas import ImportDecimalSeparator as Separator
 
+CACHE_SIZE = 20_000
 LOCALES = {Separator.POINT: Locale("en"), Separator.COMMA: Locale("de")}
 QUANTITY = re.compile(
     r"(?P<currency>[$€£])? ?(?P<number>[-+]?[\d.,]{0,20}\d(?:[eE][-+]?\d\d?)?)"
@@ -37,7 +38,7 @@ class SeparatorProposal(NamedTuple):
     ambiguous_cell: str | None = None
 
 
-@lru_cache(maxsize=limits.IMPORT_MAX_ROWS)
+@lru_cache(maxsize=CACHE_SIZE)
 def parse_quantity(cell: str) -> Quantity | None:
     text = unicodedata.normalize("NFKC", cell).strip().replace("\N{MINUS SIGN}", "-")
     match = QUANTITY.fullmatch(GROUPING_SPACE.sub("", text))

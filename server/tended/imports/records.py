@@ -16,6 +16,7 @@ from tended.imports.schemas import ImportColumnRole as Role
 from tended.imports.schemas import ImportDateFormat
 from tended.imports.schemas import ImportProblemCode as Code
 from tended.imports.table import Row
+from tended.schemas import TIMESTAMP_YEARS
 
 ESCAPED_FORMULA = re.compile(r"'+[=+\-@\t\r]")
 NOTE_SEPARATOR = " · "
@@ -43,7 +44,7 @@ class RecordReader:
         self.note_columns = sorted(
             layout.list_columns(Role.NOTE), key=lambda column: column.name.casefold(), reverse=True
         )
-        value_units = [split_label(column.name)[1] for column in self.value_columns]
+        value_units = [column.unit for column in self.value_columns]
         self.has_distinct_units = len(set(value_units)) == len(value_units)
 
     def read_records(self, row: Row) -> list[Record]:
@@ -64,7 +65,7 @@ class RecordReader:
             raise CellError(Code.DATE_MISSING)
         text = f"{date_cell} {row.get_cell(self.indexes[Role.TIME])}"
         occurred_at = parse_timestamp(text, self.date_format, self.zone)
-        if occurred_at is None:
+        if occurred_at is None or occurred_at.year not in TIMESTAMP_YEARS:
             raise CellError(Code.DATE_UNREADABLE, text)
         if occurred_at > self.latest_time:
             raise CellError(Code.DATE_IN_FUTURE, text)
@@ -77,9 +78,9 @@ class RecordReader:
             raise CellError(Code.TRACKER_MISSING)
         unit = self.read_name(row, Role.UNIT, limits.UNIT_MAX_LENGTH)
         values = [
-            (self.build_label(name, unit, column), cell if self.layout.is_exact else cell.strip())
+            (self.build_label(name, unit, column), cell)
             for column in self.value_columns
-            if (cell := row.get_cell(column.index)).strip()
+            if (cell := self.read_cell(row, column.index)).strip()
         ]
         if values:
             return values
@@ -88,15 +89,18 @@ class RecordReader:
         return [(name, "")]
 
     def build_label(self, tracker_name: str | None, unit: str, value_column: Column) -> str:
-        column_name, column_unit = split_label(value_column.name)
+        column_name, _ = split_label(value_column.name)
         if tracker_name is None:
             tracker_name = column_name
         elif not self.has_distinct_units:
             tracker_name = f"{tracker_name} {column_name}"
-        return join_label(tracker_name, column_unit or unit)
+        return join_label(tracker_name, value_column.unit or unit)
 
     def read_name(self, row: Row, role: Role, max_length: int | None = None) -> str:
-        name = read_text(row.get_cell(self.indexes[role])).strip()
+        cell = row.get_cell(self.indexes[role]).strip()
+        if not cell:
+            return ""
+        name = read_text(cell)
         if not self.layout.is_exact:
             name = unicodedata.normalize("NFC", name)
         if max_length and len(name) > max_length:
@@ -106,15 +110,18 @@ class RecordReader:
     def read_note(self, row: Row) -> str:
         parts = []
         for column in self.note_columns:
-            text = read_text(row.get_cell(column.index))
-            text = text if self.layout.is_exact else text.strip()
-            unit = split_label(column.name)[1]
-            if text:
-                parts.append(f"{text} {unit}" if unit and text[-1].isdigit() else text)
+            if text := self.read_cell(row, column.index):
+                text = read_text(text)
+                lacks_unit = column.unit and text[-1].isdigit()
+                parts.append(f"{text} {column.unit}" if lacks_unit else text)
         note = NOTE_SEPARATOR.join(parts)
         if len(note) > limits.NOTE_MAX_LENGTH:
             raise CellError(Code.TEXT_TOO_LONG, note)
         return note
+
+    def read_cell(self, row: Row, index: int) -> str:
+        cell = row.get_cell(index)
+        return cell if self.layout.is_exact else cell.strip()
 
 
 def read_text(cell: str) -> str:

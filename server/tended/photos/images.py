@@ -30,8 +30,7 @@ def encode_upload(stream: IO[bytes]) -> EncodedImage:
             f"file size={len(content)} exceeds photoMaxBytes={limits.PHOTO_MAX_BYTES}",
         )
     image = decode_image(content)
-    thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
+    thumbnail = shrink_image(image, THUMBNAIL_EDGE_PIXELS)
     jpegs = {PhotoSize.FULL: encode_jpeg(image), PhotoSize.THUMBNAIL: encode_jpeg(thumbnail)}
     return EncodedImage(image.width, image.height, jpegs)
 
@@ -43,13 +42,14 @@ def decode_image(content: bytes) -> Image.Image:
         if image.width * image.height > limits.PHOTO_MAX_PIXELS:
             raise Image.DecompressionBombError
         image.load()
-        image.thumbnail((limits.PHOTO_MAX_EDGE_PIXELS, limits.PHOTO_MAX_EDGE_PIXELS))
-        pixels = ImageOps.exif_transpose(image).convert("RGBA")
+        ImageOps.exif_transpose(image, in_place=True)
+        pixels = shrink_image(image, limits.PHOTO_MAX_EDGE_PIXELS).convert("RGBA")
     except Image.DecompressionBombError as error:
         raise RequestError(
             ErrorCode.PAYLOAD_TOO_LARGE, f"file exceeds photoMaxPixels={limits.PHOTO_MAX_PIXELS}"
         ) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow raises many types for corrupt pixels or EXIF, including KeyError and TypeError.
+    except Exception as error:
         raise RequestError(
             ErrorCode.PHOTO_INVALID, f"file is not a complete image in {ACCEPTED_FORMATS}"
         ) from error
@@ -57,6 +57,13 @@ def decode_image(content: bytes) -> Image.Image:
     canvas = Image.new("RGB", pixels.size, "white")
     canvas.paste(pixels, mask=pixels)
     return canvas
+
+
+def shrink_image(image: Image.Image, max_edge_pixels: int) -> Image.Image:
+    """`Image.thumbnail` would round the short edge of a very narrow image down to 0."""
+    scale = min(1, max_edge_pixels / max(image.size))
+    width, height = (max(1, round(edge * scale)) for edge in image.size)
+    return image.resize((width, height))
 
 
 def encode_jpeg(image: Image.Image) -> bytes:

@@ -103,15 +103,22 @@ def test_sheet_with_column_for_each_tracker(owner, nest):
     [
         "date,tracker,value\n2026-01-13,Bottle (ml),90",
         "date,tracker,value (ml)\n2026-01-13,Bottle,90",
+        "DATE,TRACKER,VALUE (ML)\n2026-01-13,Bottle,90",
         "date,tracker,value,unit\n2026-01-13,Bottle,90,ml",
         "date,activity,value\n2026-01-13,Bottle,90ml",
     ],
-    ids=["tracker", "header", "column", "cell"],
+    ids=["tracker", "header", "header_in_capitals", "column", "cell"],
 )
 def test_unit_is_found_wherever_it_is_written(owner, nest, content):
     import_csv(owner, nest, content)
 
     assert list(list_trackers(owner, nest).values()) == [("Bottle", None, "number", "ml")]
+
+
+def test_currency_sign_is_unit(owner, nest):
+    [tracker] = preview_csv(owner, nest, "date,what,amount\n2026-01-13,Vet,$45.50")["trackers"]
+
+    assert (tracker["kind"], tracker["unit"]) == ("number", "$")
 
 
 def test_rows_without_value_go_to_completion_tracker(owner, nest):

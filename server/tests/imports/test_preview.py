@@ -127,6 +127,7 @@ def test_nest_limits_block_import(owner, nest, row_template, row_count, expected
         ("2026-01-13,Bottle,2,5,Sleepy", "too_many_cells", "Sleepy"),
         (",Bottle,90", "date_missing", ""),
         ("Total,,180", "date_unreadable", "Total"),
+        ("1970-01-01T00:00+01,Bottle,90", "date_unreadable", "1970-01-01T00:00+01"),
         ("2026-03-11,Bottle,90", "date_in_future", "2026-03-11"),
         ("2026-01-13,,90", "tracker_missing", ""),
         (f"2026-01-13,{'a' * 41},90", "name_too_long", "a" * 41),

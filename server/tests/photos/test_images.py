@@ -3,8 +3,12 @@ import os
 from io import BytesIO
 
 import pytest
+from hypothesis import given
+from hypothesis import strategies as st
 from PIL import ExifTags, Image
 
+from tended.errors import RequestError
+from tended.photos.images import encode_upload
 from tests.support.api_client import get_error
 from tests.support.factories import get_history
 from tests.support.uploads import create_photo, encode_image, get_photo, post_photo
@@ -14,11 +18,11 @@ def open_photo(user, photo, size="full"):
     return Image.open(BytesIO(get_photo(user, photo["id"], size).data))
 
 
-def build_camera_jpeg():
+def build_camera_jpeg(size=(4000, 3000)):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (52.0, 31.0, 0.0)}
-    return encode_image((4000, 3000), exif=exif, comment="At home")
+    return encode_image(size, exif=exif, comment="At home")
 
 
 def test_upload_rotates_and_resizes_camera_photo(owner, entry):
@@ -38,6 +42,26 @@ def test_thumbnail_is_small(owner, entry):
     photo = create_photo(owner, entry, encode_image((2048, 1024)))
 
     assert open_photo(owner, photo, "thumbnail").size == (384, 192)
+
+
+def test_very_narrow_image_keeps_one_pixel(owner, entry):
+    photo = create_photo(owner, entry, encode_image((6000, 1)))
+
+    assert open_photo(owner, photo, "thumbnail").size == (384, 1)
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning")
+@given(st.integers(0, 199), st.integers(0, 255))
+def test_corrupt_header_gives_photo_or_refusal(offset, byte):
+    content = bytearray(build_camera_jpeg((8, 6)))
+    content[offset] = byte
+
+    try:
+        outcome = "accepted" if encode_upload(BytesIO(content)).width > 0 else "empty"
+    except RequestError as error:
+        outcome = error.code
+
+    assert outcome in ("accepted", "photo_invalid", "payload_too_large")
 
 
 def test_transparent_png_becomes_white_jpeg(owner, entry):

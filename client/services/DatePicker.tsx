@@ -1,6 +1,8 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
 import { getCalendars } from "expo-localization";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { Platform } from "react-native";
 
 /** Times are epoch milliseconds. The picker is visible while it is mounted. */
@@ -16,6 +18,8 @@ export interface DatePickerProps {
   onDismiss: () => void;
 }
 
+type DialogMode = "date" | "time";
+
 function getPickerProps({
   value,
   minimum,
@@ -30,7 +34,7 @@ function getPickerProps({
   };
 }
 
-function InlineWheel(props: DatePickerProps) {
+export function InlineWheel(props: DatePickerProps) {
   return (
     <DateTimePicker
       {...getPickerProps(props)}
@@ -42,32 +46,49 @@ function InlineWheel(props: DatePickerProps) {
   );
 }
 
-/** Android has no combined dialog, so `datetime` asks for the date and then for the time. */
-function SystemDialogs(props: DatePickerProps) {
-  // The dialog reopens when its props change, so it keeps those of its first render.
-  const [dialog, setDialog] = useState(() => ({
-    ...getPickerProps(props),
-    mode: props.mode === "time" ? ("time" as const) : ("date" as const),
-  }));
+/**
+ * Android has no combined dialog, so `datetime` asks for the date and then for the time. The
+ * library's component would reopen its dialog, and reset the selection, whenever a callback changes.
+ */
+export function SystemDialogs(props: DatePickerProps) {
+  const openMode = useRef<DialogMode>("date");
+  const reportDismissal = useEffectEvent(props.onDismiss);
+  const reportValue = useEffectEvent((date: Date) => {
+    props.onChange(date.getTime());
+    props.onDismiss();
+  });
 
-  function handleValueChange(date: Date) {
-    if (props.mode === "datetime" && dialog.mode === "date") {
-      setDialog({ ...dialog, mode: "time", value: date });
-    } else {
-      props.onChange(date.getTime());
-      props.onDismiss();
+  const showDialogs = useEffectEvent(() => {
+    function openDialog(
+      mode: DialogMode,
+      value: Date,
+      onSelect: (date: Date) => void,
+    ): void {
+      openMode.current = mode;
+      DateTimePickerAndroid.open({
+        ...getPickerProps(props),
+        mode,
+        value,
+        is24Hour: getCalendars()[0].uses24hourClock ?? undefined,
+        onValueChange: (_event, date) => onSelect(date),
+        onDismiss: () => reportDismissal(),
+      });
     }
-  }
 
-  return (
-    <DateTimePicker
-      {...dialog}
-      key={dialog.mode}
-      is24Hour={getCalendars()[0].uses24hourClock ?? undefined}
-      onValueChange={(_event, date) => handleValueChange(date)}
-      onDismiss={props.onDismiss}
-    />
-  );
+    const value = new Date(props.value);
+    if (props.mode === "datetime")
+      openDialog("date", value, (date) =>
+        openDialog("time", date, reportValue),
+      );
+    else openDialog(props.mode, value, reportValue);
+  });
+
+  useEffect(() => {
+    showDialogs();
+    return () => void DateTimePickerAndroid.dismiss(openMode.current);
+  }, []);
+
+  return null;
 }
 
 export const DeviceDatePicker =

@@ -125,3 +125,20 @@ it("is cancelled on sign-out", async () => {
 
   expect(await listScheduledTimes()).toEqual([]);
 });
+
+it("stays pending past its time while the system delays it", async () => {
+  jest.setSystemTime(new Date("2026-03-10T14:10:00.000Z"));
+
+  await syncInBackground();
+
+  expect(await listScheduledTimes()).toEqual(["2026-03-10T14:00:00.000Z"]);
+});
+
+it("is cancelled past its time when the reminder is turned off", async () => {
+  jest.setSystemTime(new Date("2026-03-10T14:10:00.000Z"));
+  server.reminders = [{ ...server.reminders[0], enabled: false }];
+
+  await syncInBackground();
+
+  expect(await listScheduledTimes()).toEqual([]);
+});

@@ -33,25 +33,43 @@ function toLocalReminder(item: ScheduleItem<ReminderView>): LocalReminder {
   };
 }
 
+function listScheduleItems(
+  views: ReminderView[],
+  now: number,
+): ScheduleItem<ReminderView>[] {
+  return buildSchedule(views, getCalendars()[0].timeZone ?? "UTC", now).items;
+}
+
+/** Android can deliver a notification well after its time. Until then it stays, if it is still due. */
+function isAwaitingDelivery(
+  { id, trigger }: LocalReminder,
+  views: ReminderView[],
+  now: number,
+): boolean {
+  if (trigger.type !== "once" || trigger.time > now) return false;
+  const itemsJustBefore = listScheduleItems(views, trigger.time - 1);
+  return itemsJustBefore.some((item) => item.id === id);
+}
+
 /** Makes the pending notifications equal to the schedule of `views`, and leaves unchanged ones alone. */
 export async function reconcileNotifications(
   gateway: PushGateway,
   views: ReminderView[],
   now: number,
 ): Promise<void> {
-  const expected = buildSchedule(
-    views,
-    getCalendars()[0].timeZone ?? "UTC",
-    now,
-  ).items.map(toLocalReminder);
+  const expected = listScheduleItems(views, now).map(toLocalReminder);
   const expectedIds = new Set(expected.map(({ id }) => id));
   const pending = await gateway.listScheduled();
   const pendingJson = new Set(
     pending.map((reminder) => JSON.stringify(reminder)),
   );
 
-  for (const { id } of pending) {
-    if (!expectedIds.has(id)) await gateway.cancel(id);
+  for (const reminder of pending) {
+    if (
+      !expectedIds.has(reminder.id) &&
+      !isAwaitingDelivery(reminder, views, now)
+    )
+      await gateway.cancel(reminder.id);
   }
   for (const reminder of expected) {
     if (!pendingJson.has(JSON.stringify(reminder)))

@@ -18,6 +18,7 @@ function refusePhotos(): never {
 
 const NO_PHOTO_FILES: PhotoFiles = {
   save: refusePhotos,
+  hasFile: refusePhotos,
   getUri: refusePhotos,
   createUploadForm: refusePhotos,
   remove: refusePhotos,

@@ -18,7 +18,6 @@ export type NestSnapshot = Schemas["NestSnapshot"];
 export type NewEntry = Schemas["NewEntry"];
 export type Reminder = Schemas["Reminder"];
 export type Routine = Schemas["Routine"];
-export type GuestLink = Schemas["GuestLink"];
 export type Session = Schemas["Session"];
 export type Subject = Schemas["Subject"];
 export type SubjectType = Schemas["SubjectType"];

@@ -9,6 +9,7 @@ import { createFormPart } from "@/services/createFormPart";
 export interface PhotoFiles {
   /** Copies `sourceUri` out of the cache directory, which the system may purge. */
   save(photoId: string, sourceUri: string): Promise<void>;
+  hasFile(photoId: string): Promise<boolean>;
   getUri(photoId: string): string;
   createUploadForm(photoId: string): Promise<FormData>;
   remove(photoId: string): Promise<void>;
@@ -22,6 +23,7 @@ export const devicePhotoFiles: PhotoFiles = {
   async save(photoId, sourceUri) {
     await new File(sourceUri).copy(getFile(photoId), { overwrite: true });
   },
+  hasFile: async (photoId) => getFile(photoId).exists,
   getUri: (photoId) => getFile(photoId).uri,
   async createUploadForm(photoId) {
     const { uri, name } = getFile(photoId);

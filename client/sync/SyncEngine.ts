@@ -5,12 +5,14 @@ import type { Entry, Nest } from "@/api/types";
 import { Backoff } from "@/sync/Backoff";
 import { NestDirectory } from "@/sync/cache/NestDirectory";
 import { coalesceCalls } from "@/sync/coalesceCalls";
+import { Notices } from "@/sync/Notices";
 import { Delivery } from "@/sync/outbox/Delivery";
 import { EntryCommands } from "@/sync/outbox/EntryCommands";
 import { countUnsentEntries, type OutboxItem } from "@/sync/outbox/items";
 import { Outbox } from "@/sync/outbox/Outbox";
 import { OutboxSender } from "@/sync/outbox/OutboxSender";
 import { PhotoUploader } from "@/sync/outbox/PhotoUploader";
+import { tolerateFailure } from "@/sync/tolerateFailure";
 import type { SyncContext, SyncNotice, SyncState } from "@/sync/types";
 
 export const INITIAL_SYNC_STATE: SyncState = {
@@ -24,6 +26,19 @@ export const INITIAL_SYNC_STATE: SyncState = {
   notices: [],
 };
 
+/** A photo's removal waits while that photo uploads, so the end of an upload can unblock it. */
+function canUnblockPhotoRemoval(
+  state: SyncState,
+  previous: SyncState,
+): boolean {
+  const hasUploadEnded =
+    Object.keys(state.uploadProgress).length <
+    Object.keys(previous.uploadProgress).length;
+  return (
+    hasUploadEnded && state.outbox.some(({ type }) => type === "photoDelete")
+  );
+}
+
 /**
  * Keeps one user's nests in step with the server. The methods that use the
  * network never reject: they resolve to whether they succeeded.
@@ -36,6 +51,7 @@ export class SyncEngine {
   readonly uploadPhotos: () => Promise<boolean>;
   private readonly outbox: Outbox;
   private readonly directory: NestDirectory;
+  private readonly notices: Notices;
   private readonly signal: AbortSignal;
 
   constructor(
@@ -45,6 +61,7 @@ export class SyncEngine {
     const context = { ...dependencies, store: this.store };
     this.signal = context.signal;
     this.outbox = new Outbox(context);
+    this.notices = new Notices(context);
     this.directory = new NestDirectory(context, this.handleMembershipRemoved);
     this.entries = new EntryCommands(
       context,
@@ -58,29 +75,30 @@ export class SyncEngine {
       this.directory,
       this.handleMembershipRemoved,
     );
-    const sender = new OutboxSender(context, this.outbox, delivery);
+    const sender = new OutboxSender(
+      context,
+      this.outbox,
+      delivery,
+      this.notices,
+    );
     const uploader = new PhotoUploader(context, this.outbox, delivery);
     this.uploadPhotos = this.createRetryingTask(() => uploader.uploadAll());
     this.sendOutbox = this.createRetryingTask(async () => {
       await sender.sendAll();
       void this.uploadPhotos();
     });
-    // A photo removal waits while that photo uploads, so the end of an upload can unblock it.
     this.store.subscribe((state, previous) => {
-      const hasUploadEnded =
-        Object.keys(state.uploadProgress).length <
-        Object.keys(previous.uploadProgress).length;
-      if (
-        hasUploadEnded &&
-        state.outbox.some(({ type }) => type === "photoDelete")
-      )
-        void this.sendOutbox();
+      if (canUnblockPhotoRemoval(state, previous)) void this.sendOutbox();
     });
   }
 
   /** Reads the outbox and the cache. Rejects only if the outbox is unreadable. */
   async load(): Promise<void> {
-    await Promise.all([this.outbox.load(), this.directory.load()]);
+    await Promise.all([
+      this.outbox.load(),
+      this.directory.load(),
+      tolerateFailure("read the notices", this.notices.load()),
+    ]);
   }
 
   syncNest(nestId: string): Promise<boolean> {
@@ -112,9 +130,7 @@ export class SyncEngine {
   async forgetNest(nestId: string): Promise<void> {
     await this.outbox.removeItems((item) => item.nestId === nestId);
     await this.directory.removeNest(nestId);
-    this.store.setState(({ notices }) => ({
-      notices: notices.filter((notice) => notice.nestId !== nestId),
-    }));
+    await this.notices.removeNotices((notice) => notice.nestId === nestId);
   }
 
   clearOutbox(): Promise<void> {
@@ -122,12 +138,12 @@ export class SyncEngine {
   }
 
   dismissNotice(dismissed: SyncNotice): void {
-    this.store.setState(({ notices }) => ({
-      notices: notices.filter((notice) => notice !== dismissed),
-    }));
+    void this.notices.removeNotices((notice) => notice === dismissed);
   }
 
   private handleMembershipRemoved = async (nestId: string): Promise<void> => {
+    // The outbox waits for the next session, which can report the loss.
+    if (this.signal.aborted) return;
     const { nests, cachedNests, outbox, notices } = this.store.getState();
     const isInNest = (item: OutboxItem | SyncNotice) => item.nestId === nestId;
     const nest =
@@ -138,13 +154,12 @@ export class SyncEngine {
       (notice) => isInNest(notice) && notice.type === "nestLost",
     );
     if (!isReported && (nest || unsentEntryCount > 0)) {
-      const notice: SyncNotice = {
+      await this.notices.addNotice({
         type: "nestLost",
         nestId,
         nestName: nest?.name ?? null,
         unsentEntryCount,
-      };
-      this.store.setState({ notices: [...notices, notice] });
+      });
     }
     await Promise.all([
       this.directory.removeNest(nestId),

@@ -1,7 +1,7 @@
 import type { Entry } from "@/api/types";
 
 /** The server's history order. Timestamps are fixed-width UTC, so they compare as strings. */
-export function compareNewestFirst(first: Entry, second: Entry): number {
+function compareNewestFirst(first: Entry, second: Entry): number {
   if (first.occurredAt !== second.occurredAt)
     return first.occurredAt > second.occurredAt ? -1 : 1;
   return first.id > second.id ? -1 : 1;

@@ -66,7 +66,22 @@ export class FakeServer {
     });
   }
 
-  /** Ends the effect of the latest `handle` or `refuse`. */
+  /** Rejects the created entries whose ids are keys of `codeById`, and accepts the others. */
+  rejectEntries(codeById) {
+    this.handle("POST /entries", ({ body }) => ({
+      results: body.entries.map((entry) =>
+        codeById[entry.id]
+          ? {
+              id: entry.id,
+              status: "rejected",
+              error: { code: codeById[entry.id] },
+            }
+          : { id: entry.id, status: "accepted", entry: this.putEntry(entry) },
+      ),
+    }));
+  }
+
+  /** Ends the effect of the latest `handle`, `refuse` or `rejectEntries`. */
   removeLastHandler() {
     this.handlers.shift();
   }

@@ -25,6 +25,7 @@ export function createSyncServices(session = buildSession()) {
     },
     photoFiles: {
       save: jest.fn(async () => {}),
+      hasFile: jest.fn(async () => true),
       getUri: (photoId) => `file:///photo-${photoId}.jpg`,
       createUploadForm: async (photoId) => {
         const form = new FormData();

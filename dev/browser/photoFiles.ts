@@ -32,6 +32,9 @@ export function createBrowserPhotoFiles(): PhotoFiles {
       await (await cachePromise).put(`/${photoId}`, await fetch(sourceUri));
       await registerObjectUrl(photoId);
     },
+    async hasFile(photoId) {
+      return (await (await cachePromise).match(`/${photoId}`)) !== undefined;
+    },
     getUri: (photoId) => objectUrlByPhotoId.get(photoId) ?? "",
     async createUploadForm(photoId) {
       const form = new FormData();

@@ -36,33 +36,15 @@ export class NestDirectory {
 
   /** Fetches the list, then syncs every nest. */
   async syncAllNests(): Promise<void> {
-    const knownIds = this.nests.map(({ id }) => id);
-    const { nests: listedNests } = await this.context.api.get("/nests");
-    const listedIds = listedNests.map(({ id }) => id);
-    // An unlisted nest stays until its own poll confirms the loss of access.
-    const unlistedNests = this.nests.filter(
-      ({ id }) => !listedIds.includes(id),
-    );
-    const currentIds = this.nests.map(({ id }) => id);
-    const wasRemovedMeanwhile = (id: string) =>
-      knownIds.includes(id) && !currentIds.includes(id);
-    await this.setNests([
-      ...listedNests.filter(({ id }) => !wasRemovedMeanwhile(id)),
-      ...unlistedNests,
+    await this.refreshList();
+    await Promise.all([
+      ...this.nests.map(({ id }) => this.syncNest(id)),
+      this.checkNestsOfOutbox(),
     ]);
-    await Promise.all(this.nests.map(({ id }) => this.syncNest(id)));
   }
 
   async syncNest(nestId: string): Promise<void> {
-    try {
-      await this.replicas.get(nestId)?.sync();
-    } catch (error) {
-      if (hasErrorCode(error, "membership_removed"))
-        await this.onMembershipRemoved(nestId);
-      // After a database restore the server may not know the nest. Its outbox items are kept.
-      else if (hasErrorCode(error, "not_found")) await this.removeNest(nestId);
-      else throw error;
-    }
+    await this.detectLostAccess(nestId, this.replicas.get(nestId)?.sync());
   }
 
   async mergeEntries(nestId: string, entries: readonly Entry[]): Promise<void> {
@@ -86,6 +68,49 @@ export class NestDirectory {
     this.context.store.setState((state) => ({
       cachedNests: omitKey(state.cachedNests, nestId),
     }));
+  }
+
+  private async refreshList(): Promise<void> {
+    const idsBefore = this.nests.map(({ id }) => id);
+    const { nests: listedNests } = await this.context.api.get("/nests");
+    const listedIds = listedNests.map(({ id }) => id);
+    const wasRemovedMeanwhile = (id: string) =>
+      idsBefore.includes(id) && !this.replicas.has(id);
+    await this.setNests([
+      ...listedNests.filter(({ id }) => !wasRemovedMeanwhile(id)),
+      // An unlisted nest stays until its own poll confirms the loss of access.
+      ...this.nests.filter(({ id }) => !listedIds.includes(id)),
+    ]);
+  }
+
+  /** The outbox outlasts the cache, so it can name a nest that was lost while the user was signed out. */
+  private async checkNestsOfOutbox(): Promise<void> {
+    const { api, store } = this.context;
+    const nestIds = new Set(
+      store.getState().outbox.map(({ nestId }) => nestId),
+    );
+    for (const nestId of nestIds) {
+      if (this.replicas.has(nestId)) continue;
+      await this.detectLostAccess(
+        nestId,
+        api.get("/nests/{nestId}", { path: { nestId } }),
+      );
+    }
+  }
+
+  private async detectLostAccess(
+    nestId: string,
+    request: Promise<unknown> | undefined,
+  ): Promise<void> {
+    try {
+      await request;
+    } catch (error) {
+      if (hasErrorCode(error, "membership_removed"))
+        await this.onMembershipRemoved(nestId);
+      // After a database restore the server may not know the nest. Its outbox items are kept.
+      else if (hasErrorCode(error, "not_found")) await this.removeNest(nestId);
+      else throw error;
+    }
   }
 
   private async readStoredDirectory(): Promise<void> {

@@ -18,6 +18,8 @@ import type { SyncContext } from "@/sync/types";
 const CACHED_DAY_COUNT = 92;
 /** An idle poll changes only `syncedAt`, which is stored at most this often. */
 const IDLE_SAVE_INTERVAL_MS = 30_000;
+/** A longer backlog, such as a renamed author's whole history, would fill the cache with old entries. */
+const MAX_POLL_PAGE_COUNT = 10;
 
 /** The phone's copy of one nest, kept current by polling the revision cursor. */
 export class NestReplica {
@@ -28,6 +30,8 @@ export class NestReplica {
   /** Starts as `true`, because it is not stored and may have been set when the app last stopped. */
   private isSnapshotStale = true;
   private isDiscarded = false;
+  /** Entries that arrived since a reload began, which its responses may predate. */
+  private mergedDuringReload: Entry[] | null = null;
 
   constructor(
     private readonly context: SyncContext,
@@ -54,8 +58,9 @@ export class NestReplica {
     }
   });
 
-  /** Takes entries from any response. Before the first load they are skipped, as that load returns them. */
+  /** Takes entries from any response. */
   async mergeEntries(incoming: readonly Entry[]): Promise<void> {
+    this.mergedDuringReload?.push(...incoming);
     await this.update({}, incoming);
   }
 
@@ -77,19 +82,20 @@ export class NestReplica {
   }
 
   private async reload(): Promise<void> {
-    const { api, getNow } = this.context;
+    const { api, getNow, signal } = this.context;
+    const entries: Entry[] = [];
+    this.mergedDuringReload = entries;
     const { cursor, latestEntries, ...metadata } = await this.fetchSnapshot();
     const from = this.getCacheStart();
-    const history: Entry[] = [];
-    await fetchHistoryPages(api, this.nestId, { from }, (page) =>
-      history.push(...page),
-    );
+    const addPage = (page: Entry[]) => entries.push(...page);
+    await fetchHistoryPages(api, this.nestId, { from }, addPage, signal);
+    this.mergedDuringReload = null;
     if (this.isDiscarded) return;
 
     const nest = {
       metadata,
       cursor,
-      entries: createEntrySet([...history, ...latestEntries]),
+      entries: createEntrySet([...entries, ...latestEntries]),
       syncedAt: getNow(),
     };
     this.completeFrom = from;
@@ -101,6 +107,7 @@ export class NestReplica {
   private async pollChanges(): Promise<void> {
     const { api, getNow } = this.context;
     let hasMore = true;
+    let pageCount = 0;
     while (hasMore && this.nest && !this.isDiscarded) {
       const changes = await api.get("/nests/{nestId}/entries", {
         path: { nestId: this.nestId },
@@ -114,6 +121,8 @@ export class NestReplica {
         { cursor: changes.cursor, ...(!hasMore && { syncedAt: getNow() }) },
         changes.entries,
       );
+      pageCount += 1;
+      if (hasMore && pageCount === MAX_POLL_PAGE_COUNT) await this.reload();
     }
     if (this.isSnapshotStale) await this.reloadSnapshot();
   }

@@ -36,22 +36,18 @@ export class EntryCommands {
   /** Stores `drafts` as one item: pass several only for a routine run. */
   async createEntries(nestId: string, drafts: EntryDraft[]): Promise<Entry[]> {
     const entries = drafts.map((draft) => this.buildEntry(nestId, draft));
-    if (
-      entries.some(
-        ({ id }) => selectEntryItems(this.outbox.items, id).length > 0,
-      )
-    )
-      return entries;
-    await this.addItems([
+    const items = [
       this.outbox.createItem(nestId, { type: "create", entries }),
       ...entries.flatMap((entry, index) =>
         this.createUploadItems(entry, drafts[index]?.photos ?? []),
       ),
-    ]);
+    ];
+    await this.outbox.addNewEntryItems(items);
+    this.requestSend();
     return entries;
   }
 
-  /** Editing a failed entry corrects its rejected items and resubmits them. */
+  /** Editing a failed entry also resubmits it. */
   async editEntry(
     entry: LocalEntry,
     changes: Partial<EntryContent>,
@@ -60,26 +56,21 @@ export class EntryCommands {
     const updatedAt = new Date(
       Math.max(this.context.getNow(), Date.parse(entry.updatedAt) + 1),
     ).toISOString();
+    const { syncState, failureCode, unsentPhotos, ...serverFields } = entry;
+    await this.addItems([
+      this.outbox.createItem(entry.nestId, {
+        type: "edit",
+        entry: serverFields,
+        changes,
+        updatedAt,
+      }),
+    ]);
     const hasFailed = selectEntryItems(this.outbox.items, entry.id).some(
-      ({ type, failureCode }) =>
-        failureCode !== null && (type === "create" || type === "edit"),
+      (item) =>
+        item.failureCode !== null &&
+        (item.type === "create" || item.type === "edit"),
     );
-    if (hasFailed) {
-      await this.outbox.reviseEntryItems(entry.id, (items) =>
-        resubmitItems(items, entry.id, { changes, updatedAt }),
-      );
-      this.requestSend();
-    } else {
-      const { syncState, failureCode, unsentPhotos, ...serverFields } = entry;
-      await this.addItems([
-        this.outbox.createItem(entry.nestId, {
-          type: "edit",
-          entry: serverFields,
-          changes,
-          updatedAt,
-        }),
-      ]);
-    }
+    if (hasFailed) await this.retryEntry(entry.id);
   }
 
   /** Deletes without an undo. This is also how a create is undone. */

@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 
 import type { RequestErrorCode } from "@/api/errors";
 import {
+  getEntryIds,
   selectEntryItems,
   type OutboxChange,
   type OutboxItem,
@@ -46,9 +47,16 @@ export class Outbox {
   }
 
   addItems(items: OutboxItem[]): Promise<void> {
+    return this.enqueueWrite(() => this.appendItems(items));
+  }
+
+  /** Does nothing if one of the entries of `items` is already queued. */
+  addNewEntryItems(items: OutboxItem[]): Promise<void> {
     return this.enqueueWrite(async () => {
-      await this.storage.saveItems(items);
-      this.publish([...this.items, ...items]);
+      const isQueued = items
+        .flatMap(getEntryIds)
+        .some((entryId) => selectEntryItems(this.items, entryId).length > 0);
+      if (!isQueued) await this.appendItems(items);
     });
   }
 
@@ -95,6 +103,11 @@ export class Outbox {
           .map((item) => ({ ...item, failureCode })),
       ),
     );
+  }
+
+  private async appendItems(items: OutboxItem[]): Promise<void> {
+    await this.storage.saveItems(items);
+    this.publish([...this.items, ...items]);
   }
 
   private async replaceItems(replacements: OutboxItem[]): Promise<void> {

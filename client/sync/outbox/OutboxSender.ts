@@ -1,5 +1,6 @@
 import { hasErrorCode, isRejection } from "@/api/errors";
 import type { EditConflict, Entry, NewEntry } from "@/api/types";
+import type { Notices } from "@/sync/Notices";
 import type { Delivery } from "@/sync/outbox/Delivery";
 import {
   selectEntryItems,
@@ -15,35 +16,24 @@ import {
 import type { SyncContext } from "@/sync/types";
 
 function toNewEntry(entry: Entry): NewEntry {
-  const {
-    id,
-    trackerId,
-    occurredAt,
-    loggedAt,
-    valueNumber,
-    valueText,
-    valueBool,
-    note,
-    routineRunId,
-  } = entry;
   return {
-    id,
-    trackerId,
-    occurredAt,
-    loggedAt,
-    valueNumber,
-    valueText,
-    valueBool,
-    note,
-    routineRunId,
+    id: entry.id,
+    trackerId: entry.trackerId,
+    occurredAt: entry.occurredAt,
+    loggedAt: entry.loggedAt,
+    valueNumber: entry.valueNumber,
+    valueText: entry.valueText,
+    valueBool: entry.valueBool,
+    note: entry.note,
+    routineRunId: entry.routineRunId,
   };
 }
 
 /** A create that has not failed may already be committed, so it is sent and the delete follows it. */
 function isSupersededByDelete(item: OutboxItem): boolean {
-  return item.type === "create"
-    ? item.failureCode !== null
-    : item.type !== "delete" || item.failureCode !== null;
+  if (item.type === "create" || item.type === "delete")
+    return item.failureCode !== null;
+  return true;
 }
 
 /** Sends creates, edits and deletes serially, in the order in which they were made. */
@@ -52,6 +42,7 @@ export class OutboxSender {
     private readonly context: SyncContext,
     private readonly outbox: Outbox,
     private readonly delivery: Delivery,
+    private readonly notices: Notices,
   ) {}
 
   /** Resolves when nothing is left to send, and rejects on a transient failure. Calls must not overlap. */
@@ -73,7 +64,15 @@ export class OutboxSender {
     (item.type === "photoDelete" &&
       item.photoId in this.context.store.getState().uploadProgress);
 
+  /** A request that timed out can commit after its repeat was rejected. A poll then delivers the entry. */
+  private isFailedButCommitted = (item: OutboxItem): boolean => {
+    if (item.type !== "create" || item.failureCode === null) return false;
+    const cached = this.context.store.getState().cachedNests[item.nestId];
+    return item.entries.every(({ id }) => cached?.entries.byId.has(id));
+  };
+
   private async discardSupersededItems(): Promise<void> {
+    await this.outbox.removeItems(this.isFailedButCommitted);
     for (const item of this.outbox.items) {
       if (
         item.type !== "delete" ||
@@ -179,8 +178,9 @@ export class OutboxSender {
     { entry }: EditConflict,
   ): Promise<void> {
     await this.delivery.acceptItems(item.nestId, [item], [entry]);
-    this.context.store.setState(({ notices }) => ({
-      notices: [...notices, { type: "editSuperseded", nestId: item.nestId }],
-    }));
+    await this.notices.addNotice({
+      type: "editSuperseded",
+      nestId: item.nestId,
+    });
   }
 }

@@ -89,3 +89,24 @@ it("sends a photo's removal only after its upload has ended", async () => {
 
   expect([countDuringUpload, countRemovals()]).toEqual([0, 1]);
 });
+
+it("marks a photo whose file is missing as failed", async () => {
+  device.services.photoFiles.hasFile.mockResolvedValue(false);
+
+  await logEntryWithPhotos("p1");
+
+  expect(device.getState().outbox).toMatchObject([
+    { type: "photoUpload", failureCode: "photo_invalid" },
+  ]);
+});
+
+it.each([
+  [409, "entry_deleted"],
+  [404, "not_found"],
+])("drops a photo whose entry is gone (%i %s)", async (status, code) => {
+  server.refuse(UPLOAD_ROUTE, status, code);
+
+  await logEntryWithPhotos("p1");
+
+  expect(device.getState().outbox).toEqual([]);
+});

@@ -41,6 +41,11 @@ export class PhotoUploader {
 
     setProgress(0);
     try {
+      // React Native reports a missing file as a network error, which would be retried forever.
+      if (!(await photoFiles.hasFile(photoId))) {
+        await this.delivery.rejectItem(item, "photo_invalid");
+        return;
+      }
       const { entry } = await api.post("/entries/{entryId}/photos", {
         path: { entryId: item.entryId },
         form: await photoFiles.createUploadForm(photoId),
@@ -53,7 +58,7 @@ export class PhotoUploader {
       await this.delivery.acceptItems(item.nestId, [item], [entry]);
     } catch (error) {
       if (!isRejection(error)) throw error;
-      if (error.code === "entry_deleted")
+      if (error.code === "not_found" || error.code === "entry_deleted")
         await this.delivery.acceptItems(item.nestId, [item], []);
       else await this.delivery.rejectItem(item, error.code);
     } finally {

@@ -1,41 +1,31 @@
 import type { OutboxItem } from "@/sync/outbox/items";
 import type { EntryContent } from "@/sync/types";
 
-interface Correction {
-  changes: Partial<EntryContent>;
-  updatedAt: string;
-}
-
 /**
  * Clears the failures of one entry's `items`. Its create and edits all take the
- * content that the user sees, plus `correction`, so none repeats a rejected value.
+ * content that the user sees, so none repeats a value that a later edit corrected.
  */
 export function resubmitItems(
   items: OutboxItem[],
   entryId: string,
-  correction?: Correction,
 ): OutboxItem[] {
   const changes: Partial<EntryContent> = {};
+  let updatedAt = "";
   for (const item of items) {
-    if (item.type === "edit") Object.assign(changes, item.changes);
+    if (item.type !== "edit") continue;
+    Object.assign(changes, item.changes);
+    updatedAt = item.updatedAt;
   }
-  Object.assign(changes, correction?.changes);
 
   return items.map((item) => {
-    const resubmitted = { ...item, failureCode: null };
-    if (resubmitted.type === "edit") {
-      return {
-        ...resubmitted,
-        changes,
-        updatedAt: correction?.updatedAt ?? resubmitted.updatedAt,
-      };
-    }
-    if (resubmitted.type === "create") {
-      const entries = resubmitted.entries.map((entry) =>
+    if (item.type === "edit")
+      return { ...item, failureCode: null, changes, updatedAt };
+    if (item.type === "create") {
+      const entries = item.entries.map((entry) =>
         entry.id === entryId ? { ...entry, ...changes } : entry,
       );
-      return { ...resubmitted, entries };
+      return { ...item, failureCode: null, entries };
     }
-    return resubmitted;
+    return { ...item, failureCode: null };
   });
 }

@@ -1,0 +1,42 @@
+import { getCacheKey } from "@/sync/cache/cacheKeys";
+import { tolerateFailure } from "@/sync/tolerateFailure";
+import type { SyncContext, SyncNotice } from "@/sync/types";
+
+/** What sync has to tell the user. Notices are stored, since a background task may end before the app opens. */
+export class Notices {
+  private readonly storageKey: string;
+
+  constructor(private readonly context: SyncContext) {
+    this.storageKey = getCacheKey(context.userId, "notices");
+  }
+
+  get items(): SyncNotice[] {
+    return this.context.store.getState().notices;
+  }
+
+  async load(): Promise<void> {
+    const json = await this.context.storage.getItem(this.storageKey);
+    if (json !== null)
+      this.context.store.setState({
+        notices: JSON.parse(json) as SyncNotice[],
+      });
+  }
+
+  addNotice(notice: SyncNotice): Promise<void> {
+    return this.setNotices([...this.items, notice]);
+  }
+
+  removeNotices(isRemoved: (notice: SyncNotice) => boolean): Promise<void> {
+    return this.setNotices(this.items.filter((notice) => !isRemoved(notice)));
+  }
+
+  private async setNotices(notices: SyncNotice[]): Promise<void> {
+    const { signal, storage, store } = this.context;
+    if (signal.aborted) return;
+    store.setState({ notices });
+    await tolerateFailure(
+      "store the notices",
+      storage.setItem(this.storageKey, JSON.stringify(notices)),
+    );
+  }
+}

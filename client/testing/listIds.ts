@@ -1,0 +1,3 @@
+export function listIds(rows) {
+  return rows.map(({ id }) => id);
+}

@@ -31,7 +31,9 @@ export function HeaderBar({
           {title}
         </AppText>
       ) : null}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing]}>
+        {trailing || <View style={styles.counterweight} />}
+      </View>
     </View>
   );
 }
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
     minWidth: 72,
   },
   trailing: { justifyContent: "flex-end" },
+  counterweight: { width: SIZES.touchTarget },
   title: { flexShrink: 1 },
 });

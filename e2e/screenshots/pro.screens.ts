@@ -207,6 +207,7 @@ test("guest links", async ({ openDevice }) => {
   await openFromNestTab(page, "Guest links");
   await captureWithText(page, "You’re offline", "guest-links-offline");
   await goOnline(page);
+  await pressButton(page, "Try again");
   await captureWithText(page, "No guest links yet", "guest-links-empty");
   expireGuestLink(await createGuestLink(owner, nestId, trackerIds));
   await pressButton(page, "Create a guest link");

@@ -42,7 +42,7 @@ async function saveForm() {
 it("shows the link's end in the nest's time zone", async () => {
   await renderGuestLog();
 
-  expect(screen.getByText(/Until Jan 5, 2099, 6:00\sPM/)).toBeOnTheScreen();
+  expect(screen.getByText(/Ends: Jan 5, 2099, 6:00\sPM/)).toBeOnTheScreen();
 });
 
 it("logs a completion with a note", async () => {

@@ -58,9 +58,12 @@ export function PaywallLayout({
     <Screen
       header={<HeaderBar title={t("title")} leading={closeButton} />}
       footer={footer}
+      contentStyle={styles.content}
     >
       <View style={styles.heading}>
-        {!isCompact && <IconCircle icon={icon} variant="solid" size={56} />}
+        {!isCompact && (
+          <IconCircle icon={icon} variant="solid" size={children ? 56 : 88} />
+        )}
         <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>
@@ -89,6 +92,7 @@ export function PaywallLayout({
 }
 
 const styles = StyleSheet.create({
+  content: { justifyContent: "center" },
   heading: { alignItems: "center", gap: SPACING.sm },
   feature: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   featureText: { flex: 1 },

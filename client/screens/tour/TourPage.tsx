@@ -53,7 +53,12 @@ export function TourPage({
           {t(`pages.${name}.message`)}
         </AppText>
       </View>
-      <View accessible role="img" aria-label={t(`pages.${name}.description`)}>
+      <View
+        accessible
+        role="img"
+        aria-label={t(`pages.${name}.description`)}
+        style={styles.previewFrame}
+      >
         <View aria-hidden style={styles.preview}>
           <Preview {...household} />
         </View>
@@ -65,11 +70,11 @@ export function TourPage({
 const styles = StyleSheet.create({
   page: {
     flexGrow: 1,
-    justifyContent: "center",
     gap: SPACING.xl,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
   heading: { gap: SPACING.xs },
+  previewFrame: { flexGrow: 1, justifyContent: "center" },
   preview: { gap: SPACING.lg, pointerEvents: "none" },
 });

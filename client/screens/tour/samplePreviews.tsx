@@ -1,19 +1,22 @@
 import BellIcon from "lucide-react-native/icons/bell";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { getCardPosition } from "@/components/CardSegment";
 import { EntryRow } from "@/components/EntryRow";
 import { IconCircle } from "@/components/IconCircle";
+import { Illustration } from "@/components/Illustration";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { StatusTile } from "@/components/StatusTile";
 import { StatusTileGrid } from "@/components/StatusTileGrid";
 import { Toggle } from "@/components/Toggle";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { listOccurrenceTimes } from "@/lib/insights/selectEntries";
 import { joinCaption } from "@/lib/joinCaption";
+import { preventWrapping } from "@/lib/preventWrapping";
 import { getDueTime } from "@/lib/reminders/dueTime";
 import { buildReportRows } from "@/lib/reports/reportRows";
 import { getTrailingDays } from "@/lib/time/dayRange";
@@ -41,26 +44,35 @@ function listLatestEntries({ trackers }: SampleHousehold) {
 export function TrackersPreview(household: SampleHousehold): ReactNode {
   const { formatClockTime, formatEntryValue, formatRelativeTime } =
     useFormatter();
+  const isCompact = useIsCompact();
   return (
-    <StatusTileGrid>
-      {listLatestEntries(household)
-        .slice(0, TILE_COUNT)
-        .map(({ tracker, subjectName, entry, time }) => (
-          <StatusTile
-            key={tracker.id}
-            tracker={tracker}
-            title={tracker.name}
-            subjectName={subjectName}
-            headline={formatRelativeTime(time, household.now)}
-            caption={joinCaption(
-              entry.authorName,
-              formatEntryValue(entry, tracker.unit) ?? formatClockTime(time),
-            )}
-            onPress={ignorePress}
-            onLog={ignorePress}
-          />
-        ))}
-    </StatusTileGrid>
+    <>
+      {!isCompact && (
+        <View style={styles.illustration}>
+          <Illustration name="trackers" />
+        </View>
+      )}{" "}
+      <StatusTileGrid>
+        {listLatestEntries(household)
+          .slice(0, TILE_COUNT)
+          .map(({ tracker, subjectName, entry, time }) => (
+            <StatusTile
+              key={tracker.id}
+              tracker={tracker}
+              title={tracker.name}
+              subjectName={subjectName}
+              headline={formatRelativeTime(time, household.now)}
+              caption={joinCaption(
+                entry.authorName,
+                formatEntryValue(entry, tracker.unit) ??
+                  preventWrapping(formatClockTime(time)),
+              )}
+              onPress={ignorePress}
+              onLog={ignorePress}
+            />
+          ))}
+      </StatusTileGrid>
+    </>
   );
 }
 
@@ -161,3 +173,7 @@ export function RemindersPreview({
       ),
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: "center" },
+});

@@ -10,7 +10,7 @@ export class Notices {
     this.storageKey = getCacheKey(context.userId, "notices");
   }
 
-  get items(): SyncNotice[] {
+  private get items(): SyncNotice[] {
     return this.context.store.getState().notices;
   }
 
@@ -22,8 +22,12 @@ export class Notices {
       });
   }
 
-  addNotice(notice: SyncNotice): Promise<void> {
-    return this.setNotices([...this.items, notice]);
+  /** Does nothing while a notice of the same type and nest is unread. */
+  async addNotice(notice: SyncNotice): Promise<void> {
+    const isReported = this.items.some(
+      ({ type, nestId }) => type === notice.type && nestId === notice.nestId,
+    );
+    if (!isReported) await this.setNotices([...this.items, notice]);
   }
 
   removeNotices(isRemoved: (notice: SyncNotice) => boolean): Promise<void> {

@@ -1,5 +1,5 @@
 import { buildSession } from "@/testing/factories";
-import { FakeServer } from "@/testing/FakeServer";
+import { FakeServer, Refusal } from "@/testing/FakeServer";
 import { startDevice } from "@/testing/startDevice";
 
 let server;
@@ -90,4 +90,39 @@ it("keeps the failed entries of a nest that a restored server does not know", as
 
   const { engine } = device.runtime.store.getState().session;
   expect(engine.store.getState().outbox).toHaveLength(2);
+});
+
+it("keeps unsent entries when the loss of their nest arrives after sign-out", async () => {
+  server.handle("POST /entries", async () => {
+    await device.runtime.signOut();
+    throw new Refusal(403, "membership_removed");
+  });
+  await device.logEntry({ id: "a" });
+
+  await device.engine.sendOutbox();
+
+  expect(device.getState().outbox).toHaveLength(1);
+});
+
+it("loads a nest again after the user rejoins it", async () => {
+  server.putEntry({ id: "a" });
+  server.refuse("GET /nests/{nestId}/entries", 403, "membership_removed");
+  await device.engine.syncNest("nest-1");
+  server.removeLastHandler();
+
+  await device.engine.syncAllNests();
+
+  expect(device.getEntries()).toMatchObject([{ id: "a" }]);
+});
+
+it("keeps another nest's unsent entries when one nest is lost", async () => {
+  server.rejectEntries({ a: "membership_removed", b: "nest_read_only" });
+  await device.engine.entries.createEntries("nest-2", [
+    { id: "b", trackerId: "tracker-2" },
+  ]);
+  await device.logEntry({ id: "a" });
+
+  await device.engine.sendOutbox();
+
+  expect(device.getState().outbox).toMatchObject([{ nestId: "nest-2" }]);
 });

@@ -144,16 +144,13 @@ export class SyncEngine {
   private handleMembershipRemoved = async (nestId: string): Promise<void> => {
     // The outbox waits for the next session, which can report the loss.
     if (this.signal.aborted) return;
-    const { nests, cachedNests, outbox, notices } = this.store.getState();
-    const isInNest = (item: OutboxItem | SyncNotice) => item.nestId === nestId;
+    const { nests, cachedNests, outbox } = this.store.getState();
+    const isInNest = (item: OutboxItem) => item.nestId === nestId;
     const nest =
       cachedNests[nestId]?.metadata.nest ??
       nests?.find(({ id }) => id === nestId);
     const unsentEntryCount = countUnsentEntries(outbox.filter(isInNest));
-    const isReported = notices.some(
-      (notice) => isInNest(notice) && notice.type === "nestLost",
-    );
-    if (!isReported && (nest || unsentEntryCount > 0)) {
+    if (nest || unsentEntryCount > 0) {
       await this.notices.addNotice({
         type: "nestLost",
         nestId,

@@ -128,24 +128,29 @@ export class NestCacheStorage {
     return { metadata, entries, cursor, syncedAt };
   }
 
+  /** Writes all of `nest` as a new log. The previous log stays valid until the new manifest is stored. */
   private async startLog(nest: StoredNest): Promise<void> {
-    const { storage, createId } = this.context;
     const log = {
-      id: createId(),
+      id: this.context.createId(),
       lastChunkIndex: 0,
       lastChunk: "",
       metadata: null,
     };
     try {
       await this.writeLog(log, nest, [...nest.entries.byId.values()]);
-    } finally {
-      // Removes the previous log or, after a failed write, the incomplete one.
-      const keys = await listKeys(storage, `${this.prefix}log:`);
-      const isWritten = this.log !== null;
-      await storage.multiRemove(
-        keys.filter((key) => key.includes(log.id) !== isWritten),
-      );
+    } catch (error) {
+      await this.removeChunks((key) => key.includes(log.id));
+      throw error;
     }
+    await this.removeChunks((key) => !key.includes(log.id));
+  }
+
+  private async removeChunks(
+    isRemoved: (key: string) => boolean,
+  ): Promise<void> {
+    const { storage } = this.context;
+    const keys = await listKeys(storage, `${this.prefix}log:`);
+    await storage.multiRemove(keys.filter(isRemoved));
   }
 
   private async writeLog(

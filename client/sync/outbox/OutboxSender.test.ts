@@ -149,3 +149,29 @@ it("repeats a failed edit with the content and time of its correction", async ()
     updatedAt: "2026-03-10T13:05:00.000Z",
   });
 });
+
+it("drops a failed edit once another member has deleted its entry", async () => {
+  const entry = server.putEntry({ id: "a" });
+  server.refuse("PATCH /entries/a", 422, "invalid_value");
+  await device.engine.entries.editEntry(entry, { note: "rejected" });
+  await device.engine.sendOutbox();
+  server.putEntry({ id: "a", deletedAt: "2026-03-10T13:00:00.000Z" });
+  await device.engine.syncNest("nest-1");
+
+  await device.engine.sendOutbox();
+
+  expect(device.getState().outbox).toEqual([]);
+});
+
+it("reports several superseded edits in one notice", async () => {
+  const entry = server.putEntry({ id: "a" });
+  server.refuse("PATCH /entries/a", 409, "edit_conflict", { entry });
+  await device.engine.entries.editEntry(entry, { note: "first" });
+  await device.engine.entries.editEntry(entry, { note: "second" });
+
+  await device.engine.sendOutbox();
+
+  expect(device.getState().notices).toEqual([
+    { type: "editSuperseded", nestId: "nest-1" },
+  ]);
+});

@@ -7,6 +7,10 @@ import {
   type ItemOfType,
   type OutboxItem,
 } from "@/sync/outbox/items";
+import {
+  isObsoleteFailure,
+  isSupersededByDelete,
+} from "@/sync/outbox/obsoleteItems";
 import type { Outbox } from "@/sync/outbox/Outbox";
 import {
   selectCreateBatch,
@@ -29,13 +33,6 @@ function toNewEntry(entry: Entry): NewEntry {
   };
 }
 
-/** A create that has not failed may already be committed, so it is sent and the delete follows it. */
-function isSupersededByDelete(item: OutboxItem): boolean {
-  if (item.type === "create" || item.type === "delete")
-    return item.failureCode !== null;
-  return true;
-}
-
 /** Sends creates, edits and deletes serially, in the order in which they were made. */
 export class OutboxSender {
   constructor(
@@ -48,6 +45,7 @@ export class OutboxSender {
   /** Resolves when nothing is left to send, and rejects on a transient failure. Calls must not overlap. */
   async sendAll(): Promise<void> {
     while (!this.context.signal.aborted) {
+      await this.discardObsoleteFailures();
       await this.discardSupersededItems();
       const items = selectSendableItems(this.outbox.items, this.isHeld);
       const [item] = items;
@@ -64,15 +62,14 @@ export class OutboxSender {
     (item.type === "photoDelete" &&
       item.photoId in this.context.store.getState().uploadProgress);
 
-  /** A request that timed out can commit after its repeat was rejected. A poll then delivers the entry. */
-  private isFailedButCommitted = (item: OutboxItem): boolean => {
-    if (item.type !== "create" || item.failureCode === null) return false;
-    const cached = this.context.store.getState().cachedNests[item.nestId];
-    return item.entries.every(({ id }) => cached?.entries.byId.has(id));
-  };
+  private async discardObsoleteFailures(): Promise<void> {
+    const { cachedNests } = this.context.store.getState();
+    await this.outbox.removeItems((item) =>
+      isObsoleteFailure(item, cachedNests[item.nestId]?.entries),
+    );
+  }
 
   private async discardSupersededItems(): Promise<void> {
-    await this.outbox.removeItems(this.isFailedButCommitted);
     for (const item of this.outbox.items) {
       if (
         item.type !== "delete" ||

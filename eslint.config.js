@@ -27,13 +27,17 @@ function restrictImports(files, patterns) {
     regex: "^(@/|(\\.\\./)+)(dev|testing)(/|$)",
     message: "Production code imports neither dev/ nor test helpers.",
   };
+  const relativeModule = {
+    regex: "^\\.(?!.*\\.(json|png|ttf)$)",
+    message: "Modules in client/ import each other through the @/ alias.",
+  };
   return {
     files,
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, "client/locales/**"],
     rules: {
       "@typescript-eslint/no-restricted-imports": [
         "error",
-        { patterns: [developmentCode, ...patterns] },
+        { patterns: [developmentCode, relativeModule, ...patterns] },
       ],
     },
   };
@@ -62,6 +66,26 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/consistent-type-imports": "error",
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: [...TEST_FILES, "e2e/**/*.{spec,screens}.ts"],
+    rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
+  },
   // Playwright fixtures take a callback named `use`, which is not React's hook.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
   restrictImports(["client/**/*.{ts,tsx}"], []),

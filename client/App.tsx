@@ -13,7 +13,7 @@ interface AppProps {
   children?: ReactNode;
 }
 
-export function App({ services, runtime, children }: AppProps) {
+export function App({ services, runtime, children }: AppProps): ReactNode {
   return (
     <AppProviders services={services} runtime={runtime}>
       <ErrorBoundary>

@@ -1,9 +1,9 @@
+import type { Tracker } from "@/api/types";
+
 import { createGuestLink, expireGuestLink } from "./support/guestLinks";
 import { createEntry, createNest, createTracker } from "./support/nests";
 import { expect, test } from "./support/test";
 import { createUser, setProDays } from "./support/users";
-
-import type { Tracker } from "@/api/types";
 
 async function createVisit(trackerFields: Partial<Tracker> = {}) {
   const alex = await createUser("Alex");

@@ -1,7 +1,7 @@
 import { readSharedText } from "./support/device";
 import { createGuestLink } from "./support/guestLinks";
-import { openFromNestTab } from "./support/nestTab";
 import { createNest, createTracker } from "./support/nests";
+import { openFromNestTab } from "./support/nestTab";
 import { pressButton } from "./support/pro";
 import { expect, test } from "./support/test";
 import { createUser, setProDays } from "./support/users";

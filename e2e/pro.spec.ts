@@ -1,6 +1,6 @@
-import { openFromNestTab } from "./support/nestTab";
 import { createGuestLink } from "./support/guestLinks";
 import { createNest, createTracker } from "./support/nests";
+import { openFromNestTab } from "./support/nestTab";
 import {
   createRoutine,
   pressButton,

@@ -5,8 +5,8 @@ import path from "node:path";
 
 import { globSync } from "tinyglobby";
 
-import { startBackend } from "../e2e/harness/backend";
 import { ROOT_DIRECTORY } from "./paths";
+import { startBackend } from "../e2e/harness/backend";
 
 const SERVER_LOG_PATH = path.join(ROOT_DIRECTORY, ".build", "server.log");
 const OPTIONS = { cwd: ROOT_DIRECTORY, stdio: "inherit" } as const;

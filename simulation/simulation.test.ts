@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { after, before, mock, test } from "node:test";
 
-import { createTestDatabaseUrl } from "../scripts/testDatabase";
 import { ApiServer } from "./ApiServer";
 import { runRound } from "./runRound";
+import { createTestDatabaseUrl } from "../scripts/testDatabase";
 
 let server;
 

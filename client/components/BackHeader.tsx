@@ -1,4 +1,4 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -21,7 +21,7 @@ export function BackHeader({
     <HeaderBar
       title={title}
       leading={
-        <IconButton icon={ChevronLeft} label={t("back")} onPress={onBack} />
+        <IconButton icon={ChevronLeftIcon} label={t("back")} onPress={onBack} />
       }
       trailing={trailing}
     />

@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import Info from "lucide-react-native/icons/info";
+import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
+import InfoIcon from "lucide-react-native/icons/info";
 import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
@@ -28,7 +28,7 @@ export function Banner({
   const { colors } = useTheme();
   const { content, fill } = TONE_COLORS[tone];
   const isAlert = tone === "danger";
-  const Icon = icon ?? (tone === "neutral" ? Info : CircleAlert);
+  const Icon = icon ?? (tone === "neutral" ? InfoIcon : CircleAlertIcon);
 
   useEffect(() => {
     if (isAlert) {

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -69,7 +69,7 @@ export function Chip({
           </AppText>
         )}
         {hasMenu && (
-          <ChevronDown
+          <ChevronDownIcon
             size={14}
             strokeWidth={2.5}
             color={colors[contentColor]}

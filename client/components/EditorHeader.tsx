@@ -1,4 +1,4 @@
-import X from "lucide-react-native/icons/x";
+import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -27,7 +27,7 @@ export function EditorHeader({
   return (
     <HeaderBar
       title={title}
-      leading={<IconButton icon={X} label={t("close")} onPress={onClose} />}
+      leading={<IconButton icon={XIcon} label={t("close")} onPress={onClose} />}
       trailing={
         <Button
           size="small"

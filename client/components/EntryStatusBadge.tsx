@@ -1,6 +1,6 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import Copy from "lucide-react-native/icons/copy";
+import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
+import CloudOffIcon from "lucide-react-native/icons/cloud-off";
+import CopyIcon from "lucide-react-native/icons/copy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,9 +13,9 @@ interface EntryStatusBadgeProps {
 }
 
 const BADGE_PROPS = {
-  pending: { tone: "warning", icon: CloudOff },
-  failed: { tone: "danger", icon: CircleAlert },
-  duplicate: { tone: "neutral", icon: Copy },
+  pending: { tone: "warning", icon: CloudOffIcon },
+  failed: { tone: "danger", icon: CircleAlertIcon },
+  duplicate: { tone: "neutral", icon: CopyIcon },
 } as const;
 
 export function EntryStatusBadge({ status }: EntryStatusBadgeProps): ReactNode {

@@ -1,4 +1,4 @@
-import Plus from "lucide-react-native/icons/plus";
+import PlusIcon from "lucide-react-native/icons/plus";
 import { type ReactNode, use } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
@@ -35,7 +35,7 @@ export function FloatingButton({
         onPress={onPress}
         style={[styles.button, { backgroundColor: colors.primary }]}
       >
-        <Plus size={28} color={colors.onPrimary} />
+        <PlusIcon size={28} color={colors.onPrimary} />
       </AppPressable>
     </Animated.View>
   );

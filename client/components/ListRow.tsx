@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -79,7 +79,7 @@ export function ListRow({
       </View>
       {role !== "button" && <SelectionMark shape={role} selected={selected} />}
       {onPress && hasChevron && (
-        <ChevronRight size={20} color={colors.textSecondary} />
+        <ChevronRightIcon size={20} color={colors.textSecondary} />
       )}
     </>
   );

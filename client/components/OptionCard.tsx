@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -65,7 +65,7 @@ export function OptionCard({
       {isRadio ? (
         <SelectionMark shape="radio" selected={selected} />
       ) : (
-        <ChevronRight size={20} color={colors.textSecondary} />
+        <ChevronRightIcon size={20} color={colors.textSecondary} />
       )}
     </AppPressable>
   );

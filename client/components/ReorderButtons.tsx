@@ -1,5 +1,5 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
+import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
+import ChevronUpIcon from "lucide-react-native/icons/chevron-up";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -25,14 +25,14 @@ export function ReorderButtons<Item>({
   return (
     <View style={styles.buttons}>
       <IconButton
-        icon={ChevronUp}
+        icon={ChevronUpIcon}
         variant="plain"
         label={t("moveUp", { name })}
         disabled={index === 0}
         onPress={() => onReorder(moveItem(items, index, index - 1))}
       />
       <IconButton
-        icon={ChevronDown}
+        icon={ChevronDownIcon}
         variant="plain"
         label={t("moveDown", { name })}
         disabled={index === items.length - 1}

@@ -1,5 +1,5 @@
-import Check from "lucide-react-native/icons/check";
-import Plus from "lucide-react-native/icons/plus";
+import CheckIcon from "lucide-react-native/icons/check";
+import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -26,7 +26,7 @@ export function RoundAction({
   disabled,
 }: RoundActionProps): ReactNode {
   const palette = useTrackerPalette(tracker.color);
-  const Icon = tracker.kind === "completion" ? Check : Plus;
+  const Icon = tracker.kind === "completion" ? CheckIcon : PlusIcon;
   return (
     <AppPressable
       label={label}

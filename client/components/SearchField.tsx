@@ -1,5 +1,5 @@
-import Search from "lucide-react-native/icons/search";
-import X from "lucide-react-native/icons/x";
+import SearchIcon from "lucide-react-native/icons/search";
+import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -29,7 +29,7 @@ export function SearchField({
   const fill = useControlFill();
   return (
     <View style={[styles.field, { backgroundColor: fill }]}>
-      <Search size={20} color={colors.textSecondary} />
+      <SearchIcon size={20} color={colors.textSecondary} />
       <AppTextInput
         role="searchbox"
         label={label}
@@ -44,7 +44,7 @@ export function SearchField({
       />
       {value !== "" && (
         <IconButton
-          icon={X}
+          icon={XIcon}
           label={t("clearSearch")}
           variant="plain"
           color="textSecondary"

@@ -1,4 +1,4 @@
-import Check from "lucide-react-native/icons/check";
+import CheckIcon from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -27,7 +27,7 @@ export function SelectionMark({
       ]}
     >
       {selected && (
-        <Check size={14} strokeWidth={3.5} color={colors.onPrimary} />
+        <CheckIcon size={14} strokeWidth={3.5} color={colors.onPrimary} />
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -41,7 +41,7 @@ export function TabHeader({
         >
           {heading}
           <View>
-            <ChevronDown size={20} color={colors.text} />
+            <ChevronDownIcon size={20} color={colors.text} />
           </View>
         </AppPressable>
       ) : (

@@ -1,4 +1,4 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis";
+import EllipsisIcon from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -45,7 +45,7 @@ export function TrackerRow({
           <View style={styles.actions}>
             {onMore && (
               <IconButton
-                icon={Ellipsis}
+                icon={EllipsisIcon}
                 variant="plain"
                 color="textSecondary"
                 label={t("tracker.logWithDetails", { name: fullName })}

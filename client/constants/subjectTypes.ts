@@ -1,8 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
-import Armchair from "lucide-react-native/icons/armchair";
-import PawPrint from "lucide-react-native/icons/paw-print";
-import Sprout from "lucide-react-native/icons/sprout";
-import UserRound from "lucide-react-native/icons/user-round";
+import ArmchairIcon from "lucide-react-native/icons/armchair";
+import PawPrintIcon from "lucide-react-native/icons/paw-print";
+import SproutIcon from "lucide-react-native/icons/sprout";
+import UserRoundIcon from "lucide-react-native/icons/user-round";
 
 import type { SubjectType, TrackerColor } from "@/api/types";
 
@@ -12,8 +12,8 @@ export const SUBJECT_STYLES: Record<
   SubjectType,
   { icon: LucideIcon; color: TrackerColor }
 > = {
-  person: { icon: UserRound, color: "#2563C9" },
-  pet: { icon: PawPrint, color: "#B24A0B" },
-  plant: { icon: Sprout, color: "#1E7A43" },
-  thing: { icon: Armchair, color: "#825B42" },
+  person: { icon: UserRoundIcon, color: "#2563C9" },
+  pet: { icon: PawPrintIcon, color: "#B24A0B" },
+  plant: { icon: SproutIcon, color: "#1E7A43" },
+  thing: { icon: ArmchairIcon, color: "#825B42" },
 };

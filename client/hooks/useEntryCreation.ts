@@ -5,7 +5,7 @@ import { useNest } from "@/hooks/useNest";
 import { useRuntime, useSession } from "@/hooks/useSession";
 import { useStorageErrorToast } from "@/hooks/useStorageErrorToast";
 import { useToast } from "@/hooks/useToast";
-import { findConflictingEntry } from "@/lib/duplicates";
+import { findConflictingEntry } from "@/lib/entries/duplicates";
 import type { IntervalConflict } from "@/stores/loggingStore";
 import { selectEntryView } from "@/stores/nestView";
 import type { EntryDraft } from "@/sync/outbox/EntryCommands";

@@ -21,7 +21,7 @@ interface AppNavigationProps {
   children?: ReactNode;
 }
 
-export function AppNavigation({ children }: AppNavigationProps) {
+export function AppNavigation({ children }: AppNavigationProps): ReactNode {
   const { apiUrl } = useServices();
   const { colors, scheme } = useTheme();
   const theme: Theme = {

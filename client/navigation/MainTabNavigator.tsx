@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { BlurView } from "expo-blur";
-import ChartIcon from "lucide-react-native/icons/chart-column";
+import ChartColumnIcon from "lucide-react-native/icons/chart-column";
 import HouseIcon from "lucide-react-native/icons/house";
 import LayersIcon from "lucide-react-native/icons/layers";
 import UsersIcon from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -23,11 +24,11 @@ const Tab = createBottomTabNavigator<MainTabParamList>();
 const TAB_ICONS = {
   Home: HouseIcon,
   Trackers: LayersIcon,
-  Insights: ChartIcon,
+  Insights: ChartColumnIcon,
   Nest: UsersIcon,
 };
 
-export function MainTabNavigator() {
+export function MainTabNavigator(): ReactNode {
   const { t } = useTranslation("navigation");
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();

@@ -2,6 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
 
 import { useSessionState } from "@/hooks/useSession";
 import { useSyncState } from "@/hooks/useSyncState";
@@ -56,7 +57,7 @@ function useStage(): "signedOut" | "unnamed" | "withoutNest" | "inNest" {
   return hasNoNest ? "withoutNest" : "inNest";
 }
 
-export function RootNavigator() {
+export function RootNavigator(): ReactNode {
   const stage = useStage();
   const { session } = useSessionState();
   const nestSwitchCount = useNestSwitchCount();

@@ -22,7 +22,7 @@ export function AppProviders({
   services,
   runtime,
   children,
-}: AppProvidersProps) {
+}: AppProvidersProps): ReactNode {
   const [preferencesStore] = useState(() =>
     createPreferencesStore(services.storage),
   );

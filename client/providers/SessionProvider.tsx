@@ -19,7 +19,7 @@ interface SessionProviderProps {
  * Provides the session and the current nest, and polls while a user is signed in. Both
  * contexts keep their last value, since a closing screen or sheet renders after it is gone.
  */
-export function SessionProvider({ children }: SessionProviderProps) {
+export function SessionProvider({ children }: SessionProviderProps): ReactNode {
   const { deviceEvents } = useServices();
   const { session } = useSessionState();
   const nestView = useSyncState((state) =>

@@ -9,7 +9,7 @@ interface StartupGateProps {
 }
 
 /** Keeps the splash screen until the fonts and the stored session are loaded. A failure goes to the error boundary. */
-export function StartupGate({ children }: StartupGateProps) {
+export function StartupGate({ children }: StartupGateProps): ReactNode {
   const runtime = useRuntime();
   const { status } = useSessionState();
   const areFontsLoaded = useAppFonts();

@@ -2,7 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
 import { getCalendars } from "expo-localization";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import { Platform } from "react-native";
 
 /** Times are epoch milliseconds. The picker is visible while it is mounted. */
@@ -34,7 +34,7 @@ function getPickerProps({
   };
 }
 
-export function InlineWheel(props: DatePickerProps) {
+export function InlineWheel(props: DatePickerProps): ReactNode {
   return (
     <DateTimePicker
       {...getPickerProps(props)}
@@ -50,7 +50,7 @@ export function InlineWheel(props: DatePickerProps) {
  * Android has no combined dialog, so `datetime` asks for the date and then for the time. The
  * library's component would reopen its dialog, and reset the selection, whenever a callback changes.
  */
-export function SystemDialogs(props: DatePickerProps) {
+export function SystemDialogs(props: DatePickerProps): ReactNode {
   const openMode = useRef<DialogMode>("date");
   const reportDismissal = useEffectEvent(props.onDismiss);
   const reportValue = useEffectEvent((date: Date) => {

@@ -2,7 +2,7 @@ import { render } from "@testing-library/react-native";
 import { CameraView } from "expo-camera";
 import { createRef } from "react";
 
-import { DeviceViewfinder } from "./Viewfinder";
+import { DeviceViewfinder } from "@/services/Viewfinder";
 
 jest.mock("expo-camera", () => ({
   CameraView: jest.fn(({ ref }) => {

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-import { deviceDocumentPicker } from "./documentPicker";
+import { deviceDocumentPicker } from "@/services/documentPicker";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 

@@ -2,7 +2,7 @@ import { getLocales } from "expo-localization";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
-import { deviceFileSharing } from "./fileSharing";
+import { deviceFileSharing } from "@/services/fileSharing";
 
 const mockWrite = jest.fn();
 const mockMove = jest.fn();

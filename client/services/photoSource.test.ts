@@ -2,7 +2,7 @@ import { Camera } from "expo-camera";
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
-import { devicePhotoSource } from "./photoSource";
+import { devicePhotoSource } from "@/services/photoSource";
 
 jest.mock("expo-camera", () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn() },

@@ -1,9 +1,8 @@
 import { Image } from "expo-image";
 
+import { connectImageCache } from "@/stores/connectImageCache";
 import { createTestRuntime } from "@/testing/createTestRuntime";
 import { FakeServer } from "@/testing/FakeServer";
-
-import { connectImageCache } from "./connectImageCache";
 
 jest.mock("expo-image", () => ({
   Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },

@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+
 import {
   formatIsoDay,
   getZonedDay,
@@ -41,7 +43,7 @@ function parseInputValue(text: string, props: DatePickerProps): number {
 }
 
 /** Like a device's picker, it reports no value outside `minimum` and `maximum`. */
-export function BrowserDatePicker(props: DatePickerProps) {
+export function BrowserDatePicker(props: DatePickerProps): ReactNode {
   const { minimum = -Infinity, maximum = Infinity } = props;
 
   function handleChange(text: string) {

@@ -1,7 +1,6 @@
 import type { Services } from "@/services/types";
 
 import { useDevSettings } from "../devSettings";
-import { createFakePushGateway } from "../fakes/pushGateway";
 import { BrowserDatePicker } from "./DatePicker";
 import { browserDocumentPicker } from "./documentPicker";
 import { browserFileSharing } from "./fileSharing";
@@ -11,6 +10,7 @@ import { browserSessionStore } from "./sessionStore";
 import { browserTextSharing } from "./textSharing";
 import { BrowserViewfinder } from "./Viewfinder";
 import { createBrowserWidgetBridge } from "./widgetBridge";
+import { createFakePushGateway } from "../fakes/pushGateway";
 
 /** Fakes for the device services that a browser lacks. */
 export function createBrowserServices(): Partial<Services> {

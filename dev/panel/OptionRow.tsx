@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 
 interface OptionRowProps {
@@ -12,7 +13,7 @@ export function OptionRow({
   options,
   selectedOption,
   onSelect,
-}: OptionRowProps) {
+}: OptionRowProps): ReactNode {
   return (
     <View style={styles.row}>
       <Text style={styles.title}>{title}</Text>

@@ -8,9 +8,9 @@ import { promisify } from "node:util";
 import { expect } from "@playwright/test";
 import getPort from "get-port";
 
+import type { Environment } from "./environment";
 import { getServerExecutable, SERVER_DIRECTORY } from "../../scripts/paths";
 import { createTestDatabaseUrl } from "../../scripts/testDatabase";
-import type { Environment } from "./environment";
 
 const START_TIMEOUT_MS = 60_000;
 

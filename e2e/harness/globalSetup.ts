@@ -5,10 +5,10 @@ import path from "node:path";
 
 import sirv from "sirv";
 
-import { ROOT_DIRECTORY } from "../../scripts/paths";
 import { startBackend } from "./backend";
 import { publishEnvironment } from "./environment";
 import { exportPreview } from "./previewExport";
+import { ROOT_DIRECTORY } from "../../scripts/paths";
 
 const SERVER_LOG_PATH = path.join(ROOT_DIRECTORY, "test-results", "server.log");
 

@@ -3,7 +3,6 @@ import type { Page } from "@playwright/test";
 import { captureScreen } from "../support/captureScreen";
 import { goOffline, goOnline, setDevSettings } from "../support/device";
 import { createGuestLink, expireGuestLink } from "../support/guestLinks";
-import { openFromNestTab } from "../support/nestTab";
 import {
   addMember,
   createEntry,
@@ -11,6 +10,7 @@ import {
   createSubject,
   createTracker,
 } from "../support/nests";
+import { openFromNestTab } from "../support/nestTab";
 import {
   createRoutine,
   pressButton,

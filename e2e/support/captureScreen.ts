@@ -2,8 +2,8 @@ import path from "node:path";
 
 import type { Page } from "@playwright/test";
 
-import { ROOT_DIRECTORY } from "../../scripts/paths";
 import { emulateScreen, SMALL_SCREEN, STANDARD_SCREEN } from "./phoneScreens";
+import { ROOT_DIRECTORY } from "../../scripts/paths";
 
 export const SCREENSHOT_LANGUAGE = process.env.SCREENSHOT_LANGUAGE ?? "en";
 const OUTPUT_DIRECTORY = path.join(

@@ -6,11 +6,11 @@ import {
   test as baseTest,
 } from "@playwright/test";
 
+import { emulateScreen, STANDARD_SCREEN } from "./phoneScreens";
+import { TIME_ZONE, type TestUser } from "./users";
 import { SESSION_STORAGE_KEY } from "../../dev/browser/sessionStore";
 import type { DevSettings } from "../../dev/devSettings";
 import { getEnvironment } from "../harness/environment";
-import { emulateScreen, STANDARD_SCREEN } from "./phoneScreens";
-import { TIME_ZONE, type TestUser } from "./users";
 
 interface DeviceOptions extends BrowserContextOptions {
   /** Omit it for a device that is signed out. */

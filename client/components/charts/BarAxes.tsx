@@ -1,10 +1,13 @@
 import { Fragment, type ReactNode } from "react";
 import Svg, { Line } from "react-native-svg";
 
+import {
+  BAR_CHART_HEIGHT,
+  type BarLayout,
+  TICK_LABEL_GAP,
+} from "@/components/charts/barLayout";
+import { ChartLabel } from "@/components/charts/ChartLabel";
 import { useTheme } from "@/hooks/useTheme";
-
-import { BAR_CHART_HEIGHT, type BarLayout, TICK_LABEL_GAP } from "./barLayout";
-import { ChartLabel } from "./ChartLabel";
 
 interface BarAxesProps {
   layout: BarLayout;

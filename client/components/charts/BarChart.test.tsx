@@ -1,8 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { BarChart } from "@/components/charts/BarChart";
 import { renderWithTheme } from "@/testing/renderWithTheme";
-
-import { BarChart } from "./BarChart";
 
 const DAYS = ["Monday", "Tuesday", "Wednesday"];
 

@@ -2,16 +2,15 @@ import { type ReactNode, useState } from "react";
 import Svg, { Rect } from "react-native-svg";
 
 import type { TrackerColor } from "@/api/types";
-import { useTheme, useTrackerPalette } from "@/hooks/useTheme";
-
-import { BarAxes } from "./BarAxes";
+import { BarAxes } from "@/components/charts/BarAxes";
 import {
   BAR_CHART_HEIGHT,
   type BarSeries,
   computeBarLayout,
-} from "./barLayout";
-import { ChartFrame } from "./ChartFrame";
-import { GrowIn } from "./GrowIn";
+} from "@/components/charts/barLayout";
+import { ChartFrame } from "@/components/charts/ChartFrame";
+import { GrowIn } from "@/components/charts/GrowIn";
+import { useTheme, useTrackerPalette } from "@/hooks/useTheme";
 
 interface BarChartProps extends BarSeries {
   color: TrackerColor;

@@ -2,12 +2,11 @@ import { type ReactNode, useState } from "react";
 import Svg, { Rect } from "react-native-svg";
 
 import type { TrackerColor } from "@/api/types";
+import { estimateLabelWidth, fitLabels } from "@/components/charts/axisLabels";
+import { ChartFrame } from "@/components/charts/ChartFrame";
+import { ChartLabel } from "@/components/charts/ChartLabel";
 import { useTheme, useTrackerPalette } from "@/hooks/useTheme";
 import { getHeatmapLevel, HEATMAP_MAX_LEVEL } from "@/lib/insights/heatmap";
-
-import { estimateLabelWidth, fitLabels } from "./axisLabels";
-import { ChartFrame } from "./ChartFrame";
-import { ChartLabel } from "./ChartLabel";
 
 interface CalendarHeatmapProps {
   /** One count a day, oldest first, starting on the first day of a week. */

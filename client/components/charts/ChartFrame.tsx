@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { type AccessibilityActionEvent, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { ChartTooltip } from "./ChartTooltip";
+import { ChartTooltip } from "@/components/charts/ChartTooltip";
 
 interface ChartFrameProps {
   height: number;

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { Text } from "react-native-svg";
 
+import { LABEL_FONT_SIZE } from "@/components/charts/axisLabels";
 import { FONTS } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
-
-import { LABEL_FONT_SIZE } from "./axisLabels";
 
 interface ChartLabelProps {
   text: string;

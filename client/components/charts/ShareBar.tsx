@@ -2,10 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { TrackerColor } from "@/api/types";
+import { ChartLegend } from "@/components/charts/ChartLegend";
 import { RADII, SPACING } from "@/constants/theme";
 import { useTrackerPalette } from "@/hooks/useTheme";
-
-import { ChartLegend } from "./ChartLegend";
 
 interface ShareBarProps {
   /** Largest first. Each label holds the name and its percentage. */

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { TrackerColor } from "@/api/types";
-
-import { BarChart } from "./BarChart";
+import { BarChart } from "@/components/charts/BarChart";
 
 interface TimeOfDayChartProps {
   /** 24 counts, from midnight. */

@@ -1,4 +1,4 @@
-import { fitLabels } from "./axisLabels";
+import { fitLabels } from "@/components/charts/axisLabels";
 
 const listTexts = (labels) => labels.map((label) => label.text);
 

@@ -1,4 +1,4 @@
-import { computeBarLayout } from "./barLayout";
+import { computeBarLayout } from "@/components/charts/barLayout";
 
 function layOutBars(bars) {
   return computeBarLayout({ bars, minTickStep: 1, formatValue: String }, 256);

@@ -1,5 +1,9 @@
-import { type AxisLabel, estimateLabelWidth, fitLabels } from "./axisLabels";
-import { computeTicks } from "./ticks";
+import {
+  type AxisLabel,
+  estimateLabelWidth,
+  fitLabels,
+} from "@/components/charts/axisLabels";
+import { computeTicks } from "@/components/charts/ticks";
 
 export const BAR_CHART_HEIGHT = 148;
 const VALUE_LABEL_HEIGHT = 18;

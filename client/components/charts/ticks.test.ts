@@ -1,4 +1,4 @@
-import { computeTicks } from "./ticks";
+import { computeTicks } from "@/components/charts/ticks";
 
 describe("computeTicks", () => {
   it.each([

@@ -1,4 +1,4 @@
-import X from "lucide-react-native/icons/x";
+import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -43,7 +43,7 @@ export function SheetHeader({
           </AppText>
         ) : null}
       </View>
-      <IconButton icon={X} label={t("close")} onPress={onClose} />
+      <IconButton icon={XIcon} label={t("close")} onPress={onClose} />
     </View>
   );
 }

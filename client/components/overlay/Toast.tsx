@@ -1,6 +1,6 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import Info from "lucide-react-native/icons/info";
+import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
+import CircleCheckIcon from "lucide-react-native/icons/circle-check";
+import InfoIcon from "lucide-react-native/icons/info";
 import { type ReactNode, use } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
@@ -12,7 +12,11 @@ import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { useToast } from "@/hooks/useToast";
 
-const TONE_ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
+const TONE_ICONS = {
+  success: CircleCheckIcon,
+  info: InfoIcon,
+  error: CircleAlertIcon,
+};
 
 /** Draws the active toast, if there is one. */
 export function Toast(): ReactNode {

@@ -1,9 +1,8 @@
 import fc from "fast-check";
 
+import { computeDailyPattern } from "@/lib/forecast/dailyPattern";
 import { HOUR_MS, MINUTE_MS } from "@/lib/time/durations";
 import { getZonedTime, parseIsoDay } from "@/lib/time/zonedDays";
-
-import { computeDailyPattern } from "./dailyPattern";
 
 const TIME_ZONE = "America/New_York";
 

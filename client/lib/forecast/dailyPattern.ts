@@ -1,8 +1,10 @@
+import {
+  estimateFromPattern,
+  listOccurrences,
+} from "@/lib/forecast/patternEstimate";
+import { measureEstimateErrors } from "@/lib/forecast/walkForward";
 import { computeMean } from "@/lib/insights/statistics";
 import { MINUTE_MS } from "@/lib/time/durations";
-
-import { estimateFromPattern, listOccurrences } from "./patternEstimate";
-import { measureEstimateErrors } from "./walkForward";
 
 const EVALUATED_ENTRY_COUNT = 30;
 const MIN_COMPARISON_COUNT = 8;

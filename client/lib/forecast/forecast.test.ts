@@ -1,6 +1,5 @@
+import { computeForecast } from "@/lib/forecast/forecast";
 import { DAY_MS, HOUR_MS } from "@/lib/time/durations";
-
-import { computeForecast } from "./forecast";
 
 const convertHours = (hours) => hours.map((hour) => hour * HOUR_MS);
 

@@ -1,9 +1,8 @@
+import { FORECAST_WINDOW_MS } from "@/lib/forecast/forecast";
 import { computeMean, computeMedian } from "@/lib/insights/statistics";
 import { DAY_MS, MINUTE_MS } from "@/lib/time/durations";
 import { getUtcOffset } from "@/lib/time/utcOffset";
 import { getZonedTime } from "@/lib/time/zonedDays";
-
-import { FORECAST_WINDOW_MS } from "./forecast";
 
 const CLOCK_TOLERANCE_MS = 90 * MINUTE_MS;
 const RECENT_WINDOW_MS = 14 * DAY_MS;

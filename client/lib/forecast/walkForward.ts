@@ -1,5 +1,8 @@
-import { computeForecast } from "./forecast";
-import { estimateFromPattern, listOccurrences } from "./patternEstimate";
+import { computeForecast } from "@/lib/forecast/forecast";
+import {
+  estimateFromPattern,
+  listOccurrences,
+} from "@/lib/forecast/patternEstimate";
 
 /** The absolute error of each method's estimate of one entry. */
 export interface EstimateErrors {

@@ -1,8 +1,7 @@
 import type { Entry } from "@/api/types";
+import { computeTotals, type Totals } from "@/lib/insights/totals";
 import { type DayRange, listDays } from "@/lib/time/dayRange";
 import { type DayNumber, getZonedDay } from "@/lib/time/zonedDays";
-
-import { computeTotals, type Totals } from "./totals";
 
 export interface DayBucket extends Totals {
   day: DayNumber;

@@ -1,6 +1,5 @@
+import { getHeatmapLevel, getHeatmapRange } from "@/lib/insights/heatmap";
 import { formatIsoDay, parseIsoDay } from "@/lib/time/zonedDays";
-
-import { getHeatmapLevel, getHeatmapRange } from "./heatmap";
 
 describe("getHeatmapRange", () => {
   it.each([

@@ -1,4 +1,4 @@
-import { computeMean } from "./statistics";
+import { computeMean } from "@/lib/insights/statistics";
 
 export interface IntervalSummary {
   meanIntervalMs: number;

@@ -1,4 +1,4 @@
-import { getDefaultMetric } from "./metrics";
+import { getDefaultMetric } from "@/lib/insights/metrics";
 
 describe("getDefaultMetric", () => {
   it.each([

@@ -1,4 +1,4 @@
-import { computePercentile } from "./statistics";
+import { computePercentile } from "@/lib/insights/statistics";
 
 describe("computePercentile", () => {
   it("interpolates linearly between ranks of unsorted values", () => {

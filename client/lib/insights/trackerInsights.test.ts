@@ -1,9 +1,8 @@
 import fc from "fast-check";
 
+import { computeTrackerInsights } from "@/lib/insights/trackerInsights";
 import { getZonedDay, parseIsoDay } from "@/lib/time/zonedDays";
 import { buildEntry } from "@/testing/factories";
-
-import { computeTrackerInsights } from "./trackerInsights";
 
 const MARCH_8_TO_10 = {
   firstDay: parseIsoDay("2026-03-08"),

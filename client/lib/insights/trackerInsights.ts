@@ -1,12 +1,20 @@
 import type { Entry } from "@/api/types";
+import {
+  type AuthorShare,
+  computeAuthorShares,
+} from "@/lib/insights/authorShares";
+import { computeDayBuckets, type DayBucket } from "@/lib/insights/dayBuckets";
+import { computeHourCounts } from "@/lib/insights/hourCounts";
+import {
+  type IntervalSummary,
+  summarizeIntervals,
+} from "@/lib/insights/intervals";
+import {
+  listOccurrenceTimes,
+  selectEntriesInRange,
+} from "@/lib/insights/selectEntries";
+import { computeTotals, type Totals } from "@/lib/insights/totals";
 import type { DayRange } from "@/lib/time/dayRange";
-
-import { type AuthorShare, computeAuthorShares } from "./authorShares";
-import { computeDayBuckets, type DayBucket } from "./dayBuckets";
-import { computeHourCounts } from "./hourCounts";
-import { type IntervalSummary, summarizeIntervals } from "./intervals";
-import { listOccurrenceTimes, selectEntriesInRange } from "./selectEntries";
-import { computeTotals, type Totals } from "./totals";
 
 export interface TrackerInsights {
   days: DayBucket[];

@@ -1,9 +1,8 @@
 import fc from "fast-check";
 import { parse } from "papaparse";
 
+import { buildCsv } from "@/lib/reports/csv";
 import { buildEntry, buildTracker } from "@/testing/factories";
-
-import { buildCsv } from "./csv";
 
 function buildRow(entryFields = {}, trackerFields = {}) {
   const entry = buildEntry(entryFields);

@@ -1,10 +1,9 @@
 import Papa from "papaparse";
 
 import type { Entry } from "@/api/types";
+import type { ReportRow } from "@/lib/reports/reportRows";
 import { MINUTE_MS } from "@/lib/time/durations";
 import { getUtcOffset } from "@/lib/time/utcOffset";
-
-import type { ReportRow } from "./reportRows";
 
 const HEADER = ["date", "tracker", "subject", "value", "note", "author"];
 const BYTE_ORDER_MARK = "\uFEFF";

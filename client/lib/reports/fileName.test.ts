@@ -1,6 +1,5 @@
+import { buildReportFileName } from "@/lib/reports/fileName";
 import { parseIsoDay } from "@/lib/time/zonedDays";
-
-import { buildReportFileName } from "./fileName";
 
 const MARCH = {
   firstDay: parseIsoDay("2026-03-01"),

@@ -1,6 +1,5 @@
+import { getPresetRange } from "@/lib/reports/rangePresets";
 import { formatIsoDay, parseIsoDay } from "@/lib/time/zonedDays";
-
-import { getPresetRange } from "./rangePresets";
 
 describe("getPresetRange", () => {
   it.each([

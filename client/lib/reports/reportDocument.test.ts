@@ -1,10 +1,9 @@
+import { buildReportDocument } from "@/lib/reports/reportDocument";
+import { buildReportRows } from "@/lib/reports/reportRows";
 import { parseIsoDay } from "@/lib/time/zonedDays";
 import { createDeviceFormatter } from "@/locales/createDeviceFormatter";
 import { i18n } from "@/locales/i18n";
 import { buildEntry, buildTracker } from "@/testing/factories";
-
-import { buildReportDocument } from "./reportDocument";
-import { buildReportRows } from "./reportRows";
 
 function buildTableCells(trackerFields, entryFields) {
   const scope = {

@@ -6,10 +6,9 @@ import { formatTrackerTitle } from "@/lib/formatTrackerTitle";
 import { summarizeIntervals } from "@/lib/insights/intervals";
 import { getDefaultMetric } from "@/lib/insights/metrics";
 import { computeTotals } from "@/lib/insights/totals";
-
-import type { PrintTable } from "./pagination";
-import type { ReportDocument } from "./reportHtml";
-import type { ReportRow, ReportScope } from "./reportRows";
+import type { PrintTable } from "@/lib/reports/pagination";
+import type { ReportDocument } from "@/lib/reports/reportHtml";
+import type { ReportRow, ReportScope } from "@/lib/reports/reportRows";
 
 interface DocumentContext {
   nestName: string;

@@ -1,4 +1,4 @@
-import { buildReportHtml } from "./reportHtml";
+import { buildReportHtml } from "@/lib/reports/reportHtml";
 
 function buildReport(notes, overrides = {}) {
   return {

@@ -5,7 +5,7 @@ import {
   paginateTables,
   type PrintRow,
   type PrintTable,
-} from "./pagination";
+} from "@/lib/reports/pagination";
 
 /** Every string is plain text. */
 export interface ReportDocument {

@@ -1,7 +1,9 @@
+import {
+  buildReportRows,
+  selectReportTrackers,
+} from "@/lib/reports/reportRows";
 import { parseIsoDay } from "@/lib/time/zonedDays";
 import { buildEntry, buildTracker } from "@/testing/factories";
-
-import { buildReportRows, selectReportTrackers } from "./reportRows";
 
 const MARCH_IN_NEW_YORK = {
   range: {

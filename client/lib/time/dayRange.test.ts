@@ -1,4 +1,4 @@
-import { moveRangeBound } from "./dayRange";
+import { moveRangeBound } from "@/lib/time/dayRange";
 
 describe("moveRangeBound", () => {
   it.each([

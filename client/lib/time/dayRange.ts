@@ -1,4 +1,4 @@
-import { type DayNumber, getZonedDayStart } from "./zonedDays";
+import { type DayNumber, getZonedDayStart } from "@/lib/time/zonedDays";
 
 /** Both days are inclusive. */
 export interface DayRange {

@@ -1,7 +1,7 @@
 import { tzOffset } from "@date-fns/tz";
 import fc from "fast-check";
 
-import { getUtcOffset } from "./utcOffset";
+import { getUtcOffset } from "@/lib/time/utcOffset";
 
 describe("getUtcOffset", () => {
   it.each([

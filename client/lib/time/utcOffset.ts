@@ -1,6 +1,6 @@
 import { tzOffset } from "@date-fns/tz";
 
-import { DAY_MS, MINUTE_MS } from "./durations";
+import { DAY_MS, MINUTE_MS } from "@/lib/time/durations";
 
 /** Short enough that a period holds at most one transition: zones keep an offset for about a week or longer. */
 const PERIOD_MS = 6 * DAY_MS;

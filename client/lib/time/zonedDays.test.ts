@@ -6,7 +6,7 @@ import {
   getZonedMinuteOfDay,
   getZonedTime,
   parseIsoDay,
-} from "./zonedDays";
+} from "@/lib/time/zonedDays";
 
 describe("getZonedDay", () => {
   it.each([

@@ -1,5 +1,5 @@
-import { DAY_MS, MINUTE_MS } from "./durations";
-import { getUtcOffset } from "./utcOffset";
+import { DAY_MS, MINUTE_MS } from "@/lib/time/durations";
+import { getUtcOffset } from "@/lib/time/utcOffset";
 
 /** A calendar date without a zone, as the number of days since 1970-01-01. The next date is `day + 1`. */
 export type DayNumber = number;

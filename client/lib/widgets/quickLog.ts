@@ -1,4 +1,4 @@
-import { findConflictingEntry } from "@/lib/duplicates";
+import { findConflictingEntry } from "@/lib/entries/duplicates";
 import { isNestReadOnly } from "@/lib/nestAccess";
 import type { PinnedTracker, WidgetSnapshot } from "@/lib/widgets/types";
 

@@ -1,4 +1,4 @@
-import TrashIcon from "lucide-react-native/icons/trash-2";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -42,7 +42,7 @@ export function AccountScreen(): ReactNode {
       <ListGroup>
         <ListRow
           destructive
-          icon={TrashIcon}
+          icon={Trash2Icon}
           title={t("delete.action")}
           onPress={() => setIsDeleting(true)}
         />

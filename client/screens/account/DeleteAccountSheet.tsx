@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import TrashIcon from "lucide-react-native/icons/trash-2";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,7 +11,7 @@ import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
 import { useNests } from "@/hooks/useNests";
 import { useRuntime, useSession } from "@/hooks/useSession";
-import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
+import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 
 interface DeleteAccountSheetProps {
   onClose: () => void;
@@ -42,7 +42,7 @@ export function DeleteAccountSheet({
   if (ownedNests.length === 0) {
     return (
       <ConfirmRequestSheet
-        icon={TrashIcon}
+        icon={Trash2Icon}
         title={t("delete.title")}
         message={t("delete.message")}
         confirmLabel={t("delete.confirm")}

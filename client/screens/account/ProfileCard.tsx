@@ -9,8 +9,8 @@ import { LIMITS } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
 import { useRenameUser } from "@/hooks/useRenameUser";
 import { useSession } from "@/hooks/useSession";
-import { RenameSheet } from "@/screens/nest/RenameSheet";
 import { UserPhotoField } from "@/screens/photos/UserPhotoField";
+import { RenameSheet } from "@/screens/shared/RenameSheet";
 
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation("account");

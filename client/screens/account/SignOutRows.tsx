@@ -1,5 +1,5 @@
 import LogOutIcon from "lucide-react-native/icons/log-out";
-import DevicesIcon from "lucide-react-native/icons/monitor-smartphone";
+import MonitorSmartphoneIcon from "lucide-react-native/icons/monitor-smartphone";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,7 +10,7 @@ import { ListRow } from "@/components/ListRow";
 import { useRuntime, useSession } from "@/hooks/useSession";
 import { useSignOut } from "@/hooks/useSignOut";
 import { useUnsentEntryCount } from "@/hooks/useUnsentEntryCount";
-import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
+import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 
 export function SignOutRows(): ReactNode {
   const { t } = useTranslation("account");
@@ -37,7 +37,7 @@ export function SignOutRows(): ReactNode {
           onPress={unsentWarning ? () => setScope("device") : signOut}
         />
         <ListRow
-          icon={DevicesIcon}
+          icon={MonitorSmartphoneIcon}
           title={t("signOutEverywhere.action")}
           hasChevron={false}
           onPress={() => setScope("everywhere")}
@@ -58,7 +58,7 @@ export function SignOutRows(): ReactNode {
       {scope === "everywhere" && (
         <ConfirmRequestSheet
           intent="default"
-          icon={DevicesIcon}
+          icon={MonitorSmartphoneIcon}
           title={t("signOutEverywhere.title")}
           message={[t("signOutEverywhere.message"), unsentWarning]
             .filter(Boolean)

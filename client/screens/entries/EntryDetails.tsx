@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import ChartColumnIcon from "lucide-react-native/icons/chart-column";
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
-import HistoryIcon from "lucide-react-native/icons/chart-column";
 import PencilIcon from "lucide-react-native/icons/pencil";
 import TrashIcon from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
@@ -101,7 +101,7 @@ export function EntryDetails({
       >
         {tracker && (
           <ListRow
-            icon={HistoryIcon}
+            icon={ChartColumnIcon}
             title={t("detail.openTracker")}
             onPress={() =>
               navigation.navigate(

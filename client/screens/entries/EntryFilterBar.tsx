@@ -11,8 +11,8 @@ import { useNest } from "@/hooks/useNest";
 import { type EntryFilter, hasSelection } from "@/lib/entries/entryFilter";
 import { joinCaption } from "@/lib/joinCaption";
 import { joinLabels } from "@/lib/joinLabels";
-import { MemberAvatar } from "@/screens/photos/MemberAvatar";
-import { SubjectAvatar } from "@/screens/subjects/SubjectAvatar";
+import { MemberAvatar } from "@/screens/shared/MemberAvatar";
+import { SubjectAvatar } from "@/screens/shared/SubjectAvatar";
 
 const FIELDS = ["subjectIds", "trackerIds", "authorUserIds"] as const;
 type Field = (typeof FIELDS)[number];

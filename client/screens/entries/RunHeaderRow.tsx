@@ -1,4 +1,4 @@
-import RoutineIcon from "lucide-react-native/icons/list-checks";
+import ListChecksIcon from "lucide-react-native/icons/list-checks";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -24,7 +24,7 @@ export function RunHeaderRow({
     <CardSegment position="first">
       <View accessible style={styles.row}>
         <View style={styles.icon}>
-          <RoutineIcon size={20} color={colors.primary} />
+          <ListChecksIcon size={20} color={colors.primary} />
         </View>
         <AppText
           variant="smallLabel"

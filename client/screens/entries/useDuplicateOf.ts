@@ -1,6 +1,6 @@
 import type { Entry } from "@/api/types";
 import { useSyncState } from "@/hooks/useSyncState";
-import { findConflictingEntry } from "@/lib/duplicates";
+import { findConflictingEntry } from "@/lib/entries/duplicates";
 import { useEntryTracker } from "@/screens/entries/useEntryTracker";
 import { selectEntryView } from "@/stores/nestView";
 

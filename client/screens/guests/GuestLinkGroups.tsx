@@ -1,4 +1,4 @@
-import UnlinkIcon from "lucide-react-native/icons/link-2-off";
+import Link2OffIcon from "lucide-react-native/icons/link-2-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -60,7 +60,7 @@ export function GuestLinkGroups({
           {expiredLinks.map((link) => (
             <ListRow
               key={link.id}
-              leading={<IconCircle icon={UnlinkIcon} />}
+              leading={<IconCircle icon={Link2OffIcon} />}
               title={link.guestName}
               subtitle={t(
                 link.revokedAt ? "links.revokedAt" : "links.expiredAt",

@@ -21,7 +21,7 @@ import { useNow } from "@/hooks/useNow";
 import { useSession } from "@/hooks/useSession";
 import { useTextSharing } from "@/hooks/useTextSharing";
 import { useReloadGuestLinks } from "@/screens/guests/useGuestLinks";
-import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
+import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 
 interface GuestLinkSheetProps {
   link: GuestLink;

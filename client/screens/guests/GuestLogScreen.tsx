@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import CloseIcon from "lucide-react-native/icons/x";
+import XIcon from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -86,11 +86,7 @@ export function GuestLogScreen({ route }: ScreenProps<"GuestLog">): ReactNode {
   }
 
   const closeButton = (
-    <IconButton
-      icon={CloseIcon}
-      label={t("common:close")}
-      onPress={closeScreen}
-    />
+    <IconButton icon={XIcon} label={t("common:close")} onPress={closeScreen} />
   );
   return (
     <Screen header={<HeaderBar title={t("log.title")} leading={closeButton} />}>

@@ -8,7 +8,7 @@ import { useState } from "react";
 import type { GuestEntry, GuestTracker } from "@/api/types";
 import { useServices } from "@/hooks/useServices";
 import { useRuntime } from "@/hooks/useSession";
-import { findConflictingEntry } from "@/lib/duplicates";
+import { findConflictingEntry } from "@/lib/entries/duplicates";
 import {
   buildEntryContent,
   CURRENT_TIME_INPUT,

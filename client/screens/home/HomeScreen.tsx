@@ -15,12 +15,12 @@ import { useNestAccess } from "@/hooks/useNestAccess";
 import { type EntryFilter, hasSelection } from "@/lib/entries/entryFilter";
 import { EntryFilterBar } from "@/screens/entries/EntryFilterBar";
 import { EntryList, type EntryListRef } from "@/screens/entries/EntryList";
-import { ConnectionNotice } from "@/screens/home/ConnectionNotice";
 import { EmptyFeed } from "@/screens/home/EmptyFeed";
 import { FailedEntriesBanner } from "@/screens/home/FailedEntriesBanner";
 import { NestHeader } from "@/screens/home/NestHeader";
 import { StatusTiles } from "@/screens/home/StatusTiles";
 import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
+import { ConnectionNotice } from "@/screens/shared/ConnectionNotice";
 
 function NestHome(): ReactNode {
   const { t } = useTranslation(["home", "common"]);

@@ -4,9 +4,9 @@ import ClockIcon from "lucide-react-native/icons/clock";
 import EyeOffIcon from "lucide-react-native/icons/eye-off";
 import HashIcon from "lucide-react-native/icons/hash";
 import LayersIcon from "lucide-react-native/icons/layers";
-import PawIcon from "lucide-react-native/icons/paw-print";
+import PawPrintIcon from "lucide-react-native/icons/paw-print";
 import RulerIcon from "lucide-react-native/icons/ruler";
-import NoteIcon from "lucide-react-native/icons/sticky-note";
+import StickyNoteIcon from "lucide-react-native/icons/sticky-note";
 import UserIcon from "lucide-react-native/icons/user";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,10 +25,10 @@ const ROLE_ICONS: Record<ColumnRole, LucideIcon> = {
   date: CalendarIcon,
   time: ClockIcon,
   tracker: LayersIcon,
-  subject: PawIcon,
+  subject: PawPrintIcon,
   value: HashIcon,
   unit: RulerIcon,
-  note: NoteIcon,
+  note: StickyNoteIcon,
   author: UserIcon,
   ignore: EyeOffIcon,
 };

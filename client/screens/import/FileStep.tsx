@@ -1,6 +1,6 @@
 import EyeIcon from "lucide-react-native/icons/eye";
-import FileIcon from "lucide-react-native/icons/file-spreadsheet";
-import UndoIcon from "lucide-react-native/icons/undo-2";
+import FileSpreadsheetIcon from "lucide-react-native/icons/file-spreadsheet";
+import Undo2Icon from "lucide-react-native/icons/undo-2";
 import UploadIcon from "lucide-react-native/icons/upload";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,9 +24,9 @@ interface FileStepProps {
 }
 
 const HINTS = [
-  { name: "format", icon: FileIcon },
+  { name: "format", icon: FileSpreadsheetIcon },
   { name: "preview", icon: EyeIcon },
-  { name: "undo", icon: UndoIcon },
+  { name: "undo", icon: Undo2Icon },
 ] as const;
 
 export function FileStep({

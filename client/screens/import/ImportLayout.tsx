@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import X from "lucide-react-native/icons/x";
+import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
+import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -24,7 +24,7 @@ export function ImportLayout({
   const navigation = useNavigation();
   const leading = (
     <IconButton
-      icon={onBack ? ChevronLeft : X}
+      icon={onBack ? ChevronLeftIcon : XIcon}
       label={t(onBack ? "common:back" : "common:close")}
       onPress={onBack ?? navigation.goBack}
     />

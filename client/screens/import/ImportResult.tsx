@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import CheckIcon from "lucide-react-native/icons/check";
-import UndoIcon from "lucide-react-native/icons/undo-2";
+import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -21,7 +21,7 @@ import {
 } from "@/screens/import/importRequests";
 import type { CsvImport } from "@/screens/import/types";
 import { useCountOptions } from "@/screens/import/useCountOptions";
-import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
+import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 
 interface ImportResultProps {
   csvImport: CsvImport;
@@ -79,14 +79,14 @@ export function ImportResult({
       <ListGroup footer={t("undo.hint")}>
         <ListRow
           destructive
-          icon={UndoIcon}
+          icon={Undo2Icon}
           title={t("undo.action")}
           onPress={() => setIsUndoOpen(true)}
         />
       </ListGroup>
       {isUndoOpen && (
         <ConfirmRequestSheet
-          icon={UndoIcon}
+          icon={Undo2Icon}
           title={t("undo.title")}
           message={t("undo.message", countOptions)}
           confirmLabel={t("undo.confirm")}

@@ -6,7 +6,7 @@ import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { LIMITS } from "@/constants/limits";
 import type { SettingsFieldProps } from "@/screens/import/types";
-import { RenameSheet } from "@/screens/nest/RenameSheet";
+import { RenameSheet } from "@/screens/shared/RenameSheet";
 
 interface TrackerNameFieldProps extends SettingsFieldProps {
   trackerName: string | null;

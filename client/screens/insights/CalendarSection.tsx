@@ -8,9 +8,8 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { computeDayBuckets } from "@/lib/insights/dayBuckets";
 import { getHeatmapRange, HEATMAP_WEEK_COUNT } from "@/lib/insights/heatmap";
 import { type DayNumber, formatIsoDay } from "@/lib/time/zonedDays";
-
-import { ChartHeading } from "./ChartHeading";
-import { useInsightText } from "./useInsightText";
+import { ChartHeading } from "@/screens/insights/ChartHeading";
+import { useInsightText } from "@/screens/insights/useInsightText";
 
 interface CalendarSectionProps {
   entries: readonly Entry[];

@@ -10,8 +10,7 @@ import type { DayBucket } from "@/lib/insights/dayBuckets";
 import type { Metric } from "@/lib/insights/metrics";
 import type { TrackerInsights } from "@/lib/insights/trackerInsights";
 import { getWeekday } from "@/lib/time/zonedDays";
-
-import { useInsightText } from "./useInsightText";
+import { useInsightText } from "@/screens/insights/useInsightText";
 
 interface DayChartProps {
   tracker: Tracker;

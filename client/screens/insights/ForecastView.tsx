@@ -1,4 +1,4 @@
-import Hourglass from "lucide-react-native/icons/hourglass";
+import HourglassIcon from "lucide-react-native/icons/hourglass";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -14,8 +14,7 @@ import {
   selectForecastWindow,
 } from "@/lib/forecast/forecast";
 import { getZonedDay } from "@/lib/time/zonedDays";
-
-import { ForecastNotice } from "./ForecastNotice";
+import { ForecastNotice } from "@/screens/insights/ForecastNotice";
 
 interface ForecastViewProps {
   /** When the tracker's entries occurred, oldest first. */
@@ -62,7 +61,7 @@ export function ForecastView({
       FORECAST_MIN_ENTRY_COUNT - selectForecastWindow(times, now).length;
     return (
       <ForecastNotice
-        icon={Hourglass}
+        icon={HourglassIcon}
         title={t("forecast.notEnoughHistory")}
         message={t("forecast.entriesNeeded", { count })}
       />

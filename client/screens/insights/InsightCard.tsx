@@ -1,6 +1,6 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
+import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
+import ChevronUpIcon from "lucide-react-native/icons/chevron-up";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -14,11 +14,10 @@ import { SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { joinLabels } from "@/lib/joinLabels";
 import type { DayNumber } from "@/lib/time/zonedDays";
-
-import { CalendarSection } from "./CalendarSection";
-import { InsightSummary } from "./InsightSummary";
-import { TimeOfDaySection } from "./TimeOfDaySection";
-import { useTrackerInsights } from "./useTrackerInsights";
+import { CalendarSection } from "@/screens/insights/CalendarSection";
+import { InsightSummary } from "@/screens/insights/InsightSummary";
+import { TimeOfDaySection } from "@/screens/insights/TimeOfDaySection";
+import { useTrackerInsights } from "@/screens/insights/useTrackerInsights";
 
 interface InsightCardProps {
   tracker: Tracker;
@@ -50,7 +49,7 @@ export function InsightCard({
   );
   const [isExpanded, setIsExpanded] = useState(false);
   const hasEntries = insights.totals.count > 0;
-  const ExpandIcon = isExpanded ? ChevronUp : ChevronDown;
+  const ExpandIcon = isExpanded ? ChevronUpIcon : ChevronDownIcon;
 
   return (
     <Card>
@@ -66,7 +65,7 @@ export function InsightCard({
             {overview}
           </AppText>
         </View>
-        <ChevronRight size={20} color={colors.textSecondary} />
+        <ChevronRightIcon size={20} color={colors.textSecondary} />
       </AppPressable>
       <InsightSummary
         tracker={tracker}

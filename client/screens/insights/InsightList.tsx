@@ -9,9 +9,11 @@ import { useListPadding } from "@/hooks/useBottomInset";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useToday } from "@/hooks/useToday";
-
-import { InsightListItem } from "./InsightListItem";
-import { DEFAULT_DAY_COUNT, PeriodControl } from "./PeriodControl";
+import { InsightListItem } from "@/screens/insights/InsightListItem";
+import {
+  DEFAULT_DAY_COUNT,
+  PeriodControl,
+} from "@/screens/insights/PeriodControl";
 
 export function InsightList(): ReactNode {
   const { t } = useTranslation("insights");

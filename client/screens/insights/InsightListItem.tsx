@@ -6,9 +6,8 @@ import { useTrackerEntries } from "@/hooks/useEntries";
 import { useNest } from "@/hooks/useNest";
 import { formatTrackerTitle } from "@/lib/formatTrackerTitle";
 import type { DayNumber } from "@/lib/time/zonedDays";
-
-import { InsightCard } from "./InsightCard";
-import { TrackerForecast } from "./TrackerForecast";
+import { InsightCard } from "@/screens/insights/InsightCard";
+import { TrackerForecast } from "@/screens/insights/TrackerForecast";
 
 interface InsightListItemProps {
   tracker: Tracker;

@@ -5,10 +5,9 @@ import type { Tracker } from "@/api/types";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { type Metric, METRICS } from "@/lib/insights/metrics";
 import type { TrackerInsights } from "@/lib/insights/trackerInsights";
-
-import { AuthorShares } from "./AuthorShares";
-import { DayChart } from "./DayChart";
-import { IntervalStats } from "./IntervalStats";
+import { AuthorShares } from "@/screens/insights/AuthorShares";
+import { DayChart } from "@/screens/insights/DayChart";
+import { IntervalStats } from "@/screens/insights/IntervalStats";
 
 interface InsightSummaryProps {
   tracker: Tracker;

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import FileText from "lucide-react-native/icons/file-text";
+import FileTextIcon from "lucide-react-native/icons/file-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,9 +9,8 @@ import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/TabHeader";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
+import { InsightList } from "@/screens/insights/InsightList";
 import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
-
-import { InsightList } from "./InsightList";
 
 export function InsightsScreen(): ReactNode {
   const { t } = useTranslation("insights");
@@ -33,7 +32,7 @@ export function InsightsScreen(): ReactNode {
           trailing={
             <Chip
               label={t("reports")}
-              icon={FileText}
+              icon={FileTextIcon}
               onPress={() => navigation.navigate("Reports")}
             />
           }

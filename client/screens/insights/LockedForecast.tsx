@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import Sparkles from "lucide-react-native/icons/sparkles";
+import SparklesIcon from "lucide-react-native/icons/sparkles";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,8 +7,7 @@ import { AppPressable } from "@/components/AppPressable";
 import { ProBadge } from "@/components/ProBadge";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { joinLabels } from "@/lib/joinLabels";
-
-import { ForecastNotice } from "./ForecastNotice";
+import { ForecastNotice } from "@/screens/insights/ForecastNotice";
 
 /** Only the owner's plan unlocks a nest, so only the owner is offered the Paywall. */
 export function LockedForecast(): ReactNode {
@@ -21,7 +20,7 @@ export function LockedForecast(): ReactNode {
   );
   const notice = (
     <ForecastNotice
-      icon={Sparkles}
+      icon={SparklesIcon}
       title={title}
       message={message}
       trailing={<ProBadge />}

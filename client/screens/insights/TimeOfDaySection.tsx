@@ -5,9 +5,8 @@ import type { TrackerColor } from "@/api/types";
 import { TimeOfDayChart } from "@/components/charts/TimeOfDayChart";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { TrackerInsights } from "@/lib/insights/trackerInsights";
-
-import { ChartHeading } from "./ChartHeading";
-import { useInsightText } from "./useInsightText";
+import { ChartHeading } from "@/screens/insights/ChartHeading";
+import { useInsightText } from "@/screens/insights/useInsightText";
 
 interface TimeOfDaySectionProps {
   insights: TrackerInsights;

@@ -7,13 +7,15 @@ import { Card } from "@/components/Card";
 import { SPACING } from "@/constants/theme";
 import { useTrackerEntries } from "@/hooks/useEntries";
 import { useToday } from "@/hooks/useToday";
-
-import { CalendarSection } from "./CalendarSection";
-import { ChartHeading } from "./ChartHeading";
-import { InsightSummary } from "./InsightSummary";
-import { DEFAULT_DAY_COUNT, PeriodControl } from "./PeriodControl";
-import { TimeOfDaySection } from "./TimeOfDaySection";
-import { useTrackerInsights } from "./useTrackerInsights";
+import { CalendarSection } from "@/screens/insights/CalendarSection";
+import { ChartHeading } from "@/screens/insights/ChartHeading";
+import { InsightSummary } from "@/screens/insights/InsightSummary";
+import {
+  DEFAULT_DAY_COUNT,
+  PeriodControl,
+} from "@/screens/insights/PeriodControl";
+import { TimeOfDaySection } from "@/screens/insights/TimeOfDaySection";
+import { useTrackerInsights } from "@/screens/insights/useTrackerInsights";
 
 interface TrackerChartsProps {
   tracker: Tracker;

@@ -7,9 +7,8 @@ import { useNestAccess } from "@/hooks/useNestAccess";
 import { useNow } from "@/hooks/useNow";
 import { computeDailyPattern } from "@/lib/forecast/dailyPattern";
 import { listOccurrenceTimes } from "@/lib/insights/selectEntries";
-
-import { ForecastView } from "./ForecastView";
-import { LockedForecast } from "./LockedForecast";
+import { ForecastView } from "@/screens/insights/ForecastView";
+import { LockedForecast } from "@/screens/insights/LockedForecast";
 
 interface TrackerForecastProps {
   tracker: Tracker;

@@ -10,8 +10,7 @@ import {
 } from "@/lib/insights/trackerInsights";
 import { getTrailingDays } from "@/lib/time/dayRange";
 import type { DayNumber } from "@/lib/time/zonedDays";
-
-import { useInsightText } from "./useInsightText";
+import { useInsightText } from "@/screens/insights/useInsightText";
 
 interface TrackerInsightsState {
   insights: TrackerInsights;

@@ -5,7 +5,7 @@ import type { Tracker } from "@/api/types";
 import { Banner } from "@/components/Banner";
 import { useTrackerEntries } from "@/hooks/useEntries";
 import { useNow } from "@/hooks/useNow";
-import { findConflictingEntry } from "@/lib/duplicates";
+import { findConflictingEntry } from "@/lib/entries/duplicates";
 import {
   type EntryFormValues,
   resolveTimeInput,

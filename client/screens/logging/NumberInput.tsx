@@ -1,4 +1,4 @@
-import PlusMinusIcon from "lucide-react-native/icons/diff";
+import DiffIcon from "lucide-react-native/icons/diff";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -95,7 +95,7 @@ export function NumberInput({
         </View>
         {/* The decimal keypad has no minus key. */}
         <IconButton
-          icon={PlusMinusIcon}
+          icon={DiffIcon}
           variant="plain"
           color="textSecondary"
           label={t("form.toggleSign")}

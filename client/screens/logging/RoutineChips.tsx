@@ -1,4 +1,4 @@
-import RoutineIcon from "lucide-react-native/icons/list-checks";
+import ListChecksIcon from "lucide-react-native/icons/list-checks";
 import LockIcon from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,7 +34,7 @@ export function RoutineChips(): ReactNode {
         return (
           <Chip
             key={routine.id}
-            icon={RoutineIcon}
+            icon={ListChecksIcon}
             label={joinCaption(routine.name, String(count))}
             accessibilityLabel={t("routine.log", { name: routine.name, count })}
             disabled={!isPro || count === 0}

@@ -1,4 +1,4 @@
-import RoutineIcon from "lucide-react-native/icons/list-checks";
+import ListChecksIcon from "lucide-react-native/icons/list-checks";
 import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -83,7 +83,7 @@ export function RoutineRunSheet({
       form={form}
       title={routine.name}
       subtitle={t("routine.entryCount", { count: includedCount })}
-      leading={<IconCircle icon={RoutineIcon} />}
+      leading={<IconCircle icon={ListChecksIcon} />}
       isSaveDisabled={includedCount === 0}
       findConflicts={(values) => findConflicts(buildDrafts(values))}
       onSave={(values) => saveEntries(buildDrafts(values), routine.name)}

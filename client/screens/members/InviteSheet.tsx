@@ -18,7 +18,7 @@ import { useSession } from "@/hooks/useSession";
 import { useTextSharing } from "@/hooks/useTextSharing";
 import { formatCode } from "@/lib/typedCodes";
 import { useReloadInvites } from "@/screens/members/useInvites";
-import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
+import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 
 interface InviteSheetProps {
   invite: Invite;

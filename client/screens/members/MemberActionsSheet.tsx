@@ -10,8 +10,8 @@ import { Sheet } from "@/components/Sheet";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNest } from "@/hooks/useNest";
 import { useNestMutation } from "@/hooks/useNestMutation";
-import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
-import { MemberAvatar } from "@/screens/photos/MemberAvatar";
+import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
+import { MemberAvatar } from "@/screens/shared/MemberAvatar";
 
 interface MemberActionsSheetProps {
   member: Member;

@@ -14,8 +14,8 @@ import { InviteButton } from "@/screens/members/InviteButton";
 import { MemberActionsSheet } from "@/screens/members/MemberActionsSheet";
 import { OpenInvites } from "@/screens/members/OpenInvites";
 import { LeaveNestRow } from "@/screens/nest/LeaveNestRow";
-import { MemberAvatar } from "@/screens/photos/MemberAvatar";
 import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
+import { MemberAvatar } from "@/screens/shared/MemberAvatar";
 
 export function MembersScreen(): ReactNode {
   const { t } = useTranslation("members");

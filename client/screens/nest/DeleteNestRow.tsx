@@ -1,11 +1,11 @@
-import TrashIcon from "lucide-react-native/icons/trash-2";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ListRow";
 import { useNest } from "@/hooks/useNest";
 import { useSession } from "@/hooks/useSession";
-import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
+import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 
 export function DeleteNestRow(): ReactNode {
   const { t } = useTranslation("nest");
@@ -24,13 +24,13 @@ export function DeleteNestRow(): ReactNode {
     <>
       <ListRow
         destructive
-        icon={TrashIcon}
+        icon={Trash2Icon}
         title={t("delete.action")}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmRequestSheet
-          icon={TrashIcon}
+          icon={Trash2Icon}
           title={t("delete.title", { name })}
           message={t("delete.message")}
           confirmLabel={t("delete.confirm")}

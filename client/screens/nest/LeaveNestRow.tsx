@@ -1,4 +1,4 @@
-import DoorIcon from "lucide-react-native/icons/door-open";
+import DoorOpenIcon from "lucide-react-native/icons/door-open";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,7 +6,7 @@ import { ListRow } from "@/components/ListRow";
 import { useNest } from "@/hooks/useNest";
 import { useSession } from "@/hooks/useSession";
 import { useUnsentEntryCount } from "@/hooks/useUnsentEntryCount";
-import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
+import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 
 export function LeaveNestRow(): ReactNode {
   const { t } = useTranslation("nest");
@@ -26,13 +26,13 @@ export function LeaveNestRow(): ReactNode {
     <>
       <ListRow
         destructive
-        icon={DoorIcon}
+        icon={DoorOpenIcon}
         title={t("leave.action")}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmRequestSheet
-          icon={DoorIcon}
+          icon={DoorOpenIcon}
           title={t("leave.title", { name })}
           message={
             unsentCount > 0

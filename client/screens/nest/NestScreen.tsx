@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import BellIcon from "lucide-react-native/icons/bell";
-import ImportIcon from "lucide-react-native/icons/file-input";
+import FileInputIcon from "lucide-react-native/icons/file-input";
 import LinkIcon from "lucide-react-native/icons/link";
-import RoutineIcon from "lucide-react-native/icons/list-checks";
-import PawIcon from "lucide-react-native/icons/paw-print";
+import ListChecksIcon from "lucide-react-native/icons/list-checks";
+import PawPrintIcon from "lucide-react-native/icons/paw-print";
 import SettingsIcon from "lucide-react-native/icons/settings";
 import SparklesIcon from "lucide-react-native/icons/sparkles";
 import UserIcon from "lucide-react-native/icons/user";
@@ -56,13 +56,13 @@ export function NestScreen(): ReactNode {
           onPress={() => navigation.navigate("Members")}
         />
         <ListRow
-          icon={PawIcon}
+          icon={PawPrintIcon}
           title={t("menu.subjects")}
           value={String(activeSubjects.length)}
           onPress={() => navigation.navigate("Subjects")}
         />
         <ListRow
-          icon={RoutineIcon}
+          icon={ListChecksIcon}
           title={t("menu.routines")}
           badge={proBadge}
           onPress={() => navigation.navigate("Routines")}
@@ -77,7 +77,7 @@ export function NestScreen(): ReactNode {
         )}
         {isOwner && (
           <ListRow
-            icon={ImportIcon}
+            icon={FileInputIcon}
             title={t("menu.import")}
             onPress={() => navigation.navigate("Import")}
           />

@@ -15,13 +15,13 @@ import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useNestMutation } from "@/hooks/useNestMutation";
 import { useToast } from "@/hooks/useToast";
-import { getZoneCity } from "@/lib/timeZones";
+import { getZoneCity } from "@/lib/time/timeZones";
 import type { ScreenProps } from "@/navigation/types";
 import { DeleteNestRow } from "@/screens/nest/DeleteNestRow";
 import { LeaveNestRow } from "@/screens/nest/LeaveNestRow";
-import { RenameSheet } from "@/screens/nest/RenameSheet";
 import { TimeZoneRow } from "@/screens/nest/TimeZoneRow";
 import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
+import { RenameSheet } from "@/screens/shared/RenameSheet";
 
 export function NestSettingsScreen({
   navigation,

@@ -1,4 +1,4 @@
-import ChevronsIcon from "lucide-react-native/icons/chevrons-up-down";
+import ChevronsUpDownIcon from "lucide-react-native/icons/chevrons-up-down";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,10 +11,10 @@ import { useActiveMembers } from "@/hooks/useActiveMembers";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useTheme } from "@/hooks/useTheme";
-import { getZoneCity } from "@/lib/timeZones";
+import { getZoneCity } from "@/lib/time/timeZones";
 import { InviteButton } from "@/screens/members/InviteButton";
 import { NestSwitcherSheet } from "@/screens/nest/NestSwitcherSheet";
-import { MemberAvatar } from "@/screens/photos/MemberAvatar";
+import { MemberAvatar } from "@/screens/shared/MemberAvatar";
 
 const MAX_AVATAR_COUNT = 4;
 
@@ -44,7 +44,7 @@ export function NestSummaryCard(): ReactNode {
             {summary}
           </AppText>
         </View>
-        <ChevronsIcon size={20} color={colors.textSecondary} />
+        <ChevronsUpDownIcon size={20} color={colors.textSecondary} />
       </AppPressable>
       <View style={[styles.row, styles.memberRow]}>
         <View style={styles.row}>

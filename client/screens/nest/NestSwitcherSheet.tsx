@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import KeyIcon from "lucide-react-native/icons/key-round";
+import KeyRoundIcon from "lucide-react-native/icons/key-round";
 import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -54,7 +54,7 @@ export function NestSwitcherSheet({
           onPress={() => openScreen("CreateNest")}
         />
         <ListRow
-          icon={KeyIcon}
+          icon={KeyRoundIcon}
           title={t("switcher.join")}
           onPress={() => openScreen("JoinNest")}
         />

@@ -14,7 +14,7 @@ import {
   findTimeZone,
   formatUtcOffset,
   searchTimeZones,
-} from "@/lib/timeZones";
+} from "@/lib/time/timeZones";
 
 interface TimeZoneListProps {
   timeZone: string;

@@ -6,7 +6,7 @@ import { ActivityIndicator } from "react-native";
 import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
 import { useTheme } from "@/hooks/useTheme";
-import { getZoneCity } from "@/lib/timeZones";
+import { getZoneCity } from "@/lib/time/timeZones";
 import { TimeZoneList } from "@/screens/nest/TimeZoneList";
 
 interface TimeZoneRowProps {

@@ -14,7 +14,7 @@ import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { usePaywall } from "@/hooks/usePaywall";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
-import { getDefaultTimeZone } from "@/lib/timeZones";
+import { getDefaultTimeZone } from "@/lib/time/timeZones";
 import { validateNestName } from "@/lib/validation";
 import { TimeZoneRow } from "@/screens/nest/TimeZoneRow";
 import { OnboardingStep } from "@/screens/onboarding/OnboardingStep";

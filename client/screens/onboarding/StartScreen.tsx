@@ -1,6 +1,6 @@
 import CompassIcon from "lucide-react-native/icons/compass";
-import HouseIcon from "lucide-react-native/icons/house-plus";
-import KeyIcon from "lucide-react-native/icons/key-round";
+import HousePlusIcon from "lucide-react-native/icons/house-plus";
+import KeyRoundIcon from "lucide-react-native/icons/key-round";
 import UserIcon from "lucide-react-native/icons/user";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,13 +32,13 @@ export function StartScreen({ navigation }: ScreenProps<"Start">): ReactNode {
       }
     >
       <OptionCard
-        icon={HouseIcon}
+        icon={HousePlusIcon}
         title={t("start.create")}
         description={t("start.createHint")}
         onPress={() => navigation.navigate("CreateNest")}
       />
       <OptionCard
-        icon={KeyIcon}
+        icon={KeyRoundIcon}
         title={t("start.join")}
         description={t("start.joinHint")}
         onPress={() => navigation.navigate("JoinNest")}

@@ -10,7 +10,6 @@ import { SPACING } from "@/constants/theme";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
 import { useStorageErrorToast } from "@/hooks/useStorageErrorToast";
-import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
 import { storeDraftPhotos } from "@/screens/photos/draftPhotos";
 import { FailedUploadBanner } from "@/screens/photos/FailedUploadBanner";
 import { PhotoSourceChips } from "@/screens/photos/PhotoSourceChips";
@@ -18,6 +17,7 @@ import { PhotoTile } from "@/screens/photos/PhotoTile";
 import { PhotoViewer } from "@/screens/photos/PhotoViewer";
 import { useEntryPhotos } from "@/screens/photos/useEntryPhotos";
 import { usePhotoPicker } from "@/screens/photos/usePhotoPicker";
+import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 import type { LocalEntry } from "@/sync/types";
 
 interface EntryPhotosProps {

@@ -1,5 +1,5 @@
 import { Portal } from "@gorhom/portal";
-import X from "lucide-react-native/icons/x";
+import XIcon from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useId } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -50,7 +50,9 @@ function OverlayPanel({
     >
       <HeaderBar
         title={title}
-        leading={<IconButton icon={X} label={t("close")} onPress={onClose} />}
+        leading={
+          <IconButton icon={XIcon} label={t("close")} onPress={onClose} />
+        }
         trailing={headerAction}
       />
       {children}

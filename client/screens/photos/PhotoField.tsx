@@ -1,4 +1,4 @@
-import X from "lucide-react-native/icons/x";
+import XIcon from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -59,7 +59,7 @@ export function PhotoField({
                     },
                   ]}
                 >
-                  <X size={14} strokeWidth={3} color={colors.background} />
+                  <XIcon size={14} strokeWidth={3} color={colors.background} />
                 </View>
               </AppPressable>
             </View>

@@ -1,5 +1,5 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import TrashIcon from "lucide-react-native/icons/trash";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -96,13 +96,13 @@ export function PhotoViewer({
         {photos.length > 1 && (
           <>
             <IconButton
-              icon={ChevronLeft}
+              icon={ChevronLeftIcon}
               label={t("viewer.previous")}
               disabled={index === 0}
               onPress={() => galleryRef.current?.setIndex(index - 1)}
             />
             <IconButton
-              icon={ChevronRight}
+              icon={ChevronRightIcon}
               label={t("viewer.next")}
               disabled={index === photos.length - 1}
               onPress={() => galleryRef.current?.setIndex(index + 1)}

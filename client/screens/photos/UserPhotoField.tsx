@@ -13,9 +13,9 @@ import {
   type DraftPhoto,
   uploadDraftPhoto,
 } from "@/screens/photos/draftPhotos";
-import { MemberAvatar } from "@/screens/photos/MemberAvatar";
 import { ProfilePhotoField } from "@/screens/photos/ProfilePhotoField";
 import { usePhotoPicker } from "@/screens/photos/usePhotoPicker";
+import { MemberAvatar } from "@/screens/shared/MemberAvatar";
 
 /** The signed-in user's avatar. A change is saved at once. */
 export function UserPhotoField(): ReactNode {

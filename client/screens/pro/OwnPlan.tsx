@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import CheckIcon from "lucide-react-native/icons/check";
-import OfflineIcon from "lucide-react-native/icons/cloud-off";
+import CloudOffIcon from "lucide-react-native/icons/cloud-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -78,7 +78,7 @@ export function OwnPlan({ feature, coverage }: OwnPlanProps): ReactNode {
     const isPaused = state.cached?.isPro && isCacheExpired(state, now);
     return (
       <PaywallLayout
-        icon={OfflineIcon}
+        icon={CloudOffIcon}
         title={t("unreachable.title")}
         message={t(isPaused ? "unreachable.overdue" : "unreachable.message")}
         footer={

@@ -1,10 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
-import ForecastIcon from "lucide-react-native/icons/chart-spline";
+import ChartSplineIcon from "lucide-react-native/icons/chart-spline";
 import HouseIcon from "lucide-react-native/icons/house";
 import LinkIcon from "lucide-react-native/icons/link";
-import RoutineIcon from "lucide-react-native/icons/list-checks";
+import ListChecksIcon from "lucide-react-native/icons/list-checks";
 import SparklesIcon from "lucide-react-native/icons/sparkles";
-import CloseIcon from "lucide-react-native/icons/x";
+import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -30,8 +30,8 @@ interface PaywallLayoutProps {
 }
 
 const FEATURES = [
-  { name: "forecasts", icon: ForecastIcon, color: "#2563C9" },
-  { name: "routines", icon: RoutineIcon, color: "#B24A0B" },
+  { name: "forecasts", icon: ChartSplineIcon, color: "#2563C9" },
+  { name: "routines", icon: ListChecksIcon, color: "#B24A0B" },
   { name: "guestLinks", icon: LinkIcon, color: "#8B3FC0" },
   { name: "nests", icon: HouseIcon, color: "#1E7A43" },
 ] as const;
@@ -47,11 +47,7 @@ export function PaywallLayout({
   const closeScreen = useCloseScreen();
   const isCompact = useIsCompact();
   const closeButton = (
-    <IconButton
-      icon={CloseIcon}
-      label={t("common:close")}
-      onPress={closeScreen}
-    />
+    <IconButton icon={XIcon} label={t("common:close")} onPress={closeScreen} />
   );
 
   return (

@@ -5,10 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { OptionCard } from "@/components/OptionCard";
 import { SPACING } from "@/constants/theme";
-import type { Plan } from "@/services/billingGateway";
 import { CheckoutNotice } from "@/screens/pro/CheckoutNotice";
 import { PaywallLayout } from "@/screens/pro/PaywallLayout";
 import type { Checkout } from "@/screens/pro/useCheckout";
+import type { Plan } from "@/services/billingGateway";
 
 interface PlanOfferProps {
   title: string;

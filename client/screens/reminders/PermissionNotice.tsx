@@ -1,11 +1,12 @@
-import BellOff from "lucide-react-native/icons/bell-off";
+import BellOffIcon from "lucide-react-native/icons/bell-off";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
 import { useServices } from "@/hooks/useServices";
 import { useNotificationPermission } from "@/screens/reminders/useNotificationPermission";
 
-export function PermissionNotice() {
+export function PermissionNotice(): ReactNode {
   const { t } = useTranslation("reminders");
   const { openSettings } = useServices();
   const { permission, requestPermission } = useNotificationPermission();
@@ -24,7 +25,7 @@ export function PermissionNotice() {
   return (
     <Banner
       tone="warning"
-      icon={BellOff}
+      icon={BellOffIcon}
       title={t("permission.title")}
       message={t("permission.message")}
       action={action}

@@ -1,5 +1,5 @@
-import Trash2 from "lucide-react-native/icons/trash-2";
-import { useState } from "react";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
+import { type ReactNode, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -15,7 +15,6 @@ import { useNest } from "@/hooks/useNest";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
 import type { ScreenProps } from "@/navigation/types";
-import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
 import {
   ClockTimeField,
   TrackerField,
@@ -27,10 +26,13 @@ import {
   toRule,
 } from "@/screens/reminders/reminderForm";
 import { useReminderSaving } from "@/screens/reminders/useReminderSaving";
+import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 
 const MODES: Reminder["mode"][] = ["time", "weekdays", "overdue"];
 
-export function ReminderEditorScreen({ route }: ScreenProps<"ReminderEditor">) {
+export function ReminderEditorScreen({
+  route,
+}: ScreenProps<"ReminderEditor">): ReactNode {
   const { t } = useTranslation(["reminders", "common"]);
   const { reminders } = useSession();
   const { activeTrackers } = useNest();
@@ -101,14 +103,14 @@ export function ReminderEditorScreen({ route }: ScreenProps<"ReminderEditor">) {
       {reminder && (
         <Button
           variant="dangerText"
-          icon={Trash2}
+          icon={Trash2Icon}
           label={t("editor.delete")}
           onPress={() => setIsConfirmingDeletion(true)}
         />
       )}
       {isConfirmingDeletion && (
         <ConfirmRequestSheet
-          icon={Trash2}
+          icon={Trash2Icon}
           title={t("editor.deleteTitle")}
           message={t("editor.deleteMessage")}
           confirmLabel={t("common:delete")}

@@ -1,5 +1,5 @@
-import Clock from "lucide-react-native/icons/clock";
-import { useState } from "react";
+import ClockIcon from "lucide-react-native/icons/clock";
+import { type ReactNode, useState } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -17,8 +17,8 @@ import { useServices } from "@/hooks/useServices";
 import { useTheme } from "@/hooks/useTheme";
 import { parseClockTime, toClockTime } from "@/lib/reminders/dueTime";
 import { MINUTE_MS } from "@/lib/time/durations";
+import { getZoneCity } from "@/lib/time/timeZones";
 import { getZonedMinuteOfDay } from "@/lib/time/zonedDays";
-import { getZoneCity } from "@/lib/timeZones";
 import type { ReminderFormValues } from "@/screens/reminders/reminderForm";
 import { WeekdayButton } from "@/screens/reminders/WeekdayButton";
 
@@ -29,7 +29,7 @@ interface FieldProps {
 /** The time picker shows a day in UTC, on which every clock time exists. */
 const PICKER_DAY_START = Date.UTC(2026, 0, 1);
 
-export function TrackerField({ control }: FieldProps) {
+export function TrackerField({ control }: FieldProps): ReactNode {
   const { t } = useTranslation("reminders");
   const { activeTrackers } = useNest();
   const { getTrackerTitle } = useEntryLabels();
@@ -62,7 +62,7 @@ export function TrackerField({ control }: FieldProps) {
   );
 }
 
-export function WeekdaysField({ control }: FieldProps) {
+export function WeekdaysField({ control }: FieldProps): ReactNode {
   const { t } = useTranslation("reminders");
   const { weekdays } = useFormatter();
   const { field, fieldState } = useController({
@@ -96,7 +96,7 @@ export function WeekdaysField({ control }: FieldProps) {
   );
 }
 
-export function ClockTimeField({ control }: FieldProps) {
+export function ClockTimeField({ control }: FieldProps): ReactNode {
   const { t } = useTranslation("reminders");
   const { DatePicker } = useServices();
   const { scheme } = useTheme();
@@ -113,7 +113,7 @@ export function ClockTimeField({ control }: FieldProps) {
     >
       <ListGroup>
         <ListRow
-          icon={Clock}
+          icon={ClockIcon}
           title={formatMinuteOfDay(minuteOfDay)}
           onPress={() => setIsPicking(!isPicking)}
         />

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import Bell from "lucide-react-native/icons/bell";
+import BellIcon from "lucide-react-native/icons/bell";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconCircle } from "@/components/IconCircle";
@@ -18,7 +19,7 @@ interface ReminderRowProps {
   view: ReminderView;
 }
 
-export function ReminderRow({ view }: ReminderRowProps) {
+export function ReminderRow({ view }: ReminderRowProps): ReactNode {
   const { reminder, tracker } = view;
   const { t } = useTranslation("reminders");
   const navigation = useNavigation();
@@ -46,7 +47,9 @@ export function ReminderRow({ view }: ReminderRowProps) {
 
   return (
     <ListRow
-      leading={!isCompact && <IconCircle icon={Bell} color={tracker.color} />}
+      leading={
+        !isCompact && <IconCircle icon={BellIcon} color={tracker.color} />
+      }
       title={title}
       subtitle={
         isEnabled

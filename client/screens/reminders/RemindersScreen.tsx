@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
-import Plus from "lucide-react-native/icons/plus";
+import PlusIcon from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
@@ -21,7 +22,9 @@ import type { ScreenProps } from "@/navigation/types";
 import { PermissionNotice } from "@/screens/reminders/PermissionNotice";
 import { ReminderRow } from "@/screens/reminders/ReminderRow";
 
-export function RemindersScreen({ navigation }: ScreenProps<"Reminders">) {
+export function RemindersScreen({
+  navigation,
+}: ScreenProps<"Reminders">): ReactNode {
   const { t } = useTranslation(["reminders", "trackers"]);
   const { reminders } = useSession();
   const { nest, activeTrackers } = useNest();
@@ -97,7 +100,7 @@ export function RemindersScreen({ navigation }: ScreenProps<"Reminders">) {
           title={t("title")}
           onBack={navigation.goBack}
           trailing={
-            groups.length > 0 && <IconButton icon={Plus} {...addAction} />
+            groups.length > 0 && <IconButton icon={PlusIcon} {...addAction} />
           }
         />
       }

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import BellPlus from "lucide-react-native/icons/bell-plus";
+import BellPlusIcon from "lucide-react-native/icons/bell-plus";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Tracker } from "@/api/types";
@@ -15,7 +16,9 @@ interface TrackerRemindersProps {
 }
 
 /** The reminders section of Tracker Detail. */
-export function TrackerReminders({ tracker }: TrackerRemindersProps) {
+export function TrackerReminders({
+  tracker,
+}: TrackerRemindersProps): ReactNode {
   const { t } = useTranslation("reminders");
   const navigation = useNavigation();
   const views = (useReminders() ?? []).filter(
@@ -29,7 +32,7 @@ export function TrackerReminders({ tracker }: TrackerRemindersProps) {
           <ReminderRow key={view.reminder.id} view={view} />
         ))}
         <ListRow
-          leading={<IconCircle icon={BellPlus} color={tracker.color} />}
+          leading={<IconCircle icon={BellPlusIcon} color={tracker.color} />}
           title={t("add")}
           onPress={() =>
             navigation.navigate("ReminderEditor", { trackerId: tracker.id })

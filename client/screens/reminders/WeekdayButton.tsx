@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppPressable } from "@/components/AppPressable";
@@ -17,7 +18,7 @@ export function WeekdayButton({
   weekday,
   selected,
   onPress,
-}: WeekdayButtonProps) {
+}: WeekdayButtonProps): ReactNode {
   const { colors } = useTheme();
   const { formatWeekday } = useFormatter();
   return (

@@ -1,4 +1,4 @@
-import Share from "lucide-react-native/icons/share";
+import ShareIcon from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
@@ -9,8 +9,7 @@ import { SPACING } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useTheme } from "@/hooks/useTheme";
 import type { ReportRow, ReportScope } from "@/lib/reports/reportRows";
-
-import { useReportExport } from "./useReportExport";
+import { useReportExport } from "@/screens/reports/useReportExport";
 
 interface ExportButtonsProps {
   rows: readonly ReportRow[];
@@ -59,7 +58,7 @@ export function ExportButtons({ rows, scope }: ExportButtonsProps): ReactNode {
       <View style={styles.row}>
         <Button
           variant="outline"
-          icon={Share}
+          icon={ShareIcon}
           label={t("export.csv")}
           accessibilityLabel={t("export.shareCsv")}
           disabled={isEmpty}
@@ -67,7 +66,7 @@ export function ExportButtons({ rows, scope }: ExportButtonsProps): ReactNode {
           style={styles.button}
         />
         <Button
-          icon={Share}
+          icon={ShareIcon}
           label={t("export.pdf")}
           accessibilityLabel={t("export.sharePdf")}
           disabled={isEmpty || isTooLongForPdf}

@@ -9,8 +9,7 @@ import {
   type ReportFilter,
   selectReportTrackers,
 } from "@/lib/reports/reportRows";
-
-import { FilterRow } from "./FilterRow";
+import { FilterRow } from "@/screens/reports/FilterRow";
 
 interface ReportFiltersProps {
   filter: ReportFilter;

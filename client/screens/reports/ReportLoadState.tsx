@@ -1,4 +1,4 @@
-import WifiOff from "lucide-react-native/icons/wifi-off";
+import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,8 +12,7 @@ import { useEntryView } from "@/hooks/useEntries";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useFormatter } from "@/hooks/useFormatter";
 import { getZonedDay } from "@/lib/time/zonedDays";
-
-import type { ReportEntries } from "./useReportEntries";
+import type { ReportEntries } from "@/screens/reports/useReportEntries";
 
 interface ReportLoadStateProps {
   state: Exclude<ReportEntries, { status: "ready" }>;
@@ -63,7 +62,7 @@ export function ReportLoadState({ state }: ReportLoadStateProps): ReactNode {
     return (
       <Banner
         tone="warning"
-        icon={WifiOff}
+        icon={WifiOffIcon}
         title={t("offline.title")}
         message={t("offline.message", { date: formatDay(firstCompleteDay) })}
         action={retryAction}

@@ -1,4 +1,4 @@
-import WifiOff from "lucide-react-native/icons/wifi-off";
+import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,8 +11,7 @@ import { useNest } from "@/hooks/useNest";
 import { useNow } from "@/hooks/useNow";
 import { useSyncState } from "@/hooks/useSyncState";
 import type { ReportRow } from "@/lib/reports/reportRows";
-
-import { ReportTable } from "./ReportTable";
+import { ReportTable } from "@/screens/reports/ReportTable";
 
 interface ReportPreviewProps {
   rows: readonly ReportRow[];
@@ -34,7 +33,7 @@ export function ReportPreview({ rows }: ReportPreviewProps): ReactNode {
     <>
       {offlineSince !== undefined && (
         <Banner
-          icon={WifiOff}
+          icon={WifiOffIcon}
           message={t("offline.stale", {
             time: formatDateTime(offlineSince, now),
           })}

@@ -16,14 +16,13 @@ import {
 } from "@/lib/reports/reportRows";
 import type { DayRange } from "@/lib/time/dayRange";
 import type { ScreenProps } from "@/navigation/types";
-
-import { ExportButtons } from "./ExportButtons";
-import { RangeFields } from "./RangeFields";
-import { RangePresets } from "./RangePresets";
-import { ReportFilters } from "./ReportFilters";
-import { ReportLoadState } from "./ReportLoadState";
-import { ReportPreview } from "./ReportPreview";
-import { useReportEntries } from "./useReportEntries";
+import { ExportButtons } from "@/screens/reports/ExportButtons";
+import { RangeFields } from "@/screens/reports/RangeFields";
+import { RangePresets } from "@/screens/reports/RangePresets";
+import { ReportFilters } from "@/screens/reports/ReportFilters";
+import { ReportLoadState } from "@/screens/reports/ReportLoadState";
+import { ReportPreview } from "@/screens/reports/ReportPreview";
+import { useReportEntries } from "@/screens/reports/useReportEntries";
 
 export function ReportsScreen({ route }: ScreenProps<"Reports">): ReactNode {
   const { t } = useTranslation("reports");

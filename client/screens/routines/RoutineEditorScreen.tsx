@@ -1,4 +1,4 @@
-import TrashIcon from "lucide-react-native/icons/trash-2";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
 import { type ReactNode, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -17,8 +17,8 @@ import { useProGate } from "@/hooks/useProGate";
 import { useServices } from "@/hooks/useServices";
 import { validateRequiredText } from "@/lib/validation";
 import type { ScreenProps } from "@/navigation/types";
-import { ConfirmRequestSheet } from "@/screens/nest/ConfirmRequestSheet";
 import { RoutineTrackersField } from "@/screens/routines/RoutineTrackersField";
+import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 
 type RoutineFields = Pick<Routine, "name" | "trackerIds">;
 
@@ -98,14 +98,14 @@ export function RoutineEditorScreen({
       {routine && canManage(routine.createdBy) && (
         <Button
           variant="dangerText"
-          icon={TrashIcon}
+          icon={Trash2Icon}
           label={t("deletion.action")}
           onPress={() => setIsConfirmingDelete(true)}
         />
       )}
       {routine && isConfirmingDelete && (
         <ConfirmRequestSheet
-          icon={TrashIcon}
+          icon={Trash2Icon}
           title={t("deletion.title", { name: routine.name })}
           message={t("deletion.message")}
           confirmLabel={t("common:delete")}

@@ -1,5 +1,5 @@
 import PlusIcon from "lucide-react-native/icons/plus";
-import RemoveIcon from "lucide-react-native/icons/x";
+import XIcon from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -65,7 +65,7 @@ export function RoutineTrackersField({
               onReorder={onChange}
             />
             <IconButton
-              icon={RemoveIcon}
+              icon={XIcon}
               variant="plain"
               color="textSecondary"
               label={t("editor.removeTracker", { name })}

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Subject } from "@/api/types";
@@ -17,7 +18,7 @@ export function DeleteSubjectSheet({
   subject,
   onDeleted,
   onCancel,
-}: DeleteSubjectSheetProps) {
+}: DeleteSubjectSheetProps): ReactNode {
   const { t } = useTranslation(["subjects", "common"]);
   const getErrorMessage = useErrorMessage();
   const trackers = useNest().activeTrackers.filter(

@@ -1,5 +1,5 @@
-import Trash2 from "lucide-react-native/icons/trash-2";
-import { useState } from "react";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
+import { type ReactNode, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -18,8 +18,8 @@ import { validateRequiredText } from "@/lib/validation";
 import type { ScreenProps } from "@/navigation/types";
 import { ProfilePhotoField } from "@/screens/photos/ProfilePhotoField";
 import { usePhotoPicker } from "@/screens/photos/usePhotoPicker";
+import { SubjectAvatar } from "@/screens/shared/SubjectAvatar";
 import { DeleteSubjectSheet } from "@/screens/subjects/DeleteSubjectSheet";
-import { SubjectAvatar } from "@/screens/subjects/SubjectAvatar";
 import {
   type SubjectFields,
   useSubjectSaving,
@@ -28,7 +28,7 @@ import {
 export function SubjectEditorScreen({
   navigation,
   route,
-}: ScreenProps<"SubjectEditor">) {
+}: ScreenProps<"SubjectEditor">): ReactNode {
   const { t } = useTranslation("subjects");
   const { subjectsById } = useNest();
   const { canManage } = useNestAccess();
@@ -108,7 +108,7 @@ export function SubjectEditorScreen({
       {subject && canManage(subject.createdBy) && (
         <Button
           variant="dangerText"
-          icon={Trash2}
+          icon={Trash2Icon}
           label={t("deletion.action")}
           onPress={() => setDeletionStep("confirming")}
         />

@@ -1,4 +1,5 @@
-import Plus from "lucide-react-native/icons/plus";
+import PlusIcon from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "@/components/BackHeader";
@@ -11,9 +12,11 @@ import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import type { ScreenProps } from "@/navigation/types";
 import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
-import { SubjectAvatar } from "@/screens/subjects/SubjectAvatar";
+import { SubjectAvatar } from "@/screens/shared/SubjectAvatar";
 
-export function SubjectsScreen({ navigation }: ScreenProps<"Subjects">) {
+export function SubjectsScreen({
+  navigation,
+}: ScreenProps<"Subjects">): ReactNode {
   const { t } = useTranslation("subjects");
   const { activeSubjects, activeTrackers } = useNest();
   const { isReadOnly } = useNestAccess();
@@ -29,7 +32,7 @@ export function SubjectsScreen({ navigation }: ScreenProps<"Subjects">) {
           trailing={
             !isReadOnly && (
               <IconButton
-                icon={Plus}
+                icon={PlusIcon}
                 label={t("add")}
                 onPress={() => openEditor()}
               />

@@ -1,4 +1,4 @@
-import CloseIcon from "lucide-react-native/icons/x";
+import XIcon from "lucide-react-native/icons/x";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -52,7 +52,7 @@ export function TourScreen(): ReactNode {
         </View>
       }
       trailing={
-        <IconButton icon={CloseIcon} label={t("close")} onPress={closeScreen} />
+        <IconButton icon={XIcon} label={t("close")} onPress={closeScreen} />
       }
     />
   );

@@ -1,5 +1,6 @@
-import Pencil from "lucide-react-native/icons/pencil";
-import Plus from "lucide-react-native/icons/plus";
+import PencilIcon from "lucide-react-native/icons/pencil";
+import PlusIcon from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "@/components/BackHeader";
@@ -18,7 +19,7 @@ import { SUGGESTIONS } from "@/screens/trackers/suggestions";
 export function AddTrackersScreen({
   navigation,
   route,
-}: ScreenProps<"AddTrackers">) {
+}: ScreenProps<"AddTrackers">): ReactNode {
   const { t } = useTranslation(["trackers", "common"]);
   const { activeSubjects } = useNest();
   const subject = activeSubjects.find(
@@ -39,7 +40,7 @@ export function AddTrackersScreen({
           }
         >
           <Chip
-            icon={Plus}
+            icon={PlusIcon}
             label={t("new.newSubject")}
             accessibilityLabel={t("new.newSubjectLabel")}
             onPress={() => navigation.navigate("SubjectEditor")}
@@ -47,7 +48,7 @@ export function AddTrackersScreen({
         </SubjectChips>
       </FormSection>
       <OptionCard
-        icon={Pencil}
+        icon={PencilIcon}
         title={t("new.custom")}
         description={t("new.customDescription")}
         onPress={() =>

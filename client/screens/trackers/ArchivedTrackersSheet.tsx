@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Tracker } from "@/api/types";
@@ -17,7 +18,7 @@ interface ArchivedTrackersSheetProps {
 export function ArchivedTrackersSheet({
   trackers,
   onClose,
-}: ArchivedTrackersSheetProps) {
+}: ArchivedTrackersSheetProps): ReactNode {
   const { t } = useTranslation("trackers");
   const navigation = useNavigation();
   const { getTrackerTitle } = useEntryLabels();

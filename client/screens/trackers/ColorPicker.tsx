@@ -1,4 +1,5 @@
-import Check from "lucide-react-native/icons/check";
+import CheckIcon from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,7 +18,7 @@ interface ColorPickerProps {
   onChange: (color: TrackerColor) => void;
 }
 
-export function ColorPicker({ value, onChange }: ColorPickerProps) {
+export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
   const { t } = useTranslation();
   const { scheme } = useTheme();
   return (
@@ -35,7 +36,7 @@ export function ColorPicker({ value, onChange }: ColorPickerProps) {
           >
             <View style={[styles.swatch, { backgroundColor: solid }]}>
               {color === value && (
-                <Check size={20} strokeWidth={2.5} color={onSolid} />
+                <CheckIcon size={20} strokeWidth={2.5} color={onSolid} />
               )}
             </View>
           </AppPressable>

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -21,7 +22,7 @@ export function IconPickerSheet({
   value,
   onChange,
   onClose,
-}: IconPickerSheetProps) {
+}: IconPickerSheetProps): ReactNode {
   const { t } = useTranslation(["trackers", "common"]);
 
   function selectIcon(icon: string): void {

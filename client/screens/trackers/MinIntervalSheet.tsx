@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
@@ -23,7 +24,7 @@ export function MinIntervalSheet({
   minutes,
   onChange,
   onClose,
-}: MinIntervalSheetProps) {
+}: MinIntervalSheetProps): ReactNode {
   const { t } = useTranslation("trackers");
   const { formatDuration } = useFormatter();
 

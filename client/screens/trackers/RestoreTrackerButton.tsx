@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Tracker } from "@/api/types";
@@ -16,7 +17,7 @@ interface RestoreTrackerButtonProps {
 export function RestoreTrackerButton({
   tracker,
   onRestored,
-}: RestoreTrackerButtonProps) {
+}: RestoreTrackerButtonProps): ReactNode {
   const { t } = useTranslation("trackers");
   const { canManage, isReadOnly } = useNestAccess();
   const { showToast } = useToast();

@@ -1,4 +1,4 @@
-import House from "lucide-react-native/icons/house";
+import HouseIcon from "lucide-react-native/icons/house";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -19,14 +19,14 @@ export function SubjectChips({
   subjectId,
   onChange,
   children,
-}: SubjectChipsProps) {
+}: SubjectChipsProps): ReactNode {
   const { t } = useTranslation("trackers");
   const { activeSubjects } = useNest();
   return (
     <ChipRow>
       <Chip
         role="radio"
-        icon={House}
+        icon={HouseIcon}
         label={t("household")}
         selected={subjectId === null}
         onPress={() => onChange(null)}

@@ -1,7 +1,7 @@
 import { useLocales } from "expo-localization";
-import Check from "lucide-react-native/icons/check";
-import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import CheckIcon from "lucide-react-native/icons/check";
+import PlusIcon from "lucide-react-native/icons/plus";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/Badge";
@@ -21,7 +21,10 @@ interface SuggestionRowProps {
   subjectId: string | null;
 }
 
-export function SuggestionRow({ suggestion, subjectId }: SuggestionRowProps) {
+export function SuggestionRow({
+  suggestion,
+  subjectId,
+}: SuggestionRowProps): ReactNode {
   const { t } = useTranslation("trackers");
   const { nest, activeTrackers } = useNest();
   const { showToast } = useToast();
@@ -69,10 +72,10 @@ export function SuggestionRow({ suggestion, subjectId }: SuggestionRowProps) {
         leading={<TrackerIcon tracker={suggestion} />}
         trailing={
           isAdded ? (
-            <Badge icon={Check} label={t("new.added")} />
+            <Badge icon={CheckIcon} label={t("new.added")} />
           ) : (
             <IconButton
-              icon={Plus}
+              icon={PlusIcon}
               label={t("new.addSuggestion", { name })}
               disabled={creation.isPending}
               onPress={() =>

@@ -1,4 +1,5 @@
-import Pencil from "lucide-react-native/icons/pencil";
+import PencilIcon from "lucide-react-native/icons/pencil";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -15,16 +16,16 @@ import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import type { ScreenProps } from "@/navigation/types";
 import { EntryList } from "@/screens/entries/EntryList";
-import { ConnectionNotice } from "@/screens/home/ConnectionNotice";
 import { TrackerCharts } from "@/screens/insights/TrackerCharts";
 import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
 import { TrackerReminders } from "@/screens/reminders/TrackerReminders";
+import { ConnectionNotice } from "@/screens/shared/ConnectionNotice";
 import { TrackerStatusCard } from "@/screens/trackers/TrackerStatusCard";
 
 export function TrackerDetailScreen({
   navigation,
   route,
-}: ScreenProps<"TrackerDetail">) {
+}: ScreenProps<"TrackerDetail">): ReactNode {
   const { t } = useTranslation(["trackers", "common"]);
   const { trackerId } = route.params;
   const tracker = useNest().trackersById.get(trackerId);
@@ -48,7 +49,7 @@ export function TrackerDetailScreen({
 
   const editButton = (
     <IconButton
-      icon={Pencil}
+      icon={PencilIcon}
       label={t("detail.edit")}
       onPress={() => navigation.navigate("TrackerEditor", { trackerId })}
     />

@@ -1,5 +1,5 @@
-import Archive from "lucide-react-native/icons/archive";
-import { useState } from "react";
+import ArchiveIcon from "lucide-react-native/icons/archive";
+import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -31,7 +31,7 @@ import { useTrackerArchiving } from "@/screens/trackers/useTrackerArchiving";
 export function TrackerEditorScreen({
   navigation,
   route,
-}: ScreenProps<"TrackerEditor">) {
+}: ScreenProps<"TrackerEditor">): ReactNode {
   const { t } = useTranslation("trackers");
   const { nest, trackersById, activeTrackers } = useNest();
   const { canManage } = useNestAccess();
@@ -91,7 +91,7 @@ export function TrackerEditorScreen({
       {tracker && !tracker.archived && canManage(tracker.createdBy) && (
         <Button
           variant="dangerText"
-          icon={Archive}
+          icon={ArchiveIcon}
           label={t("editor.archive")}
           onPress={() => setIsConfirmingArchive(true)}
         />

@@ -1,6 +1,6 @@
-import Pin from "lucide-react-native/icons/pin";
-import TimerReset from "lucide-react-native/icons/timer-reset";
-import { useState } from "react";
+import PinIcon from "lucide-react-native/icons/pin";
+import TimerResetIcon from "lucide-react-native/icons/timer-reset";
+import { type ReactNode, useState } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -32,7 +32,7 @@ interface FieldsProps {
 
 const KINDS: TrackerKind[] = ["completion", "number", "text", "yesno"];
 
-export function IdentityFields({ control }: FieldsProps) {
+export function IdentityFields({ control }: FieldsProps): ReactNode {
   const { t } = useTranslation("trackers");
   const { field: subjectId } = useController({ control, name: "subjectId" });
   return (
@@ -60,7 +60,7 @@ export function IdentityFields({ control }: FieldsProps) {
 export function KindFields({
   control,
   isLocked,
-}: FieldsProps & { isLocked: boolean }) {
+}: FieldsProps & { isLocked: boolean }): ReactNode {
   const { t } = useTranslation("trackers");
   const { field: kind } = useController({ control, name: "kind" });
   return (
@@ -100,7 +100,7 @@ export function KindFields({
   );
 }
 
-export function AppearanceFields({ control }: FieldsProps) {
+export function AppearanceFields({ control }: FieldsProps): ReactNode {
   const { t } = useTranslation("trackers");
   const { field: color } = useController({ control, name: "color" });
   const { field: icon } = useController({ control, name: "icon" });
@@ -136,7 +136,7 @@ export function AppearanceFields({ control }: FieldsProps) {
   );
 }
 
-export function BehaviorFields({ control }: FieldsProps) {
+export function BehaviorFields({ control }: FieldsProps): ReactNode {
   const { t } = useTranslation("trackers");
   const { formatDuration } = useFormatter();
   const { field: pinned } = useController({ control, name: "pinned" });
@@ -149,7 +149,7 @@ export function BehaviorFields({ control }: FieldsProps) {
     <>
       <ListGroup>
         <ListRow
-          icon={Pin}
+          icon={PinIcon}
           title={t("editor.pin")}
           subtitle={t("editor.pinDescription")}
           trailing={
@@ -161,7 +161,7 @@ export function BehaviorFields({ control }: FieldsProps) {
           }
         />
         <ListRow
-          icon={TimerReset}
+          icon={TimerResetIcon}
           title={t("minInterval.label")}
           subtitle={
             minInterval.value === null

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import House from "lucide-react-native/icons/house";
-import Plus from "lucide-react-native/icons/plus";
+import HouseIcon from "lucide-react-native/icons/house";
+import PlusIcon from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -16,11 +17,14 @@ import { useLogging } from "@/hooks/useLogging";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useNow } from "@/hooks/useNow";
 import type { TrackerGroup } from "@/lib/groupTrackersBySubject";
-import { SubjectAvatar } from "@/screens/subjects/SubjectAvatar";
+import { SubjectAvatar } from "@/screens/shared/SubjectAvatar";
 
 const AVATAR_SIZE = 32;
 
-export function TrackerGroupCard({ subject, trackers }: TrackerGroup) {
+export function TrackerGroupCard({
+  subject,
+  trackers,
+}: TrackerGroup): ReactNode {
   const { t } = useTranslation("trackers");
   const navigation = useNavigation();
   const { entriesByTrackerId } = useEntryView();
@@ -36,14 +40,14 @@ export function TrackerGroupCard({ subject, trackers }: TrackerGroup) {
         {subject ? (
           <SubjectAvatar subject={subject} size={AVATAR_SIZE} />
         ) : (
-          <IconCircle icon={House} size={AVATAR_SIZE} />
+          <IconCircle icon={HouseIcon} size={AVATAR_SIZE} />
         )}
         <AppText role="heading" variant="heading" style={styles.name}>
           {name}
         </AppText>
         {!isReadOnly && (
           <IconButton
-            icon={Plus}
+            icon={PlusIcon}
             variant="plain"
             color="textSecondary"
             label={t("addFor", { name })}

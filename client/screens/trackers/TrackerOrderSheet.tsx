@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
@@ -17,7 +17,9 @@ interface TrackerOrderSheetProps {
   onClose: () => void;
 }
 
-export function TrackerOrderSheet({ onClose }: TrackerOrderSheetProps) {
+export function TrackerOrderSheet({
+  onClose,
+}: TrackerOrderSheetProps): ReactNode {
   const { t } = useTranslation(["trackers", "common"]);
   const { nest, activeTrackers } = useNest();
   const { getTrackerTitle } = useEntryLabels();

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -20,7 +21,9 @@ interface TrackerStatusCardProps {
   tracker: Tracker;
 }
 
-export function TrackerStatusCard({ tracker }: TrackerStatusCardProps) {
+export function TrackerStatusCard({
+  tracker,
+}: TrackerStatusCardProps): ReactNode {
   const { t } = useTranslation(["trackers", "common"]);
   const [lastEntry] = useTrackerEntries(tracker.id);
   const { formatRelativeTime, formatEntryValue, formatDateTime } =

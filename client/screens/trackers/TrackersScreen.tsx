@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import Archive from "lucide-react-native/icons/archive";
-import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
-import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import ArchiveIcon from "lucide-react-native/icons/archive";
+import ArrowUpDownIcon from "lucide-react-native/icons/arrow-up-down";
+import PlusIcon from "lucide-react-native/icons/plus";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/EmptyState";
@@ -19,7 +19,7 @@ import { ArchivedTrackersSheet } from "@/screens/trackers/ArchivedTrackersSheet"
 import { TrackerGroupCard } from "@/screens/trackers/TrackerGroupCard";
 import { TrackerOrderSheet } from "@/screens/trackers/TrackerOrderSheet";
 
-export function TrackersScreen() {
+export function TrackersScreen(): ReactNode {
   const { t } = useTranslation("trackers");
   const navigation = useNavigation();
   const { trackers, activeTrackers, subjects } = useNest();
@@ -33,12 +33,12 @@ export function TrackersScreen() {
     <>
       {activeTrackers.length > 1 && (
         <IconButton
-          icon={ArrowUpDown}
+          icon={ArrowUpDownIcon}
           label={t("order.title")}
           onPress={() => setOpenSheet("order")}
         />
       )}
-      <IconButton icon={Plus} label={t("add")} onPress={openAddTrackers} />
+      <IconButton icon={PlusIcon} label={t("add")} onPress={openAddTrackers} />
     </>
   );
 
@@ -67,7 +67,7 @@ export function TrackersScreen() {
       {archivedTrackers.length > 0 && (
         <ListGroup>
           <ListRow
-            icon={Archive}
+            icon={ArchiveIcon}
             title={t("archived.title")}
             value={String(archivedTrackers.length)}
             onPress={() => setOpenSheet("archive")}

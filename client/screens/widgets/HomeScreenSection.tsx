@@ -1,6 +1,6 @@
-import LayoutGrid from "lucide-react-native/icons/layout-grid";
-import List from "lucide-react-native/icons/list";
-import Plus from "lucide-react-native/icons/plus";
+import LayoutGridIcon from "lucide-react-native/icons/layout-grid";
+import ListIcon from "lucide-react-native/icons/list";
+import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,8 +12,8 @@ import { useToast } from "@/hooks/useToast";
 import type { WidgetName } from "@/lib/widgets/types";
 
 const WIDGETS = [
-  { name: "QuickLog", icon: LayoutGrid },
-  { name: "RecentActivity", icon: List },
+  { name: "QuickLog", icon: LayoutGridIcon },
+  { name: "RecentActivity", icon: ListIcon },
 ] as const;
 
 export function HomeScreenSection(): ReactNode {
@@ -46,7 +46,7 @@ export function HomeScreenSection(): ReactNode {
           trailing={
             canRequestWidget && (
               <IconButton
-                icon={Plus}
+                icon={PlusIcon}
                 label={t(`homeScreen.${name}.add`)}
                 onPress={() => void requestWidget(name)}
               />

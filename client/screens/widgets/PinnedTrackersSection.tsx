@@ -1,6 +1,6 @@
-import Lock from "lucide-react-native/icons/lock";
-import Plus from "lucide-react-native/icons/plus";
-import WifiOff from "lucide-react-native/icons/wifi-off";
+import LockIcon from "lucide-react-native/icons/lock";
+import PlusIcon from "lucide-react-native/icons/plus";
+import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -26,10 +26,10 @@ export function PinnedTrackersSection({
   return (
     <>
       {isReadOnly && (
-        <Banner tone="warning" icon={Lock} message={t("pins.readOnly")} />
+        <Banner tone="warning" icon={LockIcon} message={t("pins.readOnly")} />
       )}
       {!isReadOnly && !isOnline && (
-        <Banner tone="warning" icon={WifiOff} message={t("pins.offline")} />
+        <Banner tone="warning" icon={WifiOffIcon} message={t("pins.offline")} />
       )}
       <ListGroup
         label={t("pins.label")}
@@ -44,7 +44,7 @@ export function PinnedTrackersSection({
         ))}
         {activeTrackers.length === 0 && (
           <ListRow
-            icon={Plus}
+            icon={PlusIcon}
             title={t("pins.create")}
             subtitle={t("pins.createDetail")}
             disabled={isReadOnly}

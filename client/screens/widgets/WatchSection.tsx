@@ -1,5 +1,5 @@
-import Check from "lucide-react-native/icons/check";
-import Watch from "lucide-react-native/icons/watch";
+import CheckIcon from "lucide-react-native/icons/check";
+import WatchIcon from "lucide-react-native/icons/watch";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -45,7 +45,7 @@ export function WatchSection(): ReactNode {
       <Card style={styles.card}>
         <View style={styles.status} aria-live="polite">
           <IconCircle
-            icon={isConnected ? Check : Watch}
+            icon={isConnected ? CheckIcon : WatchIcon}
             variant={isConnected ? "solid" : "tinted"}
           />
           <View style={styles.statusText}>

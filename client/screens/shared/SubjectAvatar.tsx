@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Subject } from "@/api/types";
@@ -17,7 +18,7 @@ export function SubjectAvatar({
   subject: { type, photoId },
   size,
   photoUri,
-}: SubjectAvatarProps) {
+}: SubjectAvatarProps): ReactNode {
   return (
     <View aria-hidden style={styles.circle}>
       <IconCircle {...SUBJECT_STYLES[type]} size={size} />

@@ -4,7 +4,7 @@ import {
   getDefaultTimeZone,
   getZoneCity,
   searchTimeZones,
-} from "@/lib/timeZones";
+} from "@/lib/time/timeZones";
 
 it("names a zone by its city", () => {
   expect(getZoneCity("America/Argentina/Buenos_Aires")).toBe("Buenos Aires");

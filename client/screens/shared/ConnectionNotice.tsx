@@ -1,5 +1,5 @@
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
-import RefreshIcon from "lucide-react-native/icons/refresh-cw";
+import RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -30,7 +30,7 @@ export function ConnectionNotice(): ReactNode {
   const relativeTime = formatRelativeTime(staleSince, now);
   return isOnline ? (
     <Banner
-      icon={RefreshIcon}
+      icon={RefreshCwIcon}
       message={t("connection.updating", { relativeTime })}
     />
   ) : (

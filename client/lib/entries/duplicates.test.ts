@@ -1,4 +1,4 @@
-import { findConflictingEntry } from "@/lib/duplicates";
+import { findConflictingEntry } from "@/lib/entries/duplicates";
 import { buildEntry } from "@/testing/factories";
 
 const tracker = { minIntervalMinutes: 60 };

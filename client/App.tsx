@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ErrorBoundary } from "@/components/ErrorBoundary";
+import { useDeviceLanguage } from "@/hooks/useDeviceLanguage";
 import { AppNavigation } from "@/navigation/AppNavigation";
 import { AppProviders } from "@/providers/AppProviders";
 import { StartupGate } from "@/providers/StartupGate";
@@ -14,6 +15,7 @@ interface AppProps {
 }
 
 export function App({ services, runtime, children }: AppProps): ReactNode {
+  useDeviceLanguage();
   return (
     <AppProviders services={services} runtime={runtime}>
       <ErrorBoundary>

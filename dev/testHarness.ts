@@ -1,5 +1,3 @@
-import { getI18n } from "react-i18next";
-
 import { type DevSettings, useDevSettings } from "./devSettings";
 
 interface TestOptions {
@@ -9,7 +7,6 @@ interface TestOptions {
 
 interface TestControls {
   setDevSettings(settings: Partial<DevSettings>): void;
-  changeLanguage(language: string): Promise<unknown>;
 }
 
 declare global {
@@ -23,7 +20,6 @@ declare global {
 export function connectTestHarness(): TestOptions | undefined {
   globalThis.testControls = {
     setDevSettings: (settings) => useDevSettings.setState(settings),
-    changeLanguage: (language) => getI18n().changeLanguage(language),
   };
   useDevSettings.setState({ ...globalThis.testOptions?.devSettings });
   return globalThis.testOptions;

@@ -94,11 +94,11 @@ test("shows the value of a touched bar, and follows a drag", async ({
   const chart = page.getByRole("slider");
 
   await chart.click();
-  await expect(chart.getByText(/: 120.5 ml in total$/)).toBeVisible();
+  await expect(chart.getByText(/: 120.5\sml in total$/)).toBeVisible();
 
   const { x, y, height } = await chart.boundingBox();
   await page.mouse.down();
   await page.mouse.move(x + 5, y + height / 2, { steps: 10 });
   await page.mouse.up();
-  await expect(chart.getByText(/: 90 ml in total$/)).toBeVisible();
+  await expect(chart.getByText(/: 90\sml in total$/)).toBeVisible();
 });

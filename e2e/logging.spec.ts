@@ -42,11 +42,11 @@ test("acceptance 2: one tap logs a completion, and undo removes it", async ({
     .poll(() => readRowTexts(rows))
     .toEqual([
       expect.stringContaining("Alex · just now"),
-      expect.stringContaining("Alex · 2 h ago"),
+      expect.stringContaining("Alex · 2\u00a0h ago"),
     ]);
 
   await page.getByRole("button", { name: "Undo" }).click();
-  await expect(rows).toHaveText([/Alex · 2 h ago/]);
+  await expect(rows).toHaveText([/Alex · 2\sh ago/]);
   await expect.poll(fetchEntries).toHaveLength(1);
 });
 

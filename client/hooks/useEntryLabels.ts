@@ -22,10 +22,12 @@ export function useEntryLabels(): EntryLabels {
   const { t } = useTranslation(["entries", "common"]);
   const { subjectsById } = useNest();
   const { user } = useSession();
-  const { formatRelativeTime } = useFormatter();
+  const { formatAuthorName, formatRelativeTime } = useFormatter();
 
   function getAuthorName({ authorName, guestLinkId }: Entry): string {
-    return guestLinkId ? t("guestAuthor", { name: authorName }) : authorName;
+    return guestLinkId
+      ? t("guestAuthor", { name: authorName })
+      : formatAuthorName(authorName);
   }
 
   function getShortAuthorName(entry: Entry): string {

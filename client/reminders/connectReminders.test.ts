@@ -1,3 +1,4 @@
+import { i18n } from "@/locales/i18n";
 import { connectReminders } from "@/reminders/connectReminders";
 import { createTestRuntime } from "@/testing/createTestRuntime";
 import { createTestServices } from "@/testing/createTestServices";
@@ -45,6 +46,14 @@ it("states what the phone last knew", async () => {
   const [{ body }] = await services.pushGateway.listScheduled();
 
   expect(body).toMatch(/^Last logged by Sam: Today, 2:00\sAM\./);
+});
+
+it("reschedules in the new language when the language changes", async () => {
+  await i18n.changeLanguage("de");
+  await jest.advanceTimersByTimeAsync(0);
+
+  const [{ body }] = await services.pushGateway.listScheduled();
+  expect(body).toMatch(/^Zuletzt von Sam: Heute, /);
 });
 
 it("moves when another member logs", async () => {

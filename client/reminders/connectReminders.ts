@@ -1,3 +1,4 @@
+import { applyDeviceLanguage, i18n } from "@/locales/i18n";
 import { reconcileNotifications } from "@/reminders/reconcileNotifications";
 import type { Services } from "@/services/types";
 import type { ActiveSession, AppRuntime } from "@/stores/AppRuntime";
@@ -54,12 +55,14 @@ export function connectReminders(
       watchSession(session);
     void updateNotifications();
   });
+  i18n.on("languageChanged", () => void updateNotifications());
   // The permission, the time zone or another phone's reminders may have changed meanwhile.
   deviceEvents.onForegroundChange((isForeground) => {
     if (isForeground) void refreshAndSchedule();
   });
 
   async function syncInBackground(): Promise<boolean> {
+    applyDeviceLanguage();
     const session = await runtime.restoreSession();
     const hasSynced = (await session?.engine.syncAll()) ?? true;
     await refreshAndSchedule();

@@ -13,12 +13,13 @@ function formatBody({
 }: ScheduleItem<ReminderView>): string {
   if (trigger.type !== "once") return i18n.t("reminders:notification.due");
   if (!latestEntry) return i18n.t("reminders:notification.neverLogged");
+  const formatter = createDeviceFormatter(timeZone);
   return i18n.t("reminders:notification.lastLogged", {
-    time: createDeviceFormatter(timeZone).formatDateTime(
+    time: formatter.formatDateTime(
       Date.parse(latestEntry.occurredAt),
       trigger.time,
     ),
-    name: latestEntry.authorName,
+    name: formatter.formatAuthorName(latestEntry.authorName),
   });
 }
 

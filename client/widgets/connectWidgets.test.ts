@@ -1,3 +1,4 @@
+import { i18n } from "@/locales/i18n";
 import { createTestRuntime } from "@/testing/createTestRuntime";
 import { createTestServices } from "@/testing/createTestServices";
 import { buildSession } from "@/testing/factories";
@@ -10,6 +11,7 @@ beforeEach(() =>
   jest.useFakeTimers({ now: Date.parse("2026-03-10T14:05:00.000Z") }),
 );
 afterEach(() => jest.useRealTimers());
+afterEach(() => i18n.changeLanguage("en"));
 
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
@@ -39,6 +41,16 @@ describe("publishing", () => {
 
     const { snapshot } = await readPublishedState();
     expect(snapshot.recentEntries[0].entry.id).toBe("entry-9");
+  });
+
+  it("publishes again when the language changes", async () => {
+    const { bridge } = await startApp();
+    bridge.publishState.mockClear();
+
+    await i18n.changeLanguage("de");
+    await flushPromises();
+
+    expect(bridge.publishState).toHaveBeenCalledTimes(1);
   });
 
   it("publishes nothing after an idle poll in the same minute", async () => {

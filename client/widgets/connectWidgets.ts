@@ -1,3 +1,4 @@
+import { i18n } from "@/locales/i18n";
 import type { Services } from "@/services/types";
 import type { AppRuntime } from "@/stores/AppRuntime";
 import { coalesceCalls } from "@/sync/coalesceCalls";
@@ -42,6 +43,7 @@ export function connectWidgets(
     requestHandOver();
     requestPublish();
   });
+  i18n.on("languageChanged", requestPublish);
   deviceEvents.onForegroundChange((isForeground) => {
     if (isForeground) requestHandOver();
   });

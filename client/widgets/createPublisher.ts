@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "@/lib/time/durations";
 import type { WidgetState } from "@/lib/widgets/types";
+import { i18n } from "@/locales/i18n";
 import type { WidgetBridge } from "@/services/widgetBridge";
 import type { AppRuntime } from "@/stores/AppRuntime";
 import { coalesceCalls } from "@/sync/coalesceCalls";
@@ -13,7 +14,7 @@ function buildChangeKey(state: WidgetState): string {
   return JSON.stringify({ content, updatedMinute });
 }
 
-/** Returns a function that publishes the current state if it differs from the last one published. */
+/** Returns a function that publishes the current state if it or the language changed since the last call. */
 export function createPublisher(
   runtime: AppRuntime,
   bridge: WidgetBridge,
@@ -22,7 +23,7 @@ export function createPublisher(
   let publishedKey: string | null = null;
   return coalesceCalls(async () => {
     const state = selectWidgetState(runtime.store.getState(), apiUrl);
-    const key = buildChangeKey(state);
+    const key = `${i18n.language}:${buildChangeKey(state)}`;
     if (key === publishedKey) return;
     await bridge.publishState(state);
     publishedKey = key;

@@ -130,7 +130,7 @@ it("shows another member's entry on a scheduled update", async () => {
 
   expect((await runTask(UPDATE)).slice(0, 3)).toEqual([
     "Feed",
-    "Tue 10:00 AM",
+    "Tue 10:00\u00a0AM",
     "Sam",
   ]);
 });

@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 import type { WidgetTaskHandler } from "react-native-android-widget";
 
+import { applyDeviceLanguage } from "@/locales/i18n";
 import type { AppRuntime } from "@/stores/AppRuntime";
 import { LOG_CLICK_ACTION } from "@/widgets/android/QuickLogTile";
 import { logWidgetTap } from "@/widgets/logWidgetTap";
@@ -20,6 +21,8 @@ export function createTaskHandler(
 
   return async (task) => {
     if (task.widgetAction === "WIDGET_DELETED") return;
+    // Without a mounted app, nothing else notices a changed language.
+    applyDeviceLanguage();
     const session = await runtime.restoreSession();
     const drawWidget = () =>
       task.renderWidget(

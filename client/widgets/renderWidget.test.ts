@@ -58,16 +58,16 @@ describe("RecentActivity", () => {
   it("shows the last three entries and the time of the update", () => {
     expect(listTexts(drawWidget("RecentActivity"))).toEqual([
       "Bottle · Ivy",
-      "Sam · Tue 9:30 AM",
-      "37.85 ml",
+      "Sam · Tue 9:30\u00a0AM",
+      "37.85\u00a0ml",
       "Diary",
-      "Alex · Tue 9:00 AM",
+      "Alex · Tue 9:00\u00a0AM",
       "🌱 The fern has a new frond, and Ivy slept through the whole ",
       "Vitamin D · Ivy",
-      "Alex · Tue 8:30 AM",
+      "Alex · Tue 8:30\u00a0AM",
       "No",
       "Maple Street",
-      "Updated Tue 10:00 AM",
+      "Updated Tue 10:00\u00a0AM",
     ]);
   });
 
@@ -77,7 +77,7 @@ describe("RecentActivity", () => {
     expect(listTexts(widget)).toEqual([
       "No activity yet",
       "What your nest logs shows up here.",
-      "Updated Tue 10:00 AM",
+      "Updated Tue 10:00\u00a0AM",
     ]);
   });
 });
@@ -92,12 +92,12 @@ describe("QuickLog", () => {
   it("shows each pinned completion tracker with its last time and author", () => {
     expect(listTexts(drawWidget("QuickLog"))).toEqual([
       "Feed · Biscuit",
-      "Tue 7:02 AM",
+      "Tue 7:02\u00a0AM",
       "Sam",
       "Walk · Biscuit",
       "Not logged yet",
       "Maple Street",
-      "Updated Tue 10:00 AM",
+      "Updated Tue 10:00\u00a0AM",
     ]);
   });
 
@@ -110,8 +110,8 @@ describe("QuickLog", () => {
   });
 
   it.each([
-    ["at 23:50", "2026-03-10T03:50:00.000Z", "Mon 11:50 PM"],
-    ["at 07:00", "2026-03-10T11:00:00.000Z", "Mon 11:50 PM"],
+    ["at 23:50", "2026-03-10T03:50:00.000Z", "Mon 11:50\u00a0PM"],
+    ["at 07:00", "2026-03-10T11:00:00.000Z", "Mon 11:50\u00a0PM"],
     ["after five days", "2026-03-15T03:50:00.000Z", "Mar 9"],
     ["after a year", "2027-03-10T03:50:00.000Z", "Mar 9, 2026"],
   ])("gives an entry of 23:50 an absolute time %s", (_, now, expected) => {

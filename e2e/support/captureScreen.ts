@@ -2,6 +2,7 @@ import path from "node:path";
 
 import type { Page } from "@playwright/test";
 
+import { setDeviceLanguages } from "./device";
 import { emulateScreen, SMALL_SCREEN, STANDARD_SCREEN } from "./phoneScreens";
 import { ROOT_DIRECTORY } from "../../scripts/paths";
 
@@ -15,11 +16,17 @@ const OUTPUT_DIRECTORY = path.join(
 const MAX_ATTEMPT_COUNT = 6;
 const ATTEMPT_INTERVAL_MS = 120;
 
-function changeLanguage(page: Page, language: string): Promise<void> {
-  return page.evaluate(async (code) => {
-    await testControls.changeLanguage(code);
-  }, language);
-}
+const VARIANTS = [STANDARD_SCREEN, SMALL_SCREEN]
+  .flatMap((screen) =>
+    (["light", "dark"] as const).map((colorScheme) => ({
+      screen,
+      colorScheme,
+      suffix: `${screen.viewport.width}.${colorScheme}`,
+    })),
+  )
+  .filter(({ suffix }) =>
+    suffix.includes(process.env.SCREENSHOT_VARIANT ?? ""),
+  );
 
 /** Overwrites the file until two consecutive screenshots are equal. */
 async function saveStableScreenshot(
@@ -36,36 +43,33 @@ async function saveStableScreenshot(
 }
 
 /**
- * Saves the current screen in both color schemes and both sizes, and then restores the page.
+ * Saves the current screen in each size and color scheme, and then restores the page.
  * The language changes only for the capture, so that tests find elements by their English text.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  await changeLanguage(page, SCREENSHOT_LANGUAGE);
-  for (const screen of [STANDARD_SCREEN, SMALL_SCREEN]) {
+  await setDeviceLanguages(page, [SCREENSHOT_LANGUAGE]);
+  for (const { screen, colorScheme, suffix } of VARIANTS) {
     await emulateScreen(page, screen);
-    for (const colorScheme of ["light", "dark"] as const) {
-      await page.emulateMedia({ colorScheme });
-      const fileName = `${name}.${screen.viewport.width}.${colorScheme}.png`;
-      await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, fileName));
-    }
+    await page.emulateMedia({ colorScheme });
+    await saveStableScreenshot(
+      page,
+      path.join(OUTPUT_DIRECTORY, `${name}.${suffix}.png`),
+    );
   }
   await page.emulateMedia({ colorScheme: "light" });
   await emulateScreen(page, STANDARD_SCREEN);
-  await changeLanguage(page, "en");
+  await setDeviceLanguages(page, ["en-US"]);
 }
 
-/** Saves the full height of a page that the server renders, in both color schemes and sizes. */
+/** Saves the full height of a page that the server renders, in each size and color scheme. */
 export async function captureWebPage(page: Page, name: string): Promise<void> {
   await page.evaluate(() => document.fonts.ready);
-  for (const { viewport } of [STANDARD_SCREEN, SMALL_SCREEN]) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of ["light", "dark"] as const) {
-      await page.emulateMedia({ colorScheme });
-      const fileName = `${name}.${viewport.width}.${colorScheme}.png`;
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, fileName),
-        fullPage: true,
-      });
-    }
+  for (const { screen, colorScheme, suffix } of VARIANTS) {
+    await page.setViewportSize(screen.viewport);
+    await page.emulateMedia({ colorScheme });
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${name}.${suffix}.png`),
+      fullPage: true,
+    });
   }
 }

@@ -30,3 +30,21 @@ export function setDevSettings(
 export function readSharedText(page: Page): Promise<string> {
   return page.evaluate(() => navigator.clipboard.readText());
 }
+
+/** Changes the device's preferred languages while the app runs. */
+export function setDeviceLanguages(
+  page: Page,
+  languageTags: string[],
+): Promise<void> {
+  return page.evaluate(async (value) => {
+    Object.defineProperty(navigator, "languages", {
+      value,
+      configurable: true,
+    });
+    dispatchEvent(new Event("languagechange"));
+    // The page is idle once React has rendered the new language.
+    await new Promise((resolve) =>
+      requestIdleCallback(resolve, { timeout: 2000 }),
+    );
+  }, languageTags);
+}

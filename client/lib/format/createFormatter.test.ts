@@ -43,8 +43,8 @@ describe("values", () => {
   });
 
   it.each([
-    [{ valueNumber: 250 }, "250 ml"],
-    [{ valueNumber: 0 }, "0 ml"],
+    [{ valueNumber: 250 }, "250\u00a0ml"],
+    [{ valueNumber: 0 }, "0\u00a0ml"],
     [{ valueBool: false }, "No"],
     [{ valueText: "Cheerful" }, "Cheerful"],
     [{}, undefined],
@@ -66,12 +66,23 @@ describe("values", () => {
   });
 });
 
+describe("author names", () => {
+  it.each([
+    ["Sam", "Sam"],
+    ["Former member", "Ehemaliges Mitglied"],
+  ])("formats %s in German as %s", (authorName, expected) => {
+    const formatter = buildFormatter({ t: i18n.getFixedT("de") });
+
+    expect(formatter.formatAuthorName(authorName)).toBe(expected);
+  });
+});
+
 describe("clock times", () => {
   it.each(["2026-11-01T06:30Z", "2026-11-01T07:30Z"])(
     "formats %s as 1:30 AM in Chicago",
     (timestamp) => {
       expect(buildFormatter().formatClockTime(Date.parse(timestamp))).toBe(
-        "1:30 AM",
+        "1:30\u00a0AM",
       );
     },
   );
@@ -91,7 +102,7 @@ describe("clock times", () => {
   );
 
   it("formats a minute of the day", () => {
-    expect(buildFormatter().formatMinuteOfDay(720)).toBe("12:00 PM");
+    expect(buildFormatter().formatMinuteOfDay(720)).toBe("12:00\u00a0PM");
   });
 });
 
@@ -134,7 +145,7 @@ describe("dates", () => {
   it("dates a time before midnight as yesterday", () => {
     expect(
       buildFormatter().formatDateTime(Date.parse("2026-03-10T04:50Z"), NOW),
-    ).toBe("Yesterday, 11:50 PM");
+    ).toBe("Yesterday, 11:50\u00a0PM");
   });
 });
 
@@ -142,10 +153,10 @@ describe("elapsed time", () => {
   it.each([
     [-4 * MINUTE_MS, "just now"],
     [59_999, "just now"],
-    [35 * MINUTE_MS, "35 min ago"],
-    [2.9 * HOUR_MS, "2 h ago"],
-    [24 * HOUR_MS, "1 day ago"],
-    [2400 * HOUR_MS, "100 days ago"],
+    [35 * MINUTE_MS, "35\u00a0min ago"],
+    [2.9 * HOUR_MS, "2\u00a0h ago"],
+    [24 * HOUR_MS, "1\u00a0day ago"],
+    [2400 * HOUR_MS, "100\u00a0days ago"],
   ])("formats an age of %d ms as %s", (ageMs, expected) => {
     expect(buildFormatter().formatRelativeTime(NOW - ageMs, NOW)).toBe(
       expected,
@@ -153,11 +164,11 @@ describe("elapsed time", () => {
   });
 
   it.each([
-    [0, "0 min"],
-    [59.6, "1 h"],
-    [580, "9 h 40 min"],
-    [1439.6, "1 day"],
-    [4560, "3 days 4 h"],
+    [0, "0\u00a0min"],
+    [59.6, "1\u00a0h"],
+    [580, "9\u00a0h 40\u00a0min"],
+    [1439.6, "1\u00a0day"],
+    [4560, "3\u00a0days 4\u00a0h"],
   ])("formats a duration of %d minutes as %s", (minutes, expected) => {
     expect(buildFormatter().formatDuration(minutes * MINUTE_MS)).toBe(expected);
   });

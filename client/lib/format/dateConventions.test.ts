@@ -28,8 +28,8 @@ it.each([
 it.each([
   ["en", "en-US", true, 1085, "18:05"],
   ["en", "en-US", true, 5, "00:05"],
-  ["en", "en-US", false, 1085, "6:05 PM"],
-  ["en", "en-GB", false, 725, "12:05 PM"],
+  ["en", "en-US", false, 1085, "6:05\u00a0PM"],
+  ["en", "en-GB", false, 725, "12:05\u00a0PM"],
   ["de", "de-DE", true, 1085, "18:05"],
 ])(
   "formats a clock time in %s on a %s device (24-hour: %s, minute %d)",

@@ -45,7 +45,8 @@ export function createDateFormatter({
   t,
 }: DateFormatterOptions): DateFormatter {
   const ns = "time";
-  const clockPattern = uses24HourClock ? "HH:mm" : "h:mm a";
+  // The no-break space keeps AM and PM on the line of their time.
+  const clockPattern = uses24HourClock ? "HH:mm" : "h:mm\u00a0a";
   const textsByKey = new Map<string, string>();
 
   /** date-fns reads the device's zone, so the date is built in it. Results are cached, as reports repeat them. */

@@ -6,6 +6,9 @@ import type { ValidationError } from "@/lib/validation";
 
 type EntryValue = Pick<Entry, "valueNumber" | "valueText" | "valueBool">;
 
+/** The `authorName` that the server stores on the entries of a deleted account. */
+const FORMER_MEMBER_NAME = "Former member";
+
 export interface ValueFormatter {
   /** `1,250.5`, or `1,250.5 ml` with a unit. */
   formatNumber: (value: number, unit?: string | null) => string;
@@ -18,6 +21,8 @@ export interface ValueFormatter {
     entry: EntryValue,
     unit: string | null,
   ) => string | undefined;
+  /** The name itself, or `Former member` in the app's language. */
+  formatAuthorName: (authorName: string) => string;
   formatValidationError: (
     error: ValidationError | undefined,
   ) => string | undefined;
@@ -80,6 +85,8 @@ export function createValueFormatter(
     formatNumberInput: (value) => String(value).replace(".", decimalSeparator),
     formatPercent: (fraction) => percentFormat.format(fraction),
     formatEntryValue,
+    formatAuthorName: (authorName) =>
+      authorName === FORMER_MEMBER_NAME ? t("formerMember") : authorName,
     formatValidationError,
   };
 }

@@ -47,9 +47,9 @@ describe("buildReportDocument", () => {
       [
         "Fever",
         "2",
-        "Average 37.85 °C\nLowest 37.8 °C, highest 37.9 °C",
-        "3 h",
-        "3 h",
+        "Average 37.85\u00a0°C\nLowest 37.8\u00a0°C, highest 37.9\u00a0°C",
+        "3\u00a0h",
+        "3\u00a0h",
       ],
     ]);
   });
@@ -76,7 +76,7 @@ describe("buildReportDocument", () => {
     const { entries } = buildTableCells({}, [{ note: "Half" }]);
 
     expect(entries).toEqual([
-      ["Mar 10, 2026", "8:00 AM", "Feed", "", "Done", "Half", "Alex"],
+      ["Mar 10, 2026", "8:00\u00a0AM", "Feed", "", "Done", "Half", "Alex"],
     ]);
   });
 });

@@ -134,7 +134,7 @@ function buildEntryTable(
         subjectName,
         formatter.formatEntryValue(entry, tracker.unit) ?? doneLabel,
         entry.note ?? "",
-        entry.authorName,
+        formatter.formatAuthorName(entry.authorName),
       ],
     })),
   };

@@ -58,8 +58,8 @@ describe("feed", () => {
     expect(screen.getByRole("heading", { name: "Today" })).toBeVisible();
     expect(screen.getByRole("heading", { name: "Yesterday" })).toBeVisible();
     expect(getRowLabels()).toEqual([
-      "Feed, Alex · 35 min ago",
-      "Feed, Sam · 2:00 PM",
+      "Feed, Alex · 35\u00a0min ago",
+      "Feed, Sam · 2:00\u00a0PM",
     ]);
   });
 
@@ -74,7 +74,7 @@ describe("feed", () => {
       ],
     });
 
-    expect(getRowLabels()).toEqual(["Feed, Noor (guest) · 5 min ago"]);
+    expect(getRowLabels()).toEqual(["Feed, Noor (guest) · 5\u00a0min ago"]);
   });
 
   it("advances relative times", async () => {
@@ -82,7 +82,7 @@ describe("feed", () => {
 
     await advanceTime(61_000);
 
-    expect(getRowLabels()).toEqual(["Feed, Alex · 1 min ago"]);
+    expect(getRowLabels()).toEqual(["Feed, Alex · 1\u00a0min ago"]);
   });
 
   it("renders no row after an idle poll", async () => {
@@ -111,7 +111,7 @@ describe("feed", () => {
     await pressControl("Sam", "checkbox");
     await pressControl("Done");
 
-    expect(getRowLabels()).toEqual(["Feed, Sam · 10 min ago"]);
+    expect(getRowLabels()).toEqual(["Feed, Sam · 10\u00a0min ago"]);
   });
 
   it("loads entries that are older than the cache", async () => {
@@ -123,8 +123,8 @@ describe("feed", () => {
     });
 
     expect(getRowLabels()).toEqual([
-      "Feed, Alex · 5 min ago",
-      "Feed, Sam · 3:00 PM",
+      "Feed, Alex · 5\u00a0min ago",
+      "Feed, Sam · 3:00\u00a0PM",
     ]);
   });
 
@@ -173,9 +173,9 @@ describe("feed", () => {
     });
 
     expect(getRowLabels()).toEqual([
-      "Feed, Alex · 5 min ago, possible duplicate",
-      "Feed, Sam · 10 min ago, possible duplicate",
-      "Feed, Alex · 5 h ago",
+      "Feed, Alex · 5\u00a0min ago, possible duplicate",
+      "Feed, Sam · 10\u00a0min ago, possible duplicate",
+      "Feed, Alex · 5\u00a0h ago",
     ]);
   });
 });
@@ -214,7 +214,7 @@ describe("tiles", () => {
     });
 
     expect(
-      screen.getByRole("button", { name: "Feed, 2 h ago, Sam · 2 today" }),
+      screen.getByRole("button", { name: "Feed, 2\u00a0h ago, Sam · 2 today" }),
     ).toBeVisible();
   });
 
@@ -259,8 +259,8 @@ describe("sync", () => {
     await advanceTime(15_000);
 
     expect(getRowLabels()).toEqual([
-      "Feed, Sam · 55 min ago",
-      "Feed, Alex · 1 h ago",
+      "Feed, Sam · 55\u00a0min ago",
+      "Feed, Alex · 1\u00a0h ago",
     ]);
     expect(listStoredEntries(server)).toHaveLength(2);
   });

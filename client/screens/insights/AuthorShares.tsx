@@ -17,7 +17,7 @@ const MAX_SEGMENT_COUNT = 4;
 
 export function AuthorShares({ shares, color }: AuthorSharesProps): ReactNode {
   const { t } = useTranslation("insights");
-  const { formatPercent } = useFormatter();
+  const { formatAuthorName, formatPercent } = useFormatter();
 
   function buildSegment(
     name: string,
@@ -36,7 +36,9 @@ export function AuthorShares({ shares, color }: AuthorSharesProps): ReactNode {
   const segments = [
     ...shares
       .slice(0, namedCount)
-      .map((share) => buildSegment(share.authorName, share.fraction)),
+      .map((share) =>
+        buildSegment(formatAuthorName(share.authorName), share.fraction),
+      ),
     ...(otherFraction > 0
       ? [buildSegment(t("shares.others"), otherFraction)]
       : []),

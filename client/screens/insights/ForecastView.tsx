@@ -42,7 +42,7 @@ export function ForecastView({
     const day = getZonedDay(instant, timeZone);
     switch (day - getZonedDay(now, timeZone)) {
       case 0:
-        return time;
+        return t("forecast.when.today", { time });
       case 1:
         return t("forecast.when.tomorrow", { time });
       case -1:

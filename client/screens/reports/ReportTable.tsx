@@ -44,8 +44,13 @@ function TableRow({ time, entry, tracker, subjectName }: ReportRow): ReactNode {
   const { t } = useTranslation("reports");
   const { colors } = useTheme();
   const palette = useTrackerPalette(tracker.color);
-  const { formatClockTime, formatDay, formatEntryValue, timeZone } =
-    useFormatter();
+  const {
+    formatAuthorName,
+    formatClockTime,
+    formatDay,
+    formatEntryValue,
+    timeZone,
+  } = useFormatter();
   return (
     <View accessible style={[styles.row, { borderColor: colors.border }]}>
       <View style={styles.cells}>
@@ -80,7 +85,7 @@ function TableRow({ time, entry, tracker, subjectName }: ReportRow): ReactNode {
             align="right"
             numberOfLines={1}
           >
-            {entry.authorName}
+            {formatAuthorName(entry.authorName)}
           </AppText>
         </View>
       </View>

@@ -40,12 +40,11 @@ export function useReportExport(
     const name = buildReportFileName(nest.name, scope.range, format);
     if (format === "csv")
       return fileSharing.writeCsv(name, buildCsv(rows, scope.timeZone));
-    const language = i18n.resolvedLanguage ?? i18n.language;
     const report = buildReportDocument(rows, {
       nestName: nest.name,
       scope,
       now: clock.getNow(),
-      language,
+      language: i18n.language,
       formatter,
       t,
     });

@@ -59,7 +59,7 @@ function getClickProps(
 export function QuickLogTile({
   pinned,
   isSpacious,
-  context: { snapshot, theme, now, formatTime },
+  context: { snapshot, theme, now, formatter, formatTime },
 }: QuickLogTileProps): JSX.Element {
   const { tracker, lastEntry } = pinned;
   const palette = getTrackerPalette(tracker.color, theme.scheme);
@@ -67,7 +67,11 @@ export function QuickLogTile({
   const title = formatTitle(tracker);
   const time = lastEntry && formatTime(lastEntry.occurredAt);
   const caption = lastEntry
-    ? getEntryCaption(lastEntry.authorName, lastEntry, theme)
+    ? getEntryCaption(
+        formatter.formatAuthorName(lastEntry.authorName),
+        lastEntry,
+        theme,
+      )
     : { text: t("widget.neverLogged"), color: theme.colors.textSecondary };
   const textProps = { color: theme.colors.text, weight: "semibold" } as const;
 

@@ -35,7 +35,7 @@ function EntryRow({
   const title = formatTitle(tracker);
   const value = formatter.formatEntryValue(entry, tracker.unit);
   const caption = getEntryCaption(
-    `${entry.authorName} · ${formatTime(entry.occurredAt)}`,
+    `${formatter.formatAuthorName(entry.authorName)} · ${formatTime(entry.occurredAt)}`,
     entry,
     theme,
   );

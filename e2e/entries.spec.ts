@@ -1,16 +1,18 @@
 import type { Page } from "@playwright/test";
 
 import { goOffline, goOnline } from "./support/device";
-import { getPastTimestamp } from "./support/logging";
+import {
+  createEntries,
+  createEntry,
+  getPastTimestamp,
+} from "./support/entries";
 import {
   addMember,
-  createEntry,
-  createNest,
+  createOwner,
   createSubject,
   createTracker,
 } from "./support/nests";
 import { expect, test } from "./support/test";
-import { createUser } from "./support/users";
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -24,8 +26,7 @@ async function editBottle(page: Page, value: string): Promise<void> {
 test("the later of two conflicting edits wins, and the other editor is told", async ({
   openDevice,
 }) => {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner();
   const tracker = await createTracker(alex, {
     nestId,
     name: "Bottle",
@@ -55,8 +56,7 @@ test("the later of two conflicting edits wins, and the other editor is told", as
 test("search ignores case and accents, and reaches beyond the cache", async ({
   openDevice,
 }) => {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner();
   const subject = await createSubject(alex, {
     nestId,
     type: "pet",
@@ -95,17 +95,21 @@ test("search ignores case and accents, and reaches beyond the cache", async ({
 test("the feed pages through entries that share one time, each once", async ({
   openDevice,
 }) => {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner();
   const { id: trackerId } = await createTracker(alex, {
     nestId,
     name: "Weigh",
     kind: "number",
   });
   const occurredAt = getPastTimestamp(200 * MINUTES_PER_DAY);
-  for (let valueNumber = 1; valueNumber <= 102; valueNumber += 1) {
-    await createEntry(alex, { trackerId, valueNumber, occurredAt });
-  }
+  await createEntries(
+    alex,
+    Array.from({ length: 102 }, (_, index) => ({
+      trackerId,
+      occurredAt,
+      valueNumber: index + 1,
+    })),
+  );
   const page = await openDevice({ user: alex });
   const rows = page.getByRole("button", { name: /^Weigh, \d+, Alex/ });
   const labels = new Set();

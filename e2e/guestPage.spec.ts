@@ -1,30 +1,26 @@
 import type { Tracker } from "@/api/types";
 
+import { createEntry, fetchHistory } from "./support/entries";
 import { createGuestLink, expireGuestLink } from "./support/guestLinks";
-import { createEntry, createNest, createTracker } from "./support/nests";
+import { createOwner, createTracker } from "./support/nests";
 import { expect, test } from "./support/test";
-import { createUser, setProDays } from "./support/users";
 
 async function createVisit(trackerFields: Partial<Tracker> = {}) {
-  const alex = await createUser("Alex");
-  await setProDays(alex, 30);
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner({ isPro: true });
   const tracker = await createTracker(alex, {
     nestId,
     name: "Feed",
     ...trackerFields,
   });
   const link = await createGuestLink(alex, nestId, [tracker.id]);
-  const listEntries = async () =>
-    (await alex.api.get("/nests/{nestId}/history", { path: { nestId } }))
-      .entries;
-  return { alex, tracker, link, listEntries };
+  const fetchEntries = () => fetchHistory(alex, nestId);
+  return { alex, tracker, link, fetchEntries };
 }
 
 test("acceptance 9: an expired guest link says so and blocks logging", async ({
   page,
 }) => {
-  const { link, listEntries } = await createVisit();
+  const { link, fetchEntries } = await createVisit();
   const inactiveHeading = page.getByRole("heading", {
     name: "This link is no longer active",
   });
@@ -38,7 +34,7 @@ test("acceptance 9: an expired guest link says so and blocks logging", async ({
   const response = await page.goto(link.url);
   expect(response?.status()).toBe(410);
   await expect(inactiveHeading).toBeVisible();
-  expect(await listEntries()).toEqual([]);
+  expect(await fetchEntries()).toEqual([]);
 });
 
 for (const javaScriptEnabled of [true, false]) {
@@ -46,7 +42,7 @@ for (const javaScriptEnabled of [true, false]) {
     test.use({ javaScriptEnabled });
 
     test("the guest page logs once, also after a reload", async ({ page }) => {
-      const { link, listEntries } = await createVisit({
+      const { link, fetchEntries } = await createVisit({
         kind: "number",
         unit: "g",
       });
@@ -60,7 +56,7 @@ for (const javaScriptEnabled of [true, false]) {
       );
       await page.reload();
 
-      expect(await listEntries()).toMatchObject([
+      expect(await fetchEntries()).toMatchObject([
         { valueNumber: 2.5, authorName: "Maria" },
       ]);
     });
@@ -71,7 +67,7 @@ test("the guest page keeps the input while offline", async ({
   page,
   context,
 }) => {
-  const { link, listEntries } = await createVisit();
+  const { link, fetchEntries } = await createVisit();
   await page.goto(link.url);
   await page.getByRole("link", { name: /Feed/ }).click();
   await page.getByLabel("Note").fill("Ate half");
@@ -83,13 +79,13 @@ test("the guest page keeps the input while offline", async ({
   await page.getByRole("button", { name: "Save" }).click();
 
   await expect(page.getByRole("status")).toHaveText("Logged just now: Feed");
-  expect(await listEntries()).toMatchObject([{ note: "Ate half" }]);
+  expect(await fetchEntries()).toMatchObject([{ note: "Ate half" }]);
 });
 
 test("the guest page warns of an entry made while its form was open", async ({
   page,
 }) => {
-  const { alex, tracker, link, listEntries } = await createVisit({
+  const { alex, tracker, link, fetchEntries } = await createVisit({
     minIntervalMinutes: 360,
   });
   await page.goto(link.url);
@@ -101,7 +97,7 @@ test("the guest page warns of an entry made while its form was open", async ({
   await page.getByRole("button", { name: "Log anyway" }).click();
 
   await expect(page.getByRole("status")).toHaveText("Logged just now: Feed");
-  expect(await listEntries()).toHaveLength(2);
+  expect(await fetchEntries()).toHaveLength(2);
 });
 
 test("the guest page refreshes when the guest returns to it", async ({

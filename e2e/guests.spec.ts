@@ -1,31 +1,27 @@
+import { openFromNestTab, pressButton } from "./support/controls";
 import { readSharedText } from "./support/device";
+import { fetchHistory } from "./support/entries";
 import { createGuestLink } from "./support/guestLinks";
-import { createNest, createTracker } from "./support/nests";
-import { openFromNestTab } from "./support/nestTab";
-import { pressButton } from "./support/pro";
+import { createNest, createOwner, createTracker } from "./support/nests";
 import { expect, test } from "./support/test";
-import { createUser, setProDays } from "./support/users";
+import { createUser } from "./support/users";
 
 async function createProNest() {
-  const owner = await createUser("Alex");
-  await setProDays(owner, 30);
-  const { id: nestId } = await createNest(owner);
+  const { owner, nestId } = await createOwner({ isPro: true });
   const bottle = await createTracker(owner, {
     nestId,
     name: "Bottle",
     kind: "number",
     unit: "ml",
   });
-  const listEntries = async () =>
-    (await owner.api.get("/nests/{nestId}/history", { path: { nestId } }))
-      .entries;
-  return { owner, nestId, bottle, listEntries };
+  const fetchEntries = () => fetchHistory(owner, nestId);
+  return { owner, nestId, bottle, fetchEntries };
 }
 
 test("a guest logs in the app through a shared link until it is revoked", async ({
   openDevice,
 }) => {
-  const { owner, listEntries } = await createProNest();
+  const { owner, fetchEntries } = await createProNest();
   const page = await openDevice({ user: owner });
   await openFromNestTab(page, "Guest links");
   await pressButton(page, "Create a guest link");
@@ -41,7 +37,7 @@ test("a guest logs in the app through a shared link until it is revoked", async 
   await guestPage.getByRole("textbox", { name: "Bottle" }).fill("120");
   await guestPage.getByRole("button", { name: "Save" }).dblclick();
   await expect(guestPage.getByText("Noor · just now").first()).toBeVisible();
-  expect(await listEntries()).toMatchObject([
+  expect(await fetchEntries()).toMatchObject([
     { authorName: "Noor", valueNumber: 120 },
   ]);
 
@@ -57,7 +53,7 @@ test("a guest logs in the app through a shared link until it is revoked", async 
 test("a signed-in guest's retry after a lost response makes one entry", async ({
   openDevice,
 }) => {
-  const { owner, nestId, bottle, listEntries } = await createProNest();
+  const { owner, nestId, bottle, fetchEntries } = await createProNest();
   const { token } = await createGuestLink(owner, nestId, [bottle.id]);
   const sitter = await createUser("Kim");
   await createNest(sitter, "Kim’s place");
@@ -78,7 +74,7 @@ test("a signed-in guest's retry after a lost response makes one entry", async ({
   await pressButton(page, "Save");
 
   await expect(page.getByText("Bottle logged")).toBeVisible();
-  expect(await listEntries()).toMatchObject([
+  expect(await fetchEntries()).toMatchObject([
     { authorName: "Maria", valueNumber: 90 },
   ]);
 });

@@ -1,28 +1,24 @@
-import {
-  addMember,
-  createEntry,
-  createNest,
-  createTracker,
-} from "./support/nests";
-import { openFromNestTab } from "./support/nestTab";
+import { openFromNestTab } from "./support/controls";
+import { createEntry, fetchHistory } from "./support/entries";
+import { addMember, createOwner, createTracker } from "./support/nests";
 import { expect, test } from "./support/test";
-import { createUser } from "./support/users";
 
 const POLL_TIMEOUT_MS = 15_000;
 
 async function createHousehold() {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex, "Maple Street");
+  const { owner: alex, nestId } = await createOwner({
+    nestName: "Maple Street",
+  });
   const sam = await addMember(alex, nestId, "Sam");
   const tracker = await createTracker(alex, { nestId, name: "Feed dog" });
   await createEntry(sam, { trackerId: tracker.id });
-  return { alex, sam, path: { nestId } };
+  return { alex, sam, nestId };
 }
 
 test("a removed member loses the nest, and their entries keep their name", async ({
   openDevice,
 }) => {
-  const { alex, sam, path } = await createHousehold();
+  const { alex, sam, nestId } = await createHousehold();
   const samPage = await openDevice({ user: sam });
   await expect(samPage.getByRole("tab", { name: "Home" })).toBeVisible();
   const page = await openDevice({ user: alex });
@@ -38,8 +34,9 @@ test("a removed member loses the nest, and their entries keep their name", async
   await expect
     .poll(() => samPage.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain("Feed dog");
-  const { entries } = await alex.api.get("/nests/{nestId}/history", { path });
-  expect(entries).toMatchObject([{ authorName: "Sam" }]);
+  expect(await fetchHistory(alex, nestId)).toMatchObject([
+    { authorName: "Sam" },
+  ]);
 });
 
 test("a transfer gives the owner's controls to the member", async ({
@@ -64,7 +61,7 @@ test("a transfer gives the owner's controls to the member", async ({
 test("a deleted account's entries stay without its name", async ({
   openDevice,
 }) => {
-  const { alex, sam, path } = await createHousehold();
+  const { alex, sam, nestId } = await createHousehold();
   const page = await openDevice({ user: sam });
 
   await openFromNestTab(page, "Account");
@@ -73,8 +70,9 @@ test("a deleted account's entries stay without its name", async ({
 
   await expect(page.getByText("Your account was deleted")).toBeVisible();
   await expect(page.getByText("Know what’s done")).toBeVisible();
-  const { entries } = await alex.api.get("/nests/{nestId}/history", { path });
-  expect(entries).toMatchObject([{ authorName: "Former member" }]);
+  expect(await fetchHistory(alex, nestId)).toMatchObject([
+    { authorName: "Former member" },
+  ]);
 });
 
 test("an owner deletes their nest on the way to deleting their account", async ({

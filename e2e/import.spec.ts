@@ -1,18 +1,11 @@
-import { readFile } from "node:fs/promises";
-
 import type { Page } from "@playwright/test";
 
+import { openFromNestTab, openTab } from "./support/controls";
+import { createEntry, getPastTimestamp } from "./support/entries";
 import { chooseCsv, confirmImport, continueToReview } from "./support/imports";
-import { getPastTimestamp } from "./support/logging";
-import {
-  createEntry,
-  createNest,
-  createSubject,
-  createTracker,
-} from "./support/nests";
-import { openFromNestTab } from "./support/nestTab";
+import { createOwner, createSubject, createTracker } from "./support/nests";
+import { exportReport, openReports } from "./support/reports";
 import { expect, test } from "./support/test";
-import { createUser } from "./support/users";
 
 const SPREADSHEET = [
   "Ivy’s bottles",
@@ -22,11 +15,6 @@ const SPREADSHEET = [
   "gestern;Flasche;60;Oma",
 ].join("\r\n");
 
-async function createOwner(name: string) {
-  const owner = await createUser(name);
-  return { owner, nestId: (await createNest(owner)).id };
-}
-
 async function reviewSpreadsheet(page: Page): Promise<void> {
   await openFromNestTab(page, "Import history");
   await chooseCsv(page, SPREADSHEET);
@@ -35,17 +23,14 @@ async function reviewSpreadsheet(page: Page): Promise<void> {
 }
 
 async function exportCsv(page: Page): Promise<string> {
-  await page.getByRole("tab", { name: "Insights" }).click();
-  await page.getByRole("button", { name: "Reports" }).click();
-  const download = page.waitForEvent("download");
-  await page.getByRole("button", { name: "Share CSV" }).click();
-  return readFile(await (await download).path(), "utf8");
+  await openReports(page);
+  return exportReport(page, "CSV");
 }
 
 test("imports a spreadsheet once, and undoes the import later", async ({
   openDevice,
 }) => {
-  const { owner } = await createOwner("Alex");
+  const { owner } = await createOwner();
   const page = await openDevice({ user: owner });
   const importedRow = page.getByRole("button", {
     name: /^Flasche, 120.5, Oma/,
@@ -56,7 +41,7 @@ test("imports a spreadsheet once, and undoes the import later", async ({
   await confirmImport(page);
   await expect(page.getByText("2 entries imported")).toBeVisible();
   await page.getByRole("button", { name: "Done" }).click();
-  await page.getByRole("tab", { name: "Home" }).click();
+  await openTab(page, "Home");
   await expect(importedRow).toBeVisible();
 
   await reviewSpreadsheet(page);
@@ -68,14 +53,14 @@ test("imports a spreadsheet once, and undoes the import later", async ({
   await page.getByRole("button", { name: "Undo this import" }).click();
   await page.getByRole("button", { name: "Undo import" }).click();
   await page.getByRole("button", { name: "Done" }).click();
-  await page.getByRole("tab", { name: "Home" }).click();
+  await openTab(page, "Home");
   await expect(page.getByText("No activity yet")).toBeVisible();
 });
 
 test("an export that is imported into a new nest exports as the same CSV", async ({
   openDevice,
 }) => {
-  const { owner: alex, nestId } = await createOwner("Alex");
+  const { owner: alex, nestId } = await createOwner();
   const { id: subjectId } = await createSubject(alex, {
     nestId,
     type: "person",
@@ -100,7 +85,7 @@ test("an export that is imported into a new nest exports as the same CSV", async
   }
   const original = await exportCsv(await openDevice({ user: alex }));
 
-  const page = await openDevice({ user: (await createOwner("Sam")).owner });
+  const page = await openDevice({ user: (await createOwner()).owner });
   await openFromNestTab(page, "Import history");
   await chooseCsv(page, original);
   await continueToReview(page);

@@ -1,15 +1,15 @@
 import { HOUR_MS } from "@/lib/time/durations";
 import { getZonedDay, getZonedTime } from "@/lib/time/zonedDays";
 
+import { openTab } from "./support/controls";
 import { seedEntries } from "./support/entries";
-import { createNest, createTracker } from "./support/nests";
+import { pressInQuickLog } from "./support/logging";
+import { createOwner, createTracker } from "./support/nests";
 import { expect, test } from "./support/test";
-import { createUser, setProDays, TIME_ZONE } from "./support/users";
+import { TIME_ZONE } from "./support/users";
 
 async function createProTracker(fields = {}) {
-  const alex = await createUser("Alex");
-  await setProDays(alex, 30);
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner({ isPro: true });
   const tracker = await createTracker(alex, {
     nestId,
     name: "Feed dog",
@@ -39,16 +39,12 @@ test("acceptance 8: the fifth entry of a Pro tracker adds a dashed Estimate mark
     })),
   );
   const page = await openDevice({ user: alex });
-  await page.getByRole("tab", { name: "Insights" }).click();
+  await openTab(page, "Insights");
   await expect(page.getByText("Not enough history")).toBeVisible();
 
-  await page.getByRole("tab", { name: "Home" }).click();
-  await page.getByRole("button", { name: "Quick log" }).click();
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: "Log Feed dog", exact: true })
-    .click();
-  await page.getByRole("tab", { name: "Insights" }).click();
+  await openTab(page, "Home");
+  await pressInQuickLog(page, "Feed dog");
+  await openTab(page, "Insights");
 
   await expect(page.getByText("Estimate", { exact: true })).toBeVisible();
   await expect(page.getByText("Not enough history")).toBeHidden();
@@ -68,7 +64,7 @@ test("adds the daily pattern under the estimate for meals at 8:00 and 18:00", as
   await seedEntries(alex, meals);
   const page = await openDevice({ user: alex });
 
-  await page.getByRole("tab", { name: "Insights" }).click();
+  await openTab(page, "Insights");
 
   await expect(
     page.getByText(/^Was expected around [78]:\d\d PM yesterday$/),
@@ -90,7 +86,7 @@ test("shows the value of a touched bar, and follows a drag", async ({
     { trackerId, time: getTimeDaysAgo(3, 12), valueNumber: 120.5 },
   ]);
   const page = await openDevice({ user: alex });
-  await page.getByRole("tab", { name: "Insights" }).click();
+  await openTab(page, "Insights");
   const chart = page.getByRole("slider");
 
   await chart.click();

@@ -1,31 +1,24 @@
-import { randomUUID } from "node:crypto";
-
 import { goOffline, goOnline } from "./support/device";
-import {
-  getPastTimestamp,
-  pressInQuickLog,
-  readRowTexts,
-} from "./support/logging";
+import { createEntry, fetchHistory, getPastTimestamp } from "./support/entries";
+import { pressInQuickLog, readRowTexts } from "./support/logging";
 import {
   addMember,
-  createEntry,
   createNest,
+  createOwner,
   createTracker,
 } from "./support/nests";
+import { createRoutine } from "./support/pro";
 import { expect, test } from "./support/test";
-import { createUser, setProDays } from "./support/users";
+import { setProDays } from "./support/users";
 
 async function createHousehold(trackerFields = {}) {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner();
   const tracker = await createTracker(alex, {
     nestId,
     name: "Feed dog",
     ...trackerFields,
   });
-  const fetchEntries = async () =>
-    (await alex.api.get("/nests/{nestId}/history", { path: { nestId } }))
-      .entries;
+  const fetchEntries = () => fetchHistory(alex, nestId);
   return { alex, nestId, trackerId: tracker.id, fetchEntries };
 }
 
@@ -129,13 +122,10 @@ test("acceptance 7: a routine of 3 trackers logs 3 entries with one run id", asy
     name: "Vitamin D",
     kind: "yesno",
   });
-  await alex.api.post("/routines", {
-    body: {
-      id: randomUUID(),
-      nestId,
-      name: "Morning",
-      trackerIds: [trackerId, bottle.id, vitamin.id],
-    },
+  await createRoutine(alex, {
+    nestId,
+    name: "Morning",
+    trackerIds: [trackerId, bottle.id, vitamin.id],
   });
   const page = await openDevice({ user: alex });
 

@@ -1,6 +1,6 @@
+import { openFromNestTab } from "./support/controls";
 import { readSharedText } from "./support/device";
-import { createNest } from "./support/nests";
-import { openFromNestTab } from "./support/nestTab";
+import { createNest, createOwner } from "./support/nests";
 import {
   requestSignInMail,
   submitDisplayName,
@@ -28,8 +28,7 @@ test("acceptance 1: a new nest has an empty feed that offers to create a tracker
 });
 
 test("a sign-in link works once", async ({ openDevice }) => {
-  const alex = await createUser("Alex");
-  await createNest(alex, "Maple Street");
+  const { owner: alex } = await createOwner({ nestName: "Maple Street" });
   const page = await openDevice();
   const { link } = await requestSignInMail(page, alex.session.user.email!);
   const path = new URL(link).pathname;
@@ -44,8 +43,7 @@ test("a sign-in link works once", async ({ openDevice }) => {
 test("an invite link that is opened signed out survives sign-in and a restart", async ({
   openDevice,
 }) => {
-  const alex = await createUser("Alex");
-  await createNest(alex, "Maple Street");
+  const { owner: alex } = await createOwner({ nestName: "Maple Street" });
   const ownerPage = await openDevice({ user: alex });
   await openFromNestTab(ownerPage, "Invite");
   await ownerPage.getByRole("button", { name: "Share invite" }).click();

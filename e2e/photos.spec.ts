@@ -1,7 +1,7 @@
+import { openFromNestTab, swipeLeft } from "./support/controls";
 import { goOffline, goOnline } from "./support/device";
 import { chooseFile } from "./support/files";
-import { addMember, createNest, createTracker } from "./support/nests";
-import { openFromNestTab } from "./support/nestTab";
+import { addMember, createOwner, createTracker } from "./support/nests";
 import {
   addCameraPhoto,
   expectImageWidth,
@@ -9,11 +9,9 @@ import {
   takePicture,
 } from "./support/photos";
 import { expect, test } from "./support/test";
-import { createUser } from "./support/users";
 
 async function createHousehold() {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner();
   await createTracker(alex, { nestId, name: "Walk" });
   return { alex, sam: await addMember(alex, nestId, "Sam") };
 }
@@ -54,10 +52,7 @@ test("the viewer swipes to the next photo and zooms on a double tap", async ({
   await page.getByRole("button", { name: "Photo 1 of 2" }).click();
   await expectImageWidth(page.getByRole("dialog"), 1536);
 
-  await page.mouse.move(340, 420);
-  await page.mouse.down();
-  await page.mouse.move(30, 420, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(page);
   const viewer = page.getByRole("dialog", { name: "Photo 2 of 2" });
   await expect(viewer).toBeVisible();
   await page.mouse.dblclick(195, 420, { delay: 40 });

@@ -1,20 +1,14 @@
+import { openFromNestTab, pressButton } from "./support/controls";
 import { createGuestLink } from "./support/guestLinks";
-import { createNest, createTracker } from "./support/nests";
-import { openFromNestTab } from "./support/nestTab";
-import {
-  createRoutine,
-  pressButton,
-  submitNewNest,
-  switchNest,
-} from "./support/pro";
+import { createNest, createOwner, createTracker } from "./support/nests";
+import { createRoutine, submitNewNest, switchNest } from "./support/pro";
 import { expect, test } from "./support/test";
-import { createUser, setProDays } from "./support/users";
+import { setProDays } from "./support/users";
 
 test("acceptance 6: a free user's second nest opens the Paywall", async ({
   openDevice,
 }) => {
-  const alex = await createUser("Alex");
-  await createNest(alex);
+  const { owner: alex } = await createOwner();
   const page = await openDevice({ user: alex });
 
   await submitNewNest(page, "Cabin");
@@ -27,8 +21,7 @@ test("acceptance 6: a free user's second nest opens the Paywall", async ({
 test("a purchase creates the nest that opened the Paywall", async ({
   openDevice,
 }) => {
-  const alex = await createUser("Alex");
-  await createNest(alex);
+  const { owner: alex } = await createOwner();
   const page = await openDevice({ user: alex });
   await submitNewNest(page, "Cabin");
 
@@ -43,9 +36,7 @@ test("a purchase creates the nest that opened the Paywall", async ({
 test("a lapse stops the extra nest, its routine and its guest link, and renewal restores them", async ({
   openDevice,
 }) => {
-  const alex = await createUser("Alex");
-  await setProDays(alex, 30);
-  await createNest(alex);
+  const { owner: alex } = await createOwner({ isPro: true });
   const { id: nestId } = await createNest(alex, "Cabin");
   const feed = await createTracker(alex, { nestId, name: "Feed" });
   await createRoutine(alex, { nestId, name: "Morning", trackerIds: [feed.id] });
@@ -73,9 +64,7 @@ test("a lapse stops the extra nest, its routine and its guest link, and renewal 
 });
 
 test("a routine is created and reordered", async ({ openDevice }) => {
-  const alex = await createUser("Alex");
-  await setProDays(alex, 30);
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner({ isPro: true });
   await createTracker(alex, { nestId, name: "Feed" });
   await createTracker(alex, { nestId, name: "Walk" });
   const page = await openDevice({ user: alex });

@@ -1,10 +1,8 @@
-import { createNest, createTracker } from "./support/nests";
+import { createOwner, createTracker } from "./support/nests";
 import { expect, test } from "./support/test";
-import { createUser } from "./support/users";
 
 async function createOwnerWithTracker() {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner();
   const tracker = await createTracker(alex, { nestId, name: "Feed dog" });
   return { user: alex, path: `/trackers/${tracker.id}` };
 }

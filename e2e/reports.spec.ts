@@ -1,20 +1,14 @@
-import { readFile } from "node:fs/promises";
-
 import { runSql } from "./support/database";
-import {
-  createEntry,
-  createNest,
-  createSubject,
-  createTracker,
-} from "./support/nests";
+import { createEntry } from "./support/entries";
+import { createOwner, createSubject, createTracker } from "./support/nests";
+import { exportReport, openReports } from "./support/reports";
 import { expect, test } from "./support/test";
-import { createUser } from "./support/users";
 
 /** The API refuses entries over a year old, so the fixed dates are set in the database. */
 async function createEntryAt(author, occurredAt, fields) {
   const entry = await createEntry(author, fields);
   runSql(
-    "UPDATE entries SET occurred_at = %s WHERE id = %s RETURNING id",
+    "UPDATE entries SET occurred_at = %s WHERE id = %s",
     occurredAt,
     entry.id,
   );
@@ -22,8 +16,7 @@ async function createEntryAt(author, occurredAt, fields) {
 }
 
 async function openMarchReport(openDevice) {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner();
   const { id: subjectId } = await createSubject(alex, {
     nestId,
     type: "person",
@@ -56,8 +49,7 @@ async function openMarchReport(openDevice) {
   await alex.api.delete("/entries/{entryId}", { path: { entryId } });
 
   const page = await openDevice({ user: alex });
-  await page.getByRole("tab", { name: "Insights" }).click();
-  await page.getByRole("button", { name: "Reports" }).click();
+  await openReports(page);
   await page.getByRole("button", { name: /^From,/ }).click();
   await page.getByLabel("Date picker").fill("2026-03-01");
   await page.getByRole("button", { name: /^To,/ }).click();
@@ -65,18 +57,12 @@ async function openMarchReport(openDevice) {
   return page;
 }
 
-async function exportFile(page, buttonName) {
-  const download = page.waitForEvent("download");
-  await page.getByRole("button", { name: buttonName }).click();
-  return readFile(await (await download).path(), "utf8");
-}
-
 test("acceptance 11: the CSV for March has the six columns and no deleted entry", async ({
   openDevice,
 }) => {
   const page = await openMarchReport(openDevice);
 
-  const csv = await exportFile(page, "Share CSV");
+  const csv = await exportReport(page, "CSV");
 
   expect(csv.split("\r\n")).toEqual([
     "\uFEFFdate,tracker,subject,value,note,author",
@@ -91,7 +77,7 @@ test("the PDF's document has the range, zone, summary and entries", async ({
 }) => {
   const page = await openMarchReport(openDevice);
 
-  const html = await exportFile(page, "Share PDF");
+  const html = await exportReport(page, "PDF");
 
   const preview = await page.context().newPage();
   await preview.setContent(html);

@@ -1,5 +1,5 @@
+import { pressButton, swipeLeft } from "./support/controls";
 import { runSql } from "./support/database";
-import { pressButton } from "./support/pro";
 import { expect, test } from "./support/test";
 import { createUser } from "./support/users";
 
@@ -43,10 +43,7 @@ test("a swipe turns the tour's page", async ({ openDevice }) => {
     page.getByRole("heading", { name: "Track what matters" }),
   ).toBeInViewport({ ratio: 1 });
 
-  await page.mouse.move(340, 420);
-  await page.mouse.down();
-  await page.mouse.move(40, 420, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(page);
 
   await expect(page.getByRole("img", { name: "Page 2 of 5" })).toBeVisible();
 });

@@ -1,12 +1,10 @@
-import { createNest } from "./support/nests";
+import { createOwner } from "./support/nests";
 import { expect, test } from "./support/test";
-import { createUser } from "./support/users";
 
 test("a new nest gets a pet, a suggested tracker and its first entry", async ({
   openDevice,
 }) => {
-  const alex = await createUser("Alex");
-  await createNest(alex);
+  const { owner: alex } = await createOwner();
   const page = await openDevice({ user: alex });
 
   await page.getByRole("button", { name: "Create a tracker" }).click();

@@ -1,14 +1,13 @@
 import { randomUUID } from "node:crypto";
 
-import { createNest, createTracker } from "./support/nests";
+import { fetchHistory, getPastTimestamp } from "./support/entries";
+import { createOwner, createTracker } from "./support/nests";
 import { expect, test } from "./support/test";
-import { createUser } from "./support/users";
 
 test("publishes a tracker to the widgets once it is pinned", async ({
   openDevice,
 }) => {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner();
   await createTracker(alex, { nestId, name: "Feed dog" });
   const page = await openDevice({ user: alex, path: "/widgets" });
 
@@ -26,8 +25,7 @@ test("publishes a tracker to the widgets once it is pinned", async ({
 test("sends a tap that a widget queued while offline", async ({
   openDevice,
 }) => {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner();
   const tracker = await createTracker(alex, { nestId, name: "Feed dog" });
   const page = await openDevice({ user: alex });
   const tap = {
@@ -35,7 +33,7 @@ test("sends a tap that a widget queued while offline", async ({
     userId: alex.session.user.id,
     nestId,
     trackerId: tracker.id,
-    occurredAt: new Date(Date.now() - 3_600_000).toISOString(),
+    occurredAt: getPastTimestamp(60),
   };
   await page.evaluate(
     (json) => localStorage.setItem("dev-widget-taps", json),
@@ -45,6 +43,6 @@ test("sends a tap that a widget queued while offline", async ({
   await page.reload();
 
   await expect
-    .poll(() => alex.api.get("/nests/{nestId}/history", { path: { nestId } }))
-    .toMatchObject({ entries: [{ id: tap.id, occurredAt: tap.occurredAt }] });
+    .poll(() => fetchHistory(alex, nestId))
+    .toMatchObject([{ id: tap.id, occurredAt: tap.occurredAt }]);
 });

@@ -18,14 +18,14 @@ async function runSwiftTests(): Promise<void> {
   execFileSync("swiftc", ["-frontend", "-parse", ...files], OPTIONS);
   console.log(`Parsed ${files.length} Swift files`);
 
-  const { apiUrl, stop } = await startBackend(SERVER_LOG_PATH);
+  const { apiUrl, stopBackend } = await startBackend(SERVER_LOG_PATH);
   try {
     execFileSync("swift", ["test", ...process.argv.slice(2)], {
       ...OPTIONS,
       env: { ...process.env, TENDED_API_URL: apiUrl },
     });
   } finally {
-    await stop();
+    await stopBackend();
   }
 }
 

@@ -15,7 +15,7 @@ import { createTestDatabaseUrl } from "../../scripts/testDatabase";
 const START_TIMEOUT_MS = 60_000;
 
 interface Backend extends Omit<Environment, "appUrl"> {
-  stop: () => Promise<void>;
+  stopBackend: () => Promise<void>;
 }
 
 // The run's data is discarded, so a graceful shutdown would only add seconds.
@@ -67,7 +67,7 @@ export async function startBackend(logPath: string): Promise<Backend> {
     }),
   );
 
-  async function stop(): Promise<void> {
+  async function stopBackend(): Promise<void> {
     await Promise.all(children.map(stopProcess));
     await runDevCommand("drop-database");
     rmSync(dataDirectory, { recursive: true });
@@ -82,8 +82,8 @@ export async function startBackend(logPath: string): Promise<Backend> {
       timeout: START_TIMEOUT_MS,
     });
   } catch (error) {
-    await stop();
+    await stopBackend();
     throw error;
   }
-  return { apiUrl, databaseUrl, mailDirectory, stop };
+  return { apiUrl, databaseUrl, mailDirectory, stopBackend };
 }

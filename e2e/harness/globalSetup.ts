@@ -15,7 +15,7 @@ const SERVER_LOG_PATH = path.join(ROOT_DIRECTORY, "test-results", "server.log");
 /** Starts what all tests of a run share, and returns the function that stops it. */
 export default async function startEnvironment(): Promise<() => Promise<void>> {
   const previewDirectory = await exportPreview();
-  const { stop, ...backend } = await startBackend(SERVER_LOG_PATH);
+  const { stopBackend, ...backend } = await startBackend(SERVER_LOG_PATH);
 
   const appServer = createServer(
     sirv(previewDirectory, { single: true, ignores: false }),
@@ -26,6 +26,6 @@ export default async function startEnvironment(): Promise<() => Promise<void>> {
 
   return async () => {
     appServer.close();
-    await stop();
+    await stopBackend();
   };
 }

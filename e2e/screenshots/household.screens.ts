@@ -1,15 +1,9 @@
-import type { Page } from "@playwright/test";
-
 import { captureScreen } from "../support/captureScreen";
+import { openFromNestTab, openTab, pressButton } from "../support/controls";
 import { goOffline } from "../support/device";
-import { addMember, createNest } from "../support/nests";
-import { openFromNestTab } from "../support/nestTab";
+import { addMember, createNest, createOwner } from "../support/nests";
 import { expect, test } from "../support/test";
-import { createDemoHousehold, createUser, setProDays } from "../support/users";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name }).last().click();
-}
+import { createDemoHousehold, setProDays } from "../support/users";
 
 test("nest tab and settings", async ({ openDevice }) => {
   const { owner } = await createDemoHousehold();
@@ -17,29 +11,28 @@ test("nest tab and settings", async ({ openDevice }) => {
   await createNest(owner, "Grandma and Grandpa’s cabin by the lake");
   await setProDays(owner, -1);
   const page = await openDevice({ user: owner });
-  await page.getByRole("tab", { name: "Nest" }).click();
+  await openTab(page, "Nest");
   await captureScreen(page, "nest-tab");
   await pressButton(page, /switch nest/);
   await captureScreen(page, "nest-switcher");
   await pressButton(page, "Close");
 
-  await pressButton(page, "Nest settings");
+  await pressButton(page, /^Nest settings/);
   await captureScreen(page, "nest-settings");
-  await pressButton(page, "Nest name");
+  await pressButton(page, /^Nest name/);
   await captureScreen(page, "nest-rename");
   await pressButton(page, "Close");
-  await pressButton(page, "Time zone");
+  await pressButton(page, /^Time zone/);
   await captureScreen(page, "nest-time-zones");
   await page.getByRole("searchbox").fill("Atlantis");
   await captureScreen(page, "nest-time-zones-empty");
   await pressButton(page, "Close");
-  await pressButton(page, "Delete nest");
+  await pressButton(page, /^Delete nest/);
   await captureScreen(page, "nest-delete");
 });
 
 test("members, as the owner", async ({ openDevice }) => {
-  const owner = await createUser("Alex");
-  const { id: nestId } = await createNest(owner, "Maple Street");
+  const { owner, nestId } = await createOwner({ nestName: "Maple Street" });
   await addMember(owner, nestId, "Sam");
   await addMember(owner, nestId, "Josephine Okonkwo-Montgomery");
   const page = await openDevice({ user: owner });
@@ -55,14 +48,14 @@ test("members, as the owner", async ({ openDevice }) => {
 
   await pressButton(page, /^Sam, Member/);
   await captureScreen(page, "members-actions");
-  await pressButton(page, "Make owner");
+  await pressButton(page, /^Make owner/);
   await captureScreen(page, "members-transfer");
   await pressButton(page, "Cancel");
 
   await goOffline(page);
   await pressButton(page, /^Sam, Member/);
-  await pressButton(page, "Remove from nest");
-  await pressButton(page, /^Remove$/);
+  await pressButton(page, /^Remove from nest/);
+  await pressButton(page, "Remove");
   await expect(page.getByRole("alert")).toBeVisible();
   await captureScreen(page, "members-remove-offline");
   await page.goto("/");
@@ -77,14 +70,14 @@ test("members and settings, as a member", async ({ openDevice }) => {
   await openFromNestTab(page, "Members");
   await captureScreen(page, "members-as-member");
   await pressButton(page, "Back");
-  await pressButton(page, "Nest settings");
+  await pressButton(page, /^Nest settings/);
   await captureScreen(page, "nest-settings-as-member");
-  await pressButton(page, "Leave nest");
+  await pressButton(page, /^Leave nest/);
   await captureScreen(page, "nest-leave");
   await pressButton(page, "Cancel");
   await pressButton(page, "Back");
-  await pressButton(page, "Account");
-  await pressButton(page, "Delete account");
+  await pressButton(page, /^Account/);
+  await pressButton(page, /^Delete account/);
   await captureScreen(page, "account-delete");
 });
 
@@ -93,9 +86,9 @@ test("account", async ({ openDevice }) => {
   const page = await openDevice({ user: owner });
   await openFromNestTab(page, "Account");
   await captureScreen(page, "account");
-  await pressButton(page, "Sign out everywhere");
+  await pressButton(page, /^Sign out everywhere/);
   await captureScreen(page, "account-sign-out-everywhere");
   await pressButton(page, "Cancel");
-  await pressButton(page, "Delete account");
+  await pressButton(page, /^Delete account/);
   await captureScreen(page, "account-delete-as-owner");
 });

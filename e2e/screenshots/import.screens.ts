@@ -1,12 +1,11 @@
 import type { Page } from "@playwright/test";
 
 import { captureScreen } from "../support/captureScreen";
+import { openFromNestTab, openTab } from "../support/controls";
 import { goOffline, goOnline } from "../support/device";
 import { chooseCsv, confirmImport, continueToReview } from "../support/imports";
-import { createNest } from "../support/nests";
-import { openFromNestTab } from "../support/nestTab";
+import { createOwner } from "../support/nests";
 import { expect, test } from "../support/test";
-import { createUser } from "../support/users";
 
 const IMPORT_URL = /\/imports\/[^/]+$/;
 const SPREADSHEET = [
@@ -20,12 +19,6 @@ const SPREADSHEET = [
   "06/04/2024 08:00,Bottle,Ivy,110.1255,ml,,Alex,",
 ].join("\n");
 
-async function createOwner() {
-  const owner = await createUser("Alex");
-  await createNest(owner, "Maple Street");
-  return owner;
-}
-
 /** Makes the server's answers about the import show `fields`. */
 async function overrideImport(page: Page, fields: object): Promise<void> {
   await page.route(IMPORT_URL, async (route) => {
@@ -38,7 +31,7 @@ async function overrideImport(page: Page, fields: object): Promise<void> {
 }
 
 test("import steps", async ({ openDevice }) => {
-  const page = await openDevice({ user: await createOwner() });
+  const page = await openDevice({ user: (await createOwner()).owner });
   await openFromNestTab(page, "Import history");
   await expect(page.getByText("Bring your history along")).toBeVisible();
   await captureScreen(page, "import-file");
@@ -88,8 +81,8 @@ test("import steps", async ({ openDevice }) => {
 });
 
 test("import refusals and questions", async ({ openDevice }) => {
-  const page = await openDevice({ user: await createOwner() });
-  await page.getByRole("tab", { name: "Nest" }).click();
+  const page = await openDevice({ user: (await createOwner()).owner });
+  await openTab(page, "Nest");
   await goOffline(page);
   await openFromNestTab(page, "Import history");
   await chooseCsv(page, SPREADSHEET);

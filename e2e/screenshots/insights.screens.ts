@@ -1,14 +1,11 @@
 import { DAY_MS } from "@/lib/time/durations";
 
 import { captureScreen } from "../support/captureScreen";
+import { openTab } from "../support/controls";
 import { seedEntries } from "../support/entries";
-import { createNest, createTracker } from "../support/nests";
+import { createOwner, createTracker } from "../support/nests";
 import { expect, test } from "../support/test";
-import { createDemoHousehold, createUser, setProDays } from "../support/users";
-
-async function openInsights(page) {
-  await page.getByRole("tab", { name: "Insights" }).click();
-}
+import { createDemoHousehold, setProDays } from "../support/users";
 
 async function scrollToTop(locator) {
   await locator.evaluate((element) => element.scrollIntoView());
@@ -18,7 +15,7 @@ test("insights", async ({ openDevice }) => {
   const { owner } = await createDemoHousehold();
   await setProDays(owner, 30);
   const page = await openDevice({ user: owner });
-  await openInsights(page);
+  await openTab(page, "Insights");
   await expect(page.getByText("Estimate").first()).toBeVisible();
   await captureScreen(page, "insights");
 
@@ -45,10 +42,9 @@ test("insights", async ({ openDevice }) => {
 });
 
 test("insights of a new free nest", async ({ openDevice }) => {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner();
   const page = await openDevice({ user: alex });
-  await openInsights(page);
+  await openTab(page, "Insights");
   await expect(page.getByText("Patterns start with a tracker")).toBeVisible();
   await captureScreen(page, "insights-empty");
 
@@ -61,9 +57,7 @@ test("insights of a new free nest", async ({ openDevice }) => {
 
 for (const entryCount of [1, 5, 2000]) {
   test(`charts with ${entryCount} entries`, async ({ openDevice }) => {
-    const alex = await createUser("Alex");
-    await setProDays(alex, 30);
-    const { id: nestId } = await createNest(alex);
+    const { owner: alex, nestId } = await createOwner({ isPro: true });
     const { id: trackerId } = await createTracker(alex, {
       nestId,
       name: "Balcony temperature on the northern side",
@@ -83,7 +77,7 @@ for (const entryCount of [1, 5, 2000]) {
       })),
     );
     const page = await openDevice({ user: alex });
-    await openInsights(page);
+    await openTab(page, "Insights");
     await page
       .getByRole("radio", { name: entryCount > 7 ? "90 days" : "7 days" })
       .click();

@@ -1,24 +1,19 @@
-import { randomUUID } from "node:crypto";
-
-import type { Page } from "@playwright/test";
-
 import { HOUR_MS } from "@/lib/time/durations";
 
 import { captureScreen } from "../support/captureScreen";
+import { pressButton } from "../support/controls";
 import { goOffline } from "../support/device";
-import { getPastTimestamp, pressInQuickLog } from "../support/logging";
+import { createEntry, getPastTimestamp } from "../support/entries";
+import { pressInQuickLog } from "../support/logging";
 import {
   addMember,
-  createEntry,
   createNest,
+  createOwner,
   createTracker,
 } from "../support/nests";
+import { createRoutine } from "../support/pro";
 import { expect, test } from "../support/test";
-import { createDemoHousehold, createUser, setProDays } from "../support/users";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).first().click();
-}
+import { createDemoHousehold, setProDays } from "../support/users";
 
 async function createHouseholdWithRoutines() {
   const { owner, member, nestId } = await createDemoHousehold();
@@ -33,13 +28,10 @@ async function createHouseholdWithRoutines() {
     Lunch: ["New food", "Water"],
   };
   for (const [name, trackerNames] of Object.entries(routines)) {
-    await owner.api.post("/routines", {
-      body: {
-        id: randomUUID(),
-        nestId,
-        name,
-        trackerIds: trackerNames.map(getId),
-      },
+    await createRoutine(owner, {
+      nestId,
+      name,
+      trackerIds: trackerNames.map(getId),
     });
   }
   await createEntry(member, {
@@ -137,8 +129,7 @@ test("filters and search", async ({ openDevice }) => {
 });
 
 test("loading, failed and empty home", async ({ openDevice }) => {
-  const alex = await createUser("Alex");
-  await createNest(alex);
+  const { owner: alex } = await createOwner();
   const page = await openDevice({ user: alex });
   await expect(page.getByText("No activity yet")).toBeVisible();
   await captureScreen(page, "home-empty");
@@ -160,9 +151,7 @@ test("loading, failed and empty home", async ({ openDevice }) => {
 });
 
 test("failed entries, read-only and lost nest", async ({ openDevice }) => {
-  const alex = await createUser("Alex");
-  await setProDays(alex, 30);
-  await createNest(alex);
+  const { owner: alex } = await createOwner({ isPro: true });
   const { id: nestId } = await createNest(alex, "Cabin");
   await createTracker(alex, {
     nestId,
@@ -201,9 +190,7 @@ test("failed entries, read-only and lost nest", async ({ openDevice }) => {
 test("interval notices, lapsed routines and stale data", async ({
   openDevice,
 }) => {
-  const alex = await createUser("Alex");
-  await setProDays(alex, 30);
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner({ isPro: true });
   const minIntervalMinutes = 360;
   const feed = await createTracker(alex, {
     nestId,
@@ -219,13 +206,10 @@ test("interval notices, lapsed routines and stale data", async ({
     color: "#8B3FC0",
     minIntervalMinutes,
   });
-  await alex.api.post("/routines", {
-    body: {
-      id: randomUUID(),
-      nestId,
-      name: "Bedtime",
-      trackerIds: [feed.id, syrup.id],
-    },
+  await createRoutine(alex, {
+    nestId,
+    name: "Bedtime",
+    trackerIds: [feed.id, syrup.id],
   });
   await createEntry(alex, {
     trackerId: feed.id,

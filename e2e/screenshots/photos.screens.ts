@@ -1,17 +1,15 @@
 import { captureScreen } from "../support/captureScreen";
+import { openFromNestTab } from "../support/controls";
 import { goOffline, goOnline } from "../support/device";
 import { chooseFile } from "../support/files";
-import { createNest, createSubject, createTracker } from "../support/nests";
-import { openFromNestTab } from "../support/nestTab";
+import { createOwner, createSubject, createTracker } from "../support/nests";
 import { addCameraPhoto, openEntryForm, takePicture } from "../support/photos";
 import { expect, test } from "../support/test";
-import { createUser } from "../support/users";
 
 const UPLOAD_URL = "**/entries/*/photos";
 
-async function createOwner() {
-  const owner = await createUser("Alex");
-  const { id: nestId } = await createNest(owner, "Maple Street");
+async function createDogOwner() {
+  const { owner, nestId } = await createOwner({ nestName: "Maple Street" });
   const dog = await createSubject(owner, {
     nestId,
     type: "pet",
@@ -28,7 +26,7 @@ async function createOwner() {
 
 test("photos in the entry form", async ({ openDevice }) => {
   const page = await openDevice({
-    user: await createOwner(),
+    user: await createDogOwner(),
     devSettings: { cameraPermission: "denied" },
   });
   const camera = page.getByRole("button", { name: "Camera", exact: true });
@@ -57,7 +55,7 @@ test("photos in the entry form", async ({ openDevice }) => {
 });
 
 test("photos of an entry", async ({ openDevice }) => {
-  const page = await openDevice({ user: await createOwner() });
+  const page = await openDevice({ user: await createDogOwner() });
   await openEntryForm(page, "Walk · Biscuit");
   await addCameraPhoto(page);
   await addCameraPhoto(page, "front");
@@ -105,7 +103,7 @@ test("photos of an entry", async ({ openDevice }) => {
 });
 
 test("profile photos", async ({ openDevice }) => {
-  const page = await openDevice({ user: await createOwner() });
+  const page = await openDevice({ user: await createDogOwner() });
   await openFromNestTab(page, "Subjects");
   await page.getByRole("button", { name: /^Biscuit/ }).click();
   await page.getByRole("button", { name: "Add a photo" }).click();

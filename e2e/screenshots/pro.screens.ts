@@ -1,24 +1,20 @@
 import type { Page } from "@playwright/test";
 
 import { captureScreen } from "../support/captureScreen";
+import { openFromNestTab, openTab, pressButton } from "../support/controls";
 import { goOffline, goOnline, setDevSettings } from "../support/device";
+import { createEntry } from "../support/entries";
 import { createGuestLink, expireGuestLink } from "../support/guestLinks";
 import {
   addMember,
-  createEntry,
   createNest,
+  createOwner,
   createSubject,
   createTracker,
 } from "../support/nests";
-import { openFromNestTab } from "../support/nestTab";
-import {
-  createRoutine,
-  pressButton,
-  submitNewNest,
-  switchNest,
-} from "../support/pro";
+import { createRoutine, submitNewNest, switchNest } from "../support/pro";
 import { expect, test } from "../support/test";
-import { createUser, setProDays } from "../support/users";
+import { setProDays } from "../support/users";
 
 async function captureWithText(
   page: Page,
@@ -40,9 +36,10 @@ async function delayRequests(page: Page, pattern: string): Promise<() => void> {
 }
 
 async function createProNest() {
-  const owner = await createUser("Alex");
-  await setProDays(owner, 30);
-  const { id: nestId } = await createNest(owner, "Maple Street");
+  const { owner, nestId } = await createOwner({
+    nestName: "Maple Street",
+    isPro: true,
+  });
   const dog = await createSubject(owner, {
     nestId,
     type: "pet",
@@ -89,8 +86,7 @@ async function createProNest() {
 }
 
 test("paywall", async ({ openDevice }) => {
-  const alex = await createUser("Alex");
-  await createNest(alex, "Maple Street");
+  const { owner: alex } = await createOwner({ nestName: "Maple Street" });
   const page = await openDevice({
     user: alex,
     devSettings: { billingResult: "unreachable" },
@@ -128,8 +124,9 @@ test("paywall", async ({ openDevice }) => {
 });
 
 test("paywall for a member and without plans", async ({ openDevice }) => {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex, "Maple Street");
+  const { owner: alex, nestId } = await createOwner({
+    nestName: "Maple Street",
+  });
   const sam = await addMember(alex, nestId, "Sam");
   const page = await openDevice({
     user: sam,
@@ -152,7 +149,7 @@ test("read-only nest", async ({ openDevice }) => {
   await setProDays(owner, -1);
   const page = await openDevice({ user: owner });
   await switchNest(page, "Cabin");
-  await page.getByRole("tab", { name: "Trackers" }).click();
+  await openTab(page, "Trackers");
   await captureWithText(page, "This nest is read-only", "read-only-trackers");
   await pressButton(page, "Renew Pro");
   await captureWithText(page, /Your plan ended/, "paywall-lapsed");

@@ -1,6 +1,5 @@
 import { captureScreen } from "../support/captureScreen";
-import { pressButton } from "../support/controls";
-import { openFromNestTab } from "../support/nestTab";
+import { openFromNestTab, pressButton } from "../support/controls";
 import { expect, test } from "../support/test";
 import { createDemoHousehold } from "../support/users";
 

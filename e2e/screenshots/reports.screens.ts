@@ -1,13 +1,9 @@
 import { captureScreen } from "../support/captureScreen";
 import { goOffline } from "../support/device";
-import { createNest } from "../support/nests";
+import { createOwner } from "../support/nests";
+import { openReports } from "../support/reports";
 import { expect, test } from "../support/test";
-import { createDemoHousehold, createUser } from "../support/users";
-
-async function openReports(page) {
-  await page.getByRole("tab", { name: "Insights" }).click();
-  await page.getByRole("button", { name: "Reports" }).click();
-}
+import { createDemoHousehold } from "../support/users";
 
 test("reports", async ({ openDevice }) => {
   const { owner } = await createDemoHousehold();
@@ -37,8 +33,7 @@ test("reports", async ({ openDevice }) => {
 });
 
 test("reports without entries", async ({ openDevice }) => {
-  const alex = await createUser("Alex");
-  await createNest(alex);
+  const { owner: alex } = await createOwner();
   const page = await openDevice({ user: alex });
   await openReports(page);
   await expect(page.getByText("Nothing to report")).toBeVisible();

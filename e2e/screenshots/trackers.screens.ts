@@ -1,9 +1,9 @@
 import { captureScreen } from "../support/captureScreen";
 import { openTab, pressButton } from "../support/controls";
 import { goOffline } from "../support/device";
-import { createNest, createSubject, createTracker } from "../support/nests";
+import { createOwner, createSubject, createTracker } from "../support/nests";
 import { expect, test } from "../support/test";
-import { createDemoHousehold, createUser, setProDays } from "../support/users";
+import { createDemoHousehold, setProDays } from "../support/users";
 
 test("trackers of a household", async ({ openDevice }) => {
   const { owner } = await createDemoHousehold();
@@ -23,15 +23,15 @@ test("trackers of a household", async ({ openDevice }) => {
   await captureScreen(page, "tracker-detail-history");
   await pressButton(page, "Edit tracker");
   await captureScreen(page, "tracker-editor");
-  await pressButton(page, "Choose an icon");
+  await pressButton(page, /^Choose an icon/);
   await captureScreen(page, "tracker-editor-icons");
   await page.getByRole("radio", { name: "Baby" }).click();
   await pressButton(page, /^Duplicate warning/);
   await captureScreen(page, "tracker-editor-interval");
-  await pressButton(page, "No warning");
-  await pressButton(page, "Archive tracker");
+  await pressButton(page, /^No warning/);
+  await pressButton(page, /^Archive tracker/);
   await captureScreen(page, "tracker-archive-confirmation");
-  await pressButton(page, /^Archive$/);
+  await pressButton(page, "Archive");
   await page
     .getByRole("button", { name: "Restore Bottle" })
     .scrollIntoViewIfNeeded();
@@ -42,8 +42,7 @@ test("trackers of a household", async ({ openDevice }) => {
 });
 
 test("the first subject and tracker", async ({ openDevice }) => {
-  const alex = await createUser("Alex");
-  await createNest(alex);
+  const { owner: alex } = await createOwner();
   const page = await openDevice({ user: alex });
   await openTab(page, "Trackers");
   await captureScreen(page, "trackers-empty");
@@ -57,7 +56,7 @@ test("the first subject and tracker", async ({ openDevice }) => {
   await pressButton(page, "Add Feed");
   await expect(page.getByText("Added")).toBeVisible();
   await captureScreen(page, "trackers-add");
-  await pressButton(page, "Make your own");
+  await pressButton(page, /^Make your own/);
   await page.getByRole("textbox", { name: "Name" }).fill("Brush teeth");
   await goOffline(page);
   await pressButton(page, "Save");
@@ -66,8 +65,7 @@ test("the first subject and tracker", async ({ openDevice }) => {
 });
 
 test("trackers and subjects with long names", async ({ openDevice }) => {
-  const alex = await createUser("Alex");
-  const { id: nestId } = await createNest(alex);
+  const { owner: alex, nestId } = await createOwner();
   const subject = await createSubject(alex, {
     nestId,
     type: "pet",
@@ -88,6 +86,6 @@ test("trackers and subjects with long names", async ({ openDevice }) => {
   await pressButton(page, /^Subjects/);
   await captureScreen(page, "subjects-list");
   await pressButton(page, /^Sir/);
-  await pressButton(page, "Delete subject");
+  await pressButton(page, /^Delete subject/);
   await captureScreen(page, "subject-delete-confirmation");
 });

@@ -1,9 +1,10 @@
 import { getEnvironment } from "../harness/environment";
 import { captureWebPage, SCREENSHOT_LANGUAGE } from "../support/captureScreen";
+import { createEntry } from "../support/entries";
 import { createGuestLink, expireGuestLink } from "../support/guestLinks";
-import { createEntry, createNest, createTracker } from "../support/nests";
+import { createOwner, createTracker } from "../support/nests";
 import { expect, test } from "../support/test";
-import { createDemoHousehold, createUser, setProDays } from "../support/users";
+import { createDemoHousehold, setProDays } from "../support/users";
 
 // The server renders these pages in the browser's language, so no selector here depends on text.
 test.use({ locale: SCREENSHOT_LANGUAGE });
@@ -98,9 +99,7 @@ test("guest page", async ({ page, context }) => {
 });
 
 test("empty guest page", async ({ page }) => {
-  const owner = await createUser("Alex");
-  await setProDays(owner, 30);
-  const { id: nestId } = await createNest(owner);
+  const { owner, nestId } = await createOwner({ isPro: true });
   const { id: trackerId } = await createTracker(owner, {
     nestId,
     name: "Feed",

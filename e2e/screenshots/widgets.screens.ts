@@ -1,8 +1,8 @@
 import { captureScreen } from "../support/captureScreen";
 import { goOffline, setDevSettings } from "../support/device";
-import { createNest } from "../support/nests";
+import { createOwner } from "../support/nests";
 import { expect, test } from "../support/test";
-import { createDemoHousehold, createUser } from "../support/users";
+import { createDemoHousehold } from "../support/users";
 
 test("widgets: Android", async ({ openDevice }) => {
   const { owner } = await createDemoHousehold();
@@ -22,8 +22,7 @@ test("widgets: Android", async ({ openDevice }) => {
 });
 
 test("widgets: watch set-up", async ({ openDevice }) => {
-  const alex = await createUser("Alex");
-  await createNest(alex);
+  const { owner: alex } = await createOwner();
   const page = await openDevice({
     user: alex,
     path: "/widgets",

@@ -1,7 +1,5 @@
 import type { Locator, Page } from "@playwright/test";
 
-import { MINUTE_MS } from "@/lib/time/durations";
-
 /** Opens Quick Log and presses the log button of the tracker titled `title`. */
 export async function pressInQuickLog(
   page: Page,
@@ -12,10 +10,6 @@ export async function pressInQuickLog(
     .getByRole("dialog")
     .getByRole("button", { name: `Log ${title}`, exact: true })
     .click();
-}
-
-export function getPastTimestamp(minutesAgo: number): string {
-  return new Date(Date.now() - minutesAgo * MINUTE_MS).toISOString();
 }
 
 /** The texts of `rows` from top to bottom. FlashList recycles its rows, so the DOM order can differ. */

@@ -1,13 +1,24 @@
 import { randomUUID } from "node:crypto";
 
-import type { Entry, Nest, NewEntry, Subject, Tracker } from "@/api/types";
+import type { Nest, Subject, Tracker } from "@/api/types";
 
-import { createUser, type TestUser, TIME_ZONE } from "./users";
+import { createUser, setProDays, type TestUser, TIME_ZONE } from "./users";
 
 export function createNest(owner: TestUser, name = "Home"): Promise<Nest> {
   return owner.api.post("/nests", {
     body: { id: randomUUID(), name, timezone: TIME_ZONE },
   });
+}
+
+/** Alex, and a nest that they own. */
+export async function createOwner({
+  nestName = "Home",
+  isPro = false,
+} = {}): Promise<{ owner: TestUser; nestId: string }> {
+  const owner = await createUser("Alex");
+  if (isPro) await setProDays(owner, 30);
+  const { id: nestId } = await createNest(owner, nestName);
+  return { owner, nestId };
 }
 
 /** A new user who has joined the nest by invite. */
@@ -42,21 +53,4 @@ export function createTracker(
       ...fields,
     },
   });
-}
-
-export async function createEntry(
-  author: TestUser,
-  fields: Pick<NewEntry, "trackerId"> & Partial<NewEntry>,
-): Promise<Entry> {
-  const now = new Date().toISOString();
-  const { results } = await author.api.post("/entries", {
-    body: {
-      entries: [
-        { id: randomUUID(), occurredAt: now, loggedAt: now, ...fields },
-      ],
-    },
-  });
-  const result = results[0]!;
-  if (result.status === "rejected") throw new Error(result.error.message);
-  return result.entry;
 }

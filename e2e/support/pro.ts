@@ -4,11 +4,8 @@ import type { Page } from "@playwright/test";
 
 import type { Routine } from "@/api/types";
 
+import { pressButton } from "./controls";
 import type { TestUser } from "./users";
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 export function createRoutine(
   user: TestUser,

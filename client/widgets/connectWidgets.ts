@@ -5,17 +5,17 @@ import { coalesceCalls } from "@/sync/coalesceCalls";
 import { tolerateFailure } from "@/sync/tolerateFailure";
 import { createPublisher } from "@/widgets/createPublisher";
 import { createTaskHandler } from "@/widgets/createTaskHandler";
-import { handOverTaps } from "@/widgets/handOverTaps";
+import { importQueuedTaps } from "@/widgets/importQueuedTaps";
 
-/** Keeps the widgets and the watch in step with `runtime`. Call it before the session is restored. */
+/** Keeps the widgets and the watch in sync with `runtime`. Call it before the session is restored. */
 export function connectWidgets(
   runtime: AppRuntime,
   { apiUrl, deviceEvents, widgetBridge }: Services,
 ): void {
   const publishState = createPublisher(runtime, widgetBridge, apiUrl);
-  const takeQueuedTaps = coalesceCalls(async () => {
+  const importTaps = coalesceCalls(async () => {
     const { session } = runtime.store.getState();
-    if (session) await handOverTaps(session, widgetBridge);
+    if (session) await importQueuedTaps(session, widgetBridge);
   });
   let unsubscribeFromEngine: (() => void) | undefined;
 
@@ -23,8 +23,8 @@ export function connectWidgets(
     void tolerateFailure("publish the widget state", publishState());
   }
 
-  function requestHandOver(): void {
-    void tolerateFailure("take the widgets' taps", takeQueuedTaps());
+  function requestTapImport(): void {
+    void tolerateFailure("import the widgets' queued taps", importTaps());
   }
 
   runtime.store.subscribe(({ session }, previous) => {
@@ -40,12 +40,12 @@ export function connectWidgets(
         widgetBridge.disconnectWatch(),
       );
     }
-    requestHandOver();
+    requestTapImport();
     requestPublish();
   });
   i18n.on("languageChanged", requestPublish);
   deviceEvents.onForegroundChange((isForeground) => {
-    if (isForeground) requestHandOver();
+    if (isForeground) requestTapImport();
   });
   widgetBridge.registerTaskHandler(createTaskHandler(runtime, apiUrl));
 }

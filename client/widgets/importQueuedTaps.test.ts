@@ -1,7 +1,7 @@
 import { createTestWidgetBridge } from "@/testing/createTestWidgetBridge";
 import { FakeServer } from "@/testing/FakeServer";
 import { startDevice } from "@/testing/startDevice";
-import { handOverTaps } from "@/widgets/handOverTaps";
+import { importQueuedTaps } from "@/widgets/importQueuedTaps";
 
 import tap from "../../targets/tests/fixtures/tap.json";
 
@@ -15,14 +15,14 @@ async function startOfflineApp(queuedTaps) {
     ...app,
     server,
     bridge,
-    handOver: () => handOverTaps(session, bridge),
+    importTaps: () => importQueuedTaps(session, bridge),
   };
 }
 
 it("moves a tap into the outbox with its id and time", async () => {
-  const { bridge, getEntries, handOver } = await startOfflineApp([tap]);
+  const { bridge, getEntries, importTaps } = await startOfflineApp([tap]);
 
-  await handOver();
+  await importTaps();
 
   expect(bridge.queuedTaps).toEqual([]);
   expect(getEntries()).toMatchObject([
@@ -41,12 +41,12 @@ it("queues taps in the order in which they were made", async () => {
     id: "a",
     occurredAt: "2026-03-10T14:00:00.000Z",
   };
-  const { getState, handOver } = await startOfflineApp([
+  const { getState, importTaps } = await startOfflineApp([
     { ...tap, id: "b" },
     earlierTap,
   ]);
 
-  await handOver();
+  await importTaps();
 
   const entryIds = getState().outbox.map(({ entries }) => entries[0].id);
   expect(entryIds).toEqual(["a", "b"]);
@@ -54,41 +54,43 @@ it("queues taps in the order in which they were made", async () => {
 
 it("leaves another user's tap in the queue", async () => {
   const otherTap = { ...tap, userId: "user-2" };
-  const { bridge, getState, handOver } = await startOfflineApp([otherTap]);
+  const { bridge, getState, importTaps } = await startOfflineApp([otherTap]);
 
-  await handOver();
+  await importTaps();
 
   expect(bridge.queuedTaps).toEqual([otherTap]);
   expect(getState().outbox).toEqual([]);
 });
 
 it("leaves a tap in the queue when the outbox cannot store it", async () => {
-  const { bridge, services, handOver } = await startOfflineApp([tap]);
+  const { bridge, services, importTaps } = await startOfflineApp([tap]);
   jest
     .spyOn(services.storage, "multiSet")
     .mockRejectedValue(new Error("disk full"));
 
-  await expect(handOver()).rejects.toThrow("disk full");
+  await expect(importTaps()).rejects.toThrow("disk full");
 
   expect(bridge.queuedTaps).toEqual([tap]);
 });
 
-it("adds no second item when a hand-over was interrupted before the removal", async () => {
-  const { bridge, getState, handOver } = await startOfflineApp([tap]);
+it("adds no second item when an import was interrupted before the removal", async () => {
+  const { bridge, getState, importTaps } = await startOfflineApp([tap]);
   bridge.removeQueuedTap.mockRejectedValueOnce(new Error("terminated"));
-  await expect(handOver()).rejects.toThrow("terminated");
+  await expect(importTaps()).rejects.toThrow("terminated");
 
-  await handOver();
+  await importTaps();
 
   expect(getState().outbox).toHaveLength(1);
 });
 
 it("shows one entry when the widget's request had already been committed", async () => {
-  const { server, engine, getEntries, handOver } = await startOfflineApp([tap]);
+  const { server, engine, getEntries, importTaps } = await startOfflineApp([
+    tap,
+  ]);
   server.putEntry({ id: tap.id, trackerId: tap.trackerId });
   server.isOnline = true;
 
-  await handOver();
+  await importTaps();
   await engine.syncAll();
 
   expect(getEntries().map(({ id }) => id)).toEqual([tap.id]);

@@ -5,7 +5,7 @@ import type { ActiveSession } from "@/stores/AppRuntime";
  * Moves the signed-in user's queued taps into the outbox. A tap leaves the queue only once
  * the outbox has stored it, and keeps its id, so a repeat after a crash adds no second entry.
  */
-export async function handOverTaps(
+export async function importQueuedTaps(
   { user, engine }: ActiveSession,
   bridge: WidgetBridge,
 ): Promise<void> {

@@ -7,6 +7,7 @@ import { ChartFrame } from "@/components/charts/ChartFrame";
 import { ChartLabel } from "@/components/charts/ChartLabel";
 import { useTheme, useTrackerPalette } from "@/hooks/useTheme";
 import { getHeatmapLevel, HEATMAP_MAX_LEVEL } from "@/lib/insights/heatmap";
+import { DAYS_PER_WEEK } from "@/lib/time/durations";
 
 interface CalendarHeatmapProps {
   /** One count a day, oldest first, starting on the first day of a week. */
@@ -19,7 +20,6 @@ interface CalendarHeatmapProps {
   describeDay: (index: number) => string;
 }
 
-const DAYS_PER_WEEK = 7;
 const HEADER_HEIGHT = 20;
 const ROW_HEIGHT = 19;
 const CELL_GAP = 3;

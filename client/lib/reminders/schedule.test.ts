@@ -4,7 +4,11 @@ import { buildEntry, buildReminder } from "@/testing/factories";
 const NEW_YORK = "America/New_York";
 const OVERDUE = { mode: "overdue", time: null, overdueHours: 8 };
 
-function schedule(reminder, now, { deviceTimeZone = NEW_YORK, ...input } = {}) {
+function scheduleReminder(
+  reminder,
+  now,
+  { deviceTimeZone = NEW_YORK, ...input } = {},
+) {
   const inputs = [
     { reminder: buildReminder(reminder), timeZone: NEW_YORK, ...input },
   ];
@@ -17,7 +21,7 @@ const listTriggers = (items) => items.map(({ trigger }) => trigger);
 
 describe("clock reminders", () => {
   it("keep their clock time across the start of daylight saving", () => {
-    const items = schedule(
+    const items = scheduleReminder(
       { mode: "weekdays", weekdays: [1, 2, 3, 4, 5] },
       "2026-03-06T14:00:00Z",
     );
@@ -26,7 +30,7 @@ describe("clock reminders", () => {
   });
 
   it("fire a Sunday reminder on Sunday", () => {
-    const items = schedule(
+    const items = scheduleReminder(
       { mode: "weekdays", weekdays: [0] },
       "2026-03-10T12:00:00Z",
     );
@@ -41,18 +45,18 @@ describe("clock reminders", () => {
 
   it("move a skipped time forward", () => {
     expect(
-      listTimes(schedule({ time: "02:30" }, "2026-03-08T05:00:00Z")),
+      listTimes(scheduleReminder({ time: "02:30" }, "2026-03-08T05:00:00Z")),
     ).toEqual(["2026-03-08T07:30:00.000Z"]);
   });
 
   it("fire a repeated time once", () => {
     expect(
-      listTimes(schedule({ time: "01:30" }, "2026-11-01T05:45:00Z")),
+      listTimes(scheduleReminder({ time: "01:30" }, "2026-11-01T05:45:00Z")),
     ).toEqual(["2026-11-02T06:30:00.000Z"]);
   });
 
   it("use one daily trigger for all seven weekdays", () => {
-    const items = schedule(
+    const items = scheduleReminder(
       { mode: "weekdays", weekdays: [0, 1, 2, 3, 4, 5, 6] },
       "2026-03-10T12:00:00Z",
     );
@@ -61,7 +65,7 @@ describe("clock reminders", () => {
   });
 
   it("follow the nest's zone on a device in another zone", () => {
-    const items = schedule(
+    const items = scheduleReminder(
       { mode: "weekdays", weekdays: [6], time: "20:00" },
       "2026-03-10T12:00:00Z",
       { deviceTimeZone: "Asia/Tokyo" },
@@ -73,19 +77,21 @@ describe("clock reminders", () => {
   });
 
   it("are not scheduled while switched off", () => {
-    expect(schedule({ enabled: false }, "2026-03-10T12:00:00Z")).toEqual([]);
+    expect(
+      scheduleReminder({ enabled: false }, "2026-03-10T12:00:00Z"),
+    ).toEqual([]);
   });
 });
 
 describe("overdue reminders", () => {
   it("count from their creation when there is no entry", () => {
-    expect(listTimes(schedule(OVERDUE, "2026-03-01T01:00:00Z"))).toEqual([
-      "2026-03-01T08:00:00.000Z",
-    ]);
+    expect(
+      listTimes(scheduleReminder(OVERDUE, "2026-03-01T01:00:00Z")),
+    ).toEqual(["2026-03-01T08:00:00.000Z"]);
   });
 
   it("do not fire again once due", () => {
-    expect(schedule(OVERDUE, "2026-03-01T09:00:00Z")).toEqual([]);
+    expect(scheduleReminder(OVERDUE, "2026-03-01T09:00:00Z")).toEqual([]);
   });
 });
 
@@ -94,14 +100,16 @@ describe("snoozing", () => {
 
   it("fires once more after 15 minutes", () => {
     expect(
-      listTimes(schedule(OVERDUE, "2026-03-10T12:00:00Z", { snoozedAt })),
+      listTimes(
+        scheduleReminder(OVERDUE, "2026-03-10T12:00:00Z", { snoozedAt }),
+      ),
     ).toEqual(["2026-03-10T12:15:00.000Z"]);
   });
 
   it("ends when someone logs the tracker", () => {
     const latestEntry = buildEntry({ occurredAt: "2026-03-10T12:05:00.000Z" });
 
-    const items = schedule({}, "2026-03-10T12:06:00Z", {
+    const items = scheduleReminder({}, "2026-03-10T12:06:00Z", {
       snoozedAt,
       latestEntry,
     });

@@ -1,4 +1,5 @@
 export {
+  daysInWeek as DAYS_PER_WEEK,
   millisecondsInDay as DAY_MS,
   millisecondsInHour as HOUR_MS,
   millisecondsInMinute as MINUTE_MS,

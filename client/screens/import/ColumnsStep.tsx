@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { LIMITS } from "@/constants/limits";
+import { useCountOptions } from "@/hooks/useCountOptions";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useSession } from "@/hooks/useSession";
@@ -21,7 +22,6 @@ import type {
   ImportDraft,
   ImportSettings,
 } from "@/screens/import/types";
-import { useCountOptions } from "@/screens/import/useCountOptions";
 
 interface ColumnsStepProps {
   draft: ImportDraft;

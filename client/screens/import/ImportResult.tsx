@@ -12,6 +12,7 @@ import { IconCircle } from "@/components/IconCircle";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { SPACING } from "@/constants/theme";
+import { useCountOptions } from "@/hooks/useCountOptions";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useSession } from "@/hooks/useSession";
 import { ImportLayout } from "@/screens/import/ImportLayout";
@@ -20,7 +21,6 @@ import {
   undoImport,
 } from "@/screens/import/importRequests";
 import type { CsvImport } from "@/screens/import/types";
-import { useCountOptions } from "@/screens/import/useCountOptions";
 import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 
 interface ImportResultProps {

@@ -6,6 +6,7 @@ import { Banner } from "@/components/Banner";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { SkeletonList } from "@/components/SkeletonList";
+import { useCountOptions } from "@/hooks/useCountOptions";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNest } from "@/hooks/useNest";
@@ -13,7 +14,6 @@ import { useSession } from "@/hooks/useSession";
 import { joinCaption } from "@/lib/joinCaption";
 import { getImportsQueryKey } from "@/screens/import/importRequests";
 import type { CsvImport } from "@/screens/import/types";
-import { useCountOptions } from "@/screens/import/useCountOptions";
 
 interface PastImportsProps {
   onOpen: (csvImport: CsvImport) => void;

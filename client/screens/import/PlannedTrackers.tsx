@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { TrackerIcon } from "@/components/TrackerIcon";
+import { useCountOptions } from "@/hooks/useCountOptions";
 import { joinCaption } from "@/lib/joinCaption";
 import type { ImportPreview } from "@/screens/import/types";
-import { useCountOptions } from "@/screens/import/useCountOptions";
 
 type PlannedTracker = ImportPreview["trackers"][number];
 

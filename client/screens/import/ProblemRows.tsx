@@ -6,8 +6,8 @@ import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
 import { LIMITS } from "@/constants/limits";
+import { useCountOptions } from "@/hooks/useCountOptions";
 import type { ImportPreview } from "@/screens/import/types";
-import { useCountOptions } from "@/screens/import/useCountOptions";
 
 interface ProblemRowsProps {
   preview: ImportPreview;

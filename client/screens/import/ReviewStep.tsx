@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Illustration } from "@/components/Illustration";
+import { useCountOptions } from "@/hooks/useCountOptions";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useSession } from "@/hooks/useSession";
 import { ImportLayout } from "@/screens/import/ImportLayout";
@@ -15,7 +16,6 @@ import { ProblemRows } from "@/screens/import/ProblemRows";
 import { SampleEntries } from "@/screens/import/SampleEntries";
 import { StepHeading } from "@/screens/import/StepHeading";
 import type { CsvImport, ImportDraft } from "@/screens/import/types";
-import { useCountOptions } from "@/screens/import/useCountOptions";
 
 interface ReviewStepProps {
   draft: ImportDraft;

@@ -9,6 +9,7 @@ import { useTheme, useTrackerPalette } from "@/hooks/useTheme";
 import type { DayBucket } from "@/lib/insights/dayBuckets";
 import type { Metric } from "@/lib/insights/metrics";
 import type { TrackerInsights } from "@/lib/insights/trackerInsights";
+import { DAYS_PER_WEEK } from "@/lib/time/durations";
 import { getWeekday } from "@/lib/time/zonedDays";
 import { useInsightText } from "@/screens/insights/useInsightText";
 
@@ -17,8 +18,6 @@ interface DayChartProps {
   insights: TrackerInsights;
   metric: Metric;
 }
-
-const DAYS_PER_WEEK = 7;
 
 /** `insights` must hold at least one entry. */
 export function DayChart({

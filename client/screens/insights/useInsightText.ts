@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { Tracker } from "@/api/types";
+import { useCountOptions } from "@/hooks/useCountOptions";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { Metric } from "@/lib/insights/metrics";
 import type { Totals } from "@/lib/insights/totals";
@@ -18,11 +19,12 @@ interface InsightText {
 export function useInsightText(): InsightText {
   const { t } = useTranslation("insights");
   const { formatDay, formatNumber } = useFormatter();
+  const getCountOptions = useCountOptions();
 
   function describeCount(count: number): string {
     return count === 0
       ? t("nothingLogged")
-      : t("times", { count, formattedCount: formatNumber(count) });
+      : t("times", getCountOptions(count));
   }
 
   function describeTotals(

@@ -8,7 +8,7 @@ import { tolerateFailure } from "@/sync/tolerateFailure";
 export type ConversionProblem = "unreadable" | "tooLarge";
 
 interface DraftConversion {
-  /** Removes the file at `sourceUri`, whatever the result. */
+  /** Removes the file at `sourceUri`, also when the conversion fails. */
   convertImage: (sourceUri: string) => Promise<DraftPhoto | ConversionProblem>;
   /** Keeps the drafts past an unmount until `task` has resolved. */
   retainDrafts: (task: Promise<void>) => void;

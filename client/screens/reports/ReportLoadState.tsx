@@ -8,6 +8,7 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ProgressBar } from "@/components/ProgressBar";
+import { useCountOptions } from "@/hooks/useCountOptions";
 import { useEntryView } from "@/hooks/useEntries";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -20,7 +21,8 @@ interface ReportLoadStateProps {
 
 export function ReportLoadState({ state }: ReportLoadStateProps): ReactNode {
   const { t } = useTranslation(["reports", "common"]);
-  const { formatDay, formatNumber, timeZone } = useFormatter();
+  const { formatDay, timeZone } = useFormatter();
+  const getCountOptions = useCountOptions();
   const { completeFrom } = useEntryView();
   const getErrorMessage = useErrorMessage();
 
@@ -31,10 +33,7 @@ export function ReportLoadState({ state }: ReportLoadStateProps): ReactNode {
         <AppText variant="label">{t("loading.title")}</AppText>
         <ProgressBar label={t("loading.title")} progress={fraction} />
         <AppText variant="secondary" color="textSecondary">
-          {t("loading.progress", {
-            count: entryCount,
-            formattedCount: formatNumber(entryCount),
-          })}
+          {t("loading.progress", getCountOptions(entryCount))}
         </AppText>
         <Button
           variant="outline"

@@ -6,6 +6,7 @@ import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
 import { SectionLabel } from "@/components/SectionLabel";
+import { useCountOptions } from "@/hooks/useCountOptions";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNest } from "@/hooks/useNest";
 import { useNow } from "@/hooks/useNow";
@@ -21,7 +22,8 @@ const PREVIEW_ROW_COUNT = 25;
 
 export function ReportPreview({ rows }: ReportPreviewProps): ReactNode {
   const { t } = useTranslation("reports");
-  const { formatDateTime, formatNumber } = useFormatter();
+  const { formatDateTime } = useFormatter();
+  const getCountOptions = useCountOptions();
   const { nest } = useNest();
   const now = useNow();
   const offlineSince = useSyncState((state) =>
@@ -48,20 +50,14 @@ export function ReportPreview({ rows }: ReportPreviewProps): ReactNode {
       ) : (
         <>
           <SectionLabel>
-            {t("preview", {
-              count: rows.length,
-              formattedCount: formatNumber(rows.length),
-            })}
+            {t("preview", getCountOptions(rows.length))}
           </SectionLabel>
           <ReportTable rows={rows.slice(0, PREVIEW_ROW_COUNT)} />
         </>
       )}
       {omittedCount > 0 && (
         <AppText variant="secondary" color="textSecondary" align="center">
-          {t("moreEntries", {
-            count: omittedCount,
-            formattedCount: formatNumber(omittedCount),
-          })}
+          {t("moreEntries", getCountOptions(omittedCount))}
         </AppText>
       )}
     </>

@@ -4,6 +4,7 @@ import type { JSX } from "react";
 import { FlexWidget } from "react-native-android-widget";
 
 import { getTrackerPalette } from "@/constants/trackerColors";
+import { joinCaption } from "@/lib/joinCaption";
 import { joinLabels } from "@/lib/joinLabels";
 import type { RecentEntry } from "@/lib/widgets/types";
 import { MessageWidget } from "@/widgets/android/MessageWidget";
@@ -35,7 +36,10 @@ function EntryRow({
   const title = formatTitle(tracker);
   const value = formatter.formatEntryValue(entry, tracker.unit);
   const caption = getEntryCaption(
-    `${formatter.formatAuthorName(entry.authorName)} · ${formatTime(entry.occurredAt)}`,
+    joinCaption(
+      formatter.formatAuthorName(entry.authorName),
+      formatTime(entry.occurredAt),
+    ),
     entry,
     theme,
   );

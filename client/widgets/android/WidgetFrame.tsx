@@ -4,6 +4,7 @@ import type { JSX } from "react";
 import { FlexWidget, type HexColor } from "react-native-android-widget";
 
 import { RADII } from "@/constants/theme";
+import { joinLabels } from "@/lib/joinLabels";
 import { isNestReadOnly } from "@/lib/nestAccess";
 import { Label, t, type WidgetContext } from "@/widgets/android/primitives";
 
@@ -47,7 +48,7 @@ export function WidgetFrame({
       </FlexWidget>
       <FlexWidget
         clickAction="OPEN_APP"
-        accessibilityLabel={`${nestLabel}, ${updateLabel}`}
+        accessibilityLabel={joinLabels(nestLabel, updateLabel)}
         style={{
           width: "match_parent",
           flexDirection: "row",

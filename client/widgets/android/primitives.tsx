@@ -14,6 +14,7 @@ import {
 
 import { FONTS, type Theme } from "@/constants/theme";
 import type { Formatter } from "@/lib/format/createFormatter";
+import { joinCaption } from "@/lib/joinCaption";
 import type {
   WidgetEntry,
   WidgetSnapshot,
@@ -57,7 +58,7 @@ const MAX_FONT_SCALE = 1.15;
 export const t = i18n.getFixedT(null, "widgets");
 
 export function formatTitle({ name, subjectName }: WidgetTracker): string {
-  return subjectName ? `${name} · ${subjectName}` : name;
+  return joinCaption(name, subjectName);
 }
 
 /** `text`, or the sync state of an entry that the server does not have yet. */

@@ -34,8 +34,8 @@ function createProject(platform, testMatch) {
 
 // Tests that render run under both presets. The others do not depend on the platform.
 module.exports = {
-  // The first test of a file that renders the app also loads React Native's lazy modules.
-  testTimeout: 30_000,
+  // With a cold cache, the first test that renders the app also transforms its modules.
+  testTimeout: 120_000,
   projects: [
     createProject("ios", ["**/*.test.{ts,tsx}"]),
     createProject("android", ["**/*.test.tsx"]),

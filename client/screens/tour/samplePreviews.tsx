@@ -51,7 +51,7 @@ export function TrackersPreview(household: SampleHousehold): ReactNode {
         <View style={styles.illustration}>
           <Illustration name="trackers" />
         </View>
-      )}{" "}
+      )}
       <StatusTileGrid>
         {listLatestEntries(household)
           .slice(0, TILE_COUNT)

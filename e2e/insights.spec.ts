@@ -67,7 +67,7 @@ test("adds the daily pattern under the estimate for meals at 8:00 and 18:00", as
   await openTab(page, "Insights");
 
   await expect(
-    page.getByText(/^Was expected around [78]:\d\d PM yesterday$/),
+    page.getByText(/^Was expected around [78]:\d\d\sPM yesterday$/),
   ).toBeVisible();
   await expect(
     page.getByText("The usual time was around 6:00 PM yesterday"),

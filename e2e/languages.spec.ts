@@ -42,8 +42,9 @@ test("a German device stores 2,5 edited to 2,75 as 2.75", async ({
   await saveButton.click();
 
   await expect.poll(fetchEntries).toMatchObject([{ valueNumber: 2.75 }]);
+  await page.getByRole("button", { name: "Zurück" }).click();
   await expect(
-    page.getByText("2,75 kg", { exact: true }).filter({ visible: true }),
+    page.getByRole("button", { name: /^Luna, 2,75 kg, Alex/ }),
   ).toBeVisible();
 });
 
@@ -77,7 +78,8 @@ for (const { locale, nestTab, memberCount, members, joinDate } of [
     await expect(page.getByText(memberCount)).toBeVisible();
 
     await page.getByRole("button", { name: members }).click();
-    await expect(page.getByText(joinDate).first()).toBeVisible();
+    await page.getByRole("button", { name: /^Sam/ }).click();
+    await expect(page.getByText(joinDate)).toBeVisible();
   });
 }
 

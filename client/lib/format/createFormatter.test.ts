@@ -142,6 +142,14 @@ describe("dates", () => {
     );
   });
 
+  it("capitalizes a Spanish weekday as a heading", () => {
+    const formatter = buildFormatter({ language: "es" });
+
+    expect(formatter.formatDayHeading(parseIsoDay("2026-03-04"), NOW)).toBe(
+      "Miércoles",
+    );
+  });
+
   it("dates a time before midnight as yesterday", () => {
     expect(
       buildFormatter().formatDateTime(Date.parse("2026-03-10T04:50Z"), NOW),

@@ -86,11 +86,13 @@ export function createDateFormatter({
         return t("yesterday", { ns });
     }
     if (day < today && day > today - 7) {
-      return formatFields(WEEKDAY_PATTERNS.long, day);
+      return capitalizeText(formatFields(WEEKDAY_PATTERNS.long, day));
     }
-    return formatDay(
-      day,
-      getYear(day) === getYear(today) ? "weekdayMonthDay" : "date",
+    return capitalizeText(
+      formatDay(
+        day,
+        getYear(day) === getYear(today) ? "weekdayMonthDay" : "date",
+      ),
     );
   }
 
@@ -100,7 +102,9 @@ export function createDateFormatter({
     formatDate: (time) => formatDay(getZonedDay(time, timeZone)),
     formatDay,
     formatWeekday: (weekday, width = "long") =>
-      formatFields(WEEKDAY_PATTERNS[width], FIRST_SUNDAY + weekday),
+      capitalizeText(
+        formatFields(WEEKDAY_PATTERNS[width], FIRST_SUNDAY + weekday),
+      ),
     formatDayHeading,
     formatDateTime: (time, now) =>
       t("dayAndTime", {
@@ -109,6 +113,11 @@ export function createDateFormatter({
         time: formatClockTime(time),
       }),
   };
+}
+
+/** Spanish weekdays are in lower case, but a label starts with a capital. */
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function getYear(day: DayNumber): string {

@@ -81,10 +81,12 @@ def create_app(settings: Settings | None = None) -> Application:
     enable_request_log(app)
     register_blueprints(app)
     app.register_error_handler(Exception, handle_error)
-    app.after_request(add_server_time_header)
+    app.after_request(add_common_headers)
     return app
 
 
-def add_server_time_header(response: Response) -> Response:
+def add_common_headers(response: Response) -> Response:
     response.headers["X-Server-Time"] = str(round(get_current_time().timestamp() * 1000))
+    # A phone's HTTP cache would keep nest data and session tokens on disk after sign-out.
+    response.headers.setdefault("Cache-Control", "no-store")
     return response

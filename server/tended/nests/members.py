@@ -6,6 +6,7 @@ from tended.clock import get_current_time
 from tended.database import build_not_found_error, db
 from tended.errors import ErrorCode, RequestError
 from tended.guests.models import GuestLink
+from tended.invites.models import Invite
 from tended.nests import access
 from tended.nests.models import Membership, MembershipStatus, Nest
 from tended.nests.revisions import increment_metadata_revisions
@@ -25,6 +26,11 @@ def remove_member(user_id: UUID, nest_id: UUID, member_id: UUID) -> None:
         )
     get_membership(nest_id, member_id).status = MembershipStatus.REMOVED
     db.session.execute(delete(Reminder).filter_by(nest_id=nest_id, user_id=member_id))
+    # A former owner could otherwise rejoin with an invite of their own.
+    unused_invites = update(Invite).filter_by(
+        nest_id=nest_id, created_by=member_id, used_at=None, revoked_at=None
+    )
+    db.session.execute(unused_invites.values(revoked_at=get_current_time()))
     nest.metadata_revision += 1
     db.session.commit()
 

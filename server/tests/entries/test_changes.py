@@ -32,6 +32,10 @@ def test_idle_poll_body_is_under_200_bytes(owner, nest, cursor):
     assert len(poll_changes(owner, nest, cursor).data) < 200
 
 
+def test_poll_is_not_cached(owner, nest, cursor):
+    assert poll_changes(owner, nest, cursor).headers["Cache-Control"] == "no-store"
+
+
 def test_poll_returns_entry_logged_offline_before_last_seen_one(owner, member, nest, tracker):
     create_entry(owner, tracker, occurredAt="2026-03-10T08:05:00Z", loggedAt="2026-03-10T08:05:00Z")
     cursor = get_snapshot(owner, nest)["cursor"]

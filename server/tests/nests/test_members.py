@@ -2,6 +2,7 @@ from tests.support.api_client import get_error
 from tests.support.factories import (
     add_member,
     create_entry,
+    create_invite,
     create_nest,
     create_reminder,
     expire_pro,
@@ -48,6 +49,15 @@ def test_removal_deletes_members_reminders(owner, member, nest, tracker):
     remove_member(owner, nest, member)
 
     assert member.get("/reminders").json == {"reminders": []}
+
+
+def test_removed_former_owner_cannot_rejoin_with_own_invite(owner, member, nest):
+    invite = create_invite(owner, nest)
+    transfer_nest(owner, nest, member)
+
+    remove_member(member, nest, owner)
+
+    assert get_error(owner.post(f"/invites/{invite['code']}/accept")) == (410, "invite_revoked")
 
 
 def test_transfer_swaps_roles(owner, member, nest):

@@ -86,6 +86,19 @@ module.exports = defineConfig([
     ignores: [...TEST_FILES, "e2e/**/*.{spec,screens}.ts"],
     rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
   },
+  {
+    files: ["client/**/*.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "JSXExpressionContainer > Literal[value=' ']",
+          message:
+            "React Native rejects a string outside <Text>. Put the space in the locale's sentence.",
+        },
+      ],
+    },
+  },
   // Playwright fixtures take a callback named `use`, which is not React's hook.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
   restrictImports(["client/**/*.{ts,tsx}"], []),

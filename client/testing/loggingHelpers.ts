@@ -1,30 +1,13 @@
-import { act } from "@testing-library/react-native";
-
+import { MINUTE_MS } from "@/lib/time/durations";
 import { buildEntry } from "@/testing/factories";
+import { advanceTime } from "@/testing/fakeClock";
 import { FakeServer } from "@/testing/FakeServer";
 import { renderApp } from "@/testing/renderApp";
-
-/** Runs each test of the calling file on fake timers, from 3:00 PM in New York. */
-export function installFakeClock() {
-  beforeEach(() => {
-    jest.useFakeTimers({
-      now: new Date("2026-03-10T19:00:00.000Z"),
-      doNotFake: ["nextTick", "queueMicrotask"],
-    });
-  });
-  afterEach(() => {
-    jest.useRealTimers();
-  });
-}
-
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 export function buildPastEntry(minutesAgo, overrides = {}) {
   return buildEntry({
     id: `entry-${minutesAgo}`,
-    occurredAt: new Date(Date.now() - minutesAgo * 60_000).toISOString(),
+    occurredAt: new Date(Date.now() - minutesAgo * MINUTE_MS).toISOString(),
     ...overrides,
   });
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { act, render, waitFor } from "@testing-library/react-native";
+import { act, configure, render, waitFor } from "@testing-library/react-native";
 import { createRef, useImperativeHandle } from "react";
 
 import { App } from "@/App";
@@ -7,6 +7,9 @@ import { createTestRuntime } from "@/testing/createTestRuntime";
 import { createTestServices } from "@/testing/createTestServices";
 import { buildSession } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
+
+// With a cold cache, a query can be waiting while Jest transforms the modules of a screen.
+configure({ asyncUtilTimeout: 60_000 });
 
 function NavigationHandle({ ref }) {
   const navigation = useNavigation();

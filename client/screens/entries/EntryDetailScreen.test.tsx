@@ -1,10 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildNest, buildTracker } from "@/testing/factories";
+import { advanceTime, installFakeClock } from "@/testing/fakeClock";
 import {
-  advanceTime,
   buildPastEntry,
-  installFakeClock,
   listStoredEntries,
   renderNest,
 } from "@/testing/loggingHelpers";

@@ -8,11 +8,10 @@ import {
   buildNest,
   buildTracker,
 } from "@/testing/factories";
+import { advanceTime, installFakeClock } from "@/testing/fakeClock";
 import { FakeServer } from "@/testing/FakeServer";
 import {
-  advanceTime,
   buildPastEntry,
-  installFakeClock,
   listStoredEntries,
   renderNest,
 } from "@/testing/loggingHelpers";

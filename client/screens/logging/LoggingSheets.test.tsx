@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildNest, buildTracker } from "@/testing/factories";
+import { advanceTime, installFakeClock } from "@/testing/fakeClock";
 import {
-  advanceTime,
   buildPastEntry,
   failOutboxWrites,
-  installFakeClock,
   listStoredEntries,
   renderNest,
 } from "@/testing/loggingHelpers";

@@ -1,12 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildTracker } from "@/testing/factories";
-import {
-  advanceTime,
-  buildPastEntry,
-  installFakeClock,
-  renderNest,
-} from "@/testing/loggingHelpers";
+import { advanceTime, installFakeClock } from "@/testing/fakeClock";
+import { buildPastEntry, renderNest } from "@/testing/loggingHelpers";
 import { fillField } from "@/testing/userActions";
 
 installFakeClock();

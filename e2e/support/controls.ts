@@ -15,9 +15,23 @@ export async function openFromNestTab(page: Page, name: string): Promise<void> {
   await pressButton(page, new RegExp(`^${name}`));
 }
 
+/** A carousel turns on velocity, so the events carry timestamps that do not depend on the machine's load. */
 export async function swipeLeft(page: Page): Promise<void> {
-  await page.mouse.move(340, 420);
-  await page.mouse.down();
-  await page.mouse.move(30, 420, { steps: 10 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  const eventTypes = [
+    "mousePressed",
+    ...Array<"mouseMoved">(10).fill("mouseMoved"),
+    "mouseReleased",
+  ] as const;
+  for (const [index, type] of eventTypes.entries()) {
+    await session.send("Input.dispatchMouseEvent", {
+      type,
+      x: 340 - index * 28,
+      y: 420,
+      button: "left",
+      clickCount: 1,
+      timestamp: startSeconds + index * 0.016,
+    });
+  }
 }

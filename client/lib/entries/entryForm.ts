@@ -35,15 +35,3 @@ export function buildEntryContent(
     note: note.trim() || null,
   };
 }
-
-/** An edit sends only these fields, so that it keeps another member's change to the rest. */
-export function selectChangedFields(
-  original: EntryContent,
-  content: EntryContent,
-): Partial<EntryContent> {
-  return Object.fromEntries(
-    Object.entries(content).filter(
-      ([field, value]) => original[field as keyof EntryContent] !== value,
-    ),
-  );
-}

@@ -11,9 +11,9 @@ import { useToast } from "@/hooks/useToast";
 import {
   buildEntryContent,
   type EntryFormValues,
-  selectChangedFields,
 } from "@/lib/entries/entryForm";
 import { formatValueInput } from "@/lib/entries/entryValue";
+import { selectChangedFields } from "@/lib/selectChangedFields";
 import { EntryFields } from "@/screens/logging/EntryFields";
 import { EntryFormSheet } from "@/screens/logging/EntryFormSheet";
 import type { LocalEntry } from "@/sync/types";

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import type { GuestEntry, GuestTracker } from "@/api/types";
+import type { GuestTracker } from "@/api/types";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { DiscardSheet } from "@/components/DiscardSheet";
@@ -11,17 +11,16 @@ import { Sheet } from "@/components/Sheet";
 import { TrackerIcon } from "@/components/TrackerIcon";
 import { LIMITS } from "@/constants/limits";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
-import { useFormatter } from "@/hooks/useFormatter";
 import { useNow } from "@/hooks/useNow";
 import { useToast } from "@/hooks/useToast";
-import { validateValueInput } from "@/lib/entries/entryValue";
 import { validateNote } from "@/lib/validation";
+import { GuestValueField } from "@/screens/guests/GuestValueField";
 import {
   type GuestEntryValues,
+  type SaveOutcome,
   useGuestEntrySaving,
 } from "@/screens/guests/useGuestEntrySaving";
 import { DuplicateWarningSheet } from "@/screens/logging/DuplicateWarningSheet";
-import { EntryValueInput } from "@/screens/logging/EntryValueInput";
 
 interface GuestEntrySheetProps {
   token: string;
@@ -40,7 +39,6 @@ export function GuestEntrySheet({
   onClose,
 }: GuestEntrySheetProps): ReactNode {
   const { t } = useTranslation(["guests", "logging", "common"]);
-  const { formatValidationError } = useFormatter();
   const getErrorMessage = useErrorMessage();
   const { showToast } = useToast();
   const now = useNow();
@@ -51,19 +49,15 @@ export function GuestEntrySheet({
     defaultValues: { value: "", note: "" },
   });
   const { isDirty, isValid } = formState;
-  const { field, fieldState } = useController({
-    control,
-    name: "value",
-    rules: {
-      validate: (input) =>
-        formatValidationError(validateValueInput(tracker.kind, input)),
-    },
-  });
 
-  function handleSaved(conflict: GuestEntry | null): void {
-    if (conflict) return;
+  function handleSaved({ status }: SaveOutcome): void {
+    if (status === "conflict") return;
     onClose();
-    showToast({ message: t("logging:logged", { name: tracker.name }) });
+    showToast(
+      status === "saved"
+        ? { message: t("logging:logged", { name: tracker.name }) }
+        : { tone: "info", message: t("log.savedEarlier") },
+    );
   }
 
   function submitForm(isConfirmed: boolean): void {
@@ -95,13 +89,7 @@ export function GuestEntrySheet({
         footer={footer}
         onClose={() => (isDirty ? setIsDiscardOpen(true) : onClose())}
       >
-        <EntryValueInput
-          tracker={tracker}
-          value={field.value}
-          onChange={field.onChange}
-          error={fieldState.error?.message}
-          autoFocus
-        />
+        <GuestValueField control={control} tracker={tracker} />
         <FormTextField
           control={control}
           name="note"
@@ -116,7 +104,9 @@ export function GuestEntrySheet({
       </Sheet>
       <DuplicateWarningSheet
         recentEntries={
-          saving.data ? [{ ...saving.data, tracker, trackerTitle: title }] : []
+          saving.data?.status === "conflict"
+            ? [{ ...saving.data.entry, tracker, trackerTitle: title }]
+            : []
         }
         now={now}
         onConfirm={() => submitForm(true)}

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -32,7 +32,8 @@ export function GuestLinkEditorScreen({
   const getErrorMessage = useErrorMessage();
   const requirePro = useProGate();
   const reloadLinks = useReloadGuestLinks();
-  const [guestLinkId] = useState(useServices().createId);
+  const { createId } = useServices();
+  const idsByInputRef = useRef(new Map<string, string>());
 
   const { control, formState, handleSubmit } = useForm<GuestLinkFields>({
     defaultValues: {
@@ -48,10 +49,18 @@ export function GuestLinkEditorScreen({
     rules: { required: t("editor.trackersRequired") },
   });
 
+  /** A link cannot be edited, so a retry repeats the id only while the input is the same. */
+  function getLinkId(fields: GuestLinkFields): string {
+    const input = JSON.stringify(fields);
+    const id = idsByInputRef.current.get(input) ?? createId();
+    idsByInputRef.current.set(input, id);
+    return id;
+  }
+
   const creation = useMutation({
     mutationFn: (fields: GuestLinkFields) =>
       api.post("/guest-links", {
-        body: { ...fields, id: guestLinkId, nestId: nest.id },
+        body: { ...fields, id: getLinkId(fields), nestId: nest.id },
       }),
     onSuccess: reloadLinks,
   });
@@ -76,7 +85,9 @@ export function GuestLinkEditorScreen({
       isDone={creation.isSuccess}
       error={creation.error ? describeError(creation.error) : undefined}
       onSave={submitForm}
-      onDone={() => navigation.popTo("GuestLinks", { guestLinkId })}
+      onDone={() =>
+        navigation.popTo("GuestLinks", { guestLinkId: creation.data?.id })
+      }
     >
       <FormTextField
         control={control}
@@ -87,6 +98,7 @@ export function GuestLinkEditorScreen({
         label={t("editor.name")}
         hint={t("editor.nameHint")}
         maxLength={LIMITS.guestNameMaxLength}
+        autoFocus
         autoCapitalize="words"
         returnKeyType="done"
       />

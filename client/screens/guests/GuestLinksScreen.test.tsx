@@ -112,3 +112,19 @@ it("opens the Paywall instead of the editor without Pro", async () => {
     feature: "guestLinks",
   });
 });
+
+it("uses a new id when the input changes after a failed request", async () => {
+  const { server } = await renderLinks([]);
+  await pressControl("Create a guest link");
+  await fillField("Guest’s name", "Noor");
+  await pressControl("Feed", "checkbox");
+  server.refuse("POST /guest-links", 503, "service_unavailable");
+  await pressControl("Create");
+  await screen.findByText(/unavailable right now/);
+
+  await pressControl("One day less");
+  await pressControl("Create");
+
+  const [first, second] = server.getRequests("POST /guest-links");
+  expect(second.body.id).not.toBe(first.body.id);
+});

@@ -184,3 +184,16 @@ it("blocks logging when the link ends while the form is open", async () => {
     await screen.findByText("This link is no longer active"),
   ).toBeOnTheScreen();
 });
+
+it("says so when an earlier attempt stored other input", async () => {
+  const { server } = await renderGuestLog();
+  server.handle(ENTRIES_ROUTE, ({ body: { entries } }) => ({
+    results: [{ status: "accepted", entry: { ...entries[0], note: null } }],
+  }));
+  await openForm();
+  await fillField("Note", "Ate it all");
+
+  await pressControl("Save");
+
+  expect(await screen.findByText(/last change wasn’t saved/)).toBeOnTheScreen();
+});

@@ -99,6 +99,7 @@ export function GuestVisit({
             key={tracker.id}
             tracker={{ ...tracker, name: getTitle(tracker) }}
             caption={describeLastEntry(tracker)}
+            onPress={() => setOpenTracker(tracker)}
             onLog={() => setOpenTracker(tracker)}
           />
         ))}

@@ -2,7 +2,7 @@ import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
 
 import type { ApiClient } from "@/api/client";
 import { hasErrorCode, RequestError } from "@/api/errors";
-import type { GuestView, NewEntry } from "@/api/types";
+import type { GuestEntry, GuestView, NewEntry } from "@/api/types";
 
 /** A malformed or pruned token is reported as `not_found`. */
 export function isLinkInactive(error: unknown): boolean {
@@ -20,12 +20,12 @@ export function getGuestViewQuery(
   });
 }
 
-/** Rejects with a `RequestError` whether the server refuses the request or only the entry. */
+/** Resolves to the stored entry. Rejects with a `RequestError` whether the server refuses the request or only the entry. */
 export async function createGuestEntry(
   publicApi: ApiClient,
   token: string,
   entry: NewEntry,
-): Promise<void> {
+): Promise<GuestEntry | undefined> {
   const { results } = await publicApi.post("/guest/{token}/entries", {
     path: { token },
     body: { entries: [entry] },
@@ -33,4 +33,5 @@ export async function createGuestEntry(
   const [result] = results;
   if (result?.status === "rejected")
     throw new RequestError(result.error.code, result.error.message);
+  return result?.entry;
 }

@@ -14,6 +14,7 @@ import {
   CURRENT_TIME_INPUT,
   type EntryFormValues,
 } from "@/lib/entries/entryForm";
+import { selectChangedFields } from "@/lib/selectChangedFields";
 import {
   createGuestEntry,
   getGuestViewQuery,
@@ -28,11 +29,17 @@ interface SaveRequest {
   isConfirmed: boolean;
 }
 
-/** Resolves to `null` once the entry is stored, or to the recent entry that the guest must be warned about first. */
+export type SaveOutcome =
+  | { status: "saved" }
+  /** An attempt whose response was lost stored other input, and a guest cannot edit. */
+  | { status: "savedEarlier" }
+  /** The guest must first be warned about this recent entry. */
+  | { status: "conflict"; entry: GuestEntry };
+
 export function useGuestEntrySaving(
   token: string,
   tracker: GuestTracker,
-): UseMutationResult<GuestEntry | null, Error, SaveRequest> {
+): UseMutationResult<SaveOutcome, Error, SaveRequest> {
   const { publicApi, clock } = useRuntime();
   const queryClient = useQueryClient();
   // With one id for the form, a double press or a retry makes one entry.
@@ -44,8 +51,8 @@ export function useGuestEntrySaving(
   async function saveEntry({
     values,
     isConfirmed,
-  }: SaveRequest): Promise<GuestEntry | null> {
-    const content = buildEntryContent(
+  }: SaveRequest): Promise<SaveOutcome> {
+    const { occurredAt, ...content } = buildEntryContent(
       tracker.kind,
       { ...values, time: CURRENT_TIME_INPUT },
       clock.getNow(),
@@ -54,7 +61,8 @@ export function useGuestEntrySaving(
       ...content,
       id,
       trackerId: tracker.id,
-      loggedAt: content.occurredAt,
+      occurredAt,
+      loggedAt: occurredAt,
     };
     if (!isConfirmed && tracker.minIntervalMinutes !== null) {
       const { entries } = await queryClient.fetchQuery(viewQuery);
@@ -63,11 +71,14 @@ export function useGuestEntrySaving(
         entries.filter(({ trackerId }) => trackerId === tracker.id),
         entry,
       );
-      if (conflict) return conflict;
+      if (conflict) return { status: "conflict", entry: conflict };
     }
-    await createGuestEntry(publicApi, token, entry);
+    const storedEntry = await createGuestEntry(publicApi, token, entry);
     await reloadView();
-    return null;
+    const unsavedFields = selectChangedFields(storedEntry ?? content, content);
+    return {
+      status: Object.keys(unsavedFields).length > 0 ? "savedEarlier" : "saved",
+    };
   }
 
   return useMutation({

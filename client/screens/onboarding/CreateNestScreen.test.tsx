@@ -65,3 +65,25 @@ it("names the Pro limit", async () => {
 
   expect(await screen.findByText(/up to 10 nests/)).toBeOnTheScreen();
 });
+
+it("proposes a name for the first nest", async () => {
+  await renderApp({ server: new FakeServer({ nest: null }), route });
+
+  expect(screen.getByLabelText("Nest name")).toHaveDisplayValue("Home");
+});
+
+it("saves a name that was changed after a lost response", async () => {
+  const { server } = await renderApp({ route });
+  server.refuse("POST /nests", 503, "service_unavailable");
+  await submitName("Cabin");
+  await screen.findByText(/unavailable right now/);
+  server.handle("POST /nests", () => buildNest({ name: "Cabin" }));
+  server.handle("PATCH /nests/{nestId}", ({ body }) => buildNest(body));
+
+  await submitName("Lake house");
+
+  await screen.findByLabelText("Nest");
+  expect(server.getRequests("PATCH /nests/{nestId}")).toMatchObject([
+    { body: { name: "Lake house" } },
+  ]);
+});

@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { hasErrorCode } from "@/api/errors";
+import type { Nest } from "@/api/types";
 import { Button } from "@/components/Button";
 import { FormTextField } from "@/components/FormTextField";
 import { ListGroup } from "@/components/ListGroup";
@@ -12,6 +13,7 @@ import { LIMITS } from "@/constants/limits";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { usePaywall } from "@/hooks/usePaywall";
+import { useRetryableCreate } from "@/hooks/useRetryableCreate";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
 import { getDefaultTimeZone } from "@/lib/time/timeZones";
@@ -34,7 +36,7 @@ export function CreateNestScreen(): ReactNode {
     getDefaultTimeZone(calendar.timeZone),
   );
   const { control, handleSubmit, setError } = useForm({
-    defaultValues: { name: "" },
+    defaultValues: { name: isOnboarding ? t("createNest.defaultName") : "" },
   });
 
   function handleError(error: Error, name: string): void {
@@ -48,9 +50,14 @@ export function CreateNestScreen(): ReactNode {
     setError("name", { message });
   }
 
+  const sendNest = useRetryableCreate({
+    sendCreate: (fields: Pick<Nest, "name" | "timezone">) =>
+      api.post("/nests", { body: { ...fields, id } }),
+    sendUpdate: (body) =>
+      api.patch("/nests/{nestId}", { path: { nestId: id }, body }),
+  });
   const createNest = useMutation({
-    mutationFn: (name: string) =>
-      api.post("/nests", { body: { id, name, timezone } }),
+    mutationFn: (name: string) => sendNest({ name, timezone }),
     onSuccess: enterNest,
     onError: handleError,
   });
@@ -75,9 +82,10 @@ export function CreateNestScreen(): ReactNode {
         name="name"
         validate={validateNestName}
         label={t("nest:name")}
-        placeholder={t("createNest.placeholder")}
+
         maxLength={LIMITS.nestNameMaxLength}
         autoFocus
+        selectTextOnFocus
         autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={() => void submit()}

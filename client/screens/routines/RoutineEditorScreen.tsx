@@ -14,7 +14,9 @@ import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useNestMutation } from "@/hooks/useNestMutation";
 import { useProGate } from "@/hooks/useProGate";
+import { useRetryableCreate } from "@/hooks/useRetryableCreate";
 import { useServices } from "@/hooks/useServices";
+import { useSession } from "@/hooks/useSession";
 import { validateRequiredText } from "@/lib/validation";
 import type { ScreenProps } from "@/navigation/types";
 import { RoutineTrackersField } from "@/screens/routines/RoutineTrackersField";
@@ -27,6 +29,7 @@ export function RoutineEditorScreen({
 }: ScreenProps<"RoutineEditor">): ReactNode {
   const { t } = useTranslation(["routines", "common"]);
   const { nest, routines } = useNest();
+  const { api } = useSession();
   const { canManage } = useNestAccess();
   const { createId } = useServices();
   const getErrorMessage = useErrorMessage();
@@ -48,14 +51,19 @@ export function RoutineEditorScreen({
   });
 
   const path = { routineId };
-  const saving = useNestMutation((api, fields: RoutineFields) =>
-    routine
-      ? api.patch("/routines/{routineId}", { path, body: fields })
-      : api.post("/routines", {
-          body: { ...fields, id: routineId, nestId: nest.id },
-        }),
+  const sendUpdate = (body: RoutineFields) =>
+    api.patch("/routines/{routineId}", { path, body });
+  const createRoutine = useRetryableCreate({
+    sendCreate: (fields) =>
+      api.post("/routines", {
+        body: { ...fields, id: routineId, nestId: nest.id },
+      }),
+    sendUpdate,
+  });
+  const saving = useNestMutation((_api, fields: RoutineFields) =>
+    routine ? sendUpdate(fields) : createRoutine(fields),
   );
-  const deletion = useNestMutation((api) =>
+  const deletion = useNestMutation(() =>
     api.delete("/routines/{routineId}", { path }),
   );
   const submitForm = handleSubmit((fields) =>
@@ -88,6 +96,7 @@ export function RoutineEditorScreen({
         label={t("editor.name")}
         placeholder={t("editor.namePlaceholder")}
         maxLength={LIMITS.routineNameMaxLength}
+        autoFocus={!routine}
         returnKeyType="done"
       />
       <RoutineTrackersField

@@ -99,6 +99,7 @@ export function SubjectEditorScreen({
         name="name"
         label={t("editor.name")}
         placeholder={t(`editor.namePlaceholder.${type.value}`)}
+        autoFocus={!subject}
         autoCapitalize="words"
         maxLength={LIMITS.subjectNameMaxLength}
         validate={(text) =>

@@ -1,11 +1,12 @@
 import type { UseMutationResult } from "@tanstack/react-query";
-import { useState } from "react";
 
 import type { Subject } from "@/api/types";
 import { UPLOAD_TIMEOUT_MS } from "@/constants/timing";
 import { useNest } from "@/hooks/useNest";
 import { useNestMutation } from "@/hooks/useNestMutation";
+import { useRetryableCreate } from "@/hooks/useRetryableCreate";
 import { useServices } from "@/hooks/useServices";
+import { useSession } from "@/hooks/useSession";
 import { uploadDraftPhoto } from "@/screens/photos/draftPhotos";
 
 export interface SubjectFields extends Pick<Subject, "type" | "name"> {
@@ -20,20 +21,20 @@ export function useSubjectSaving(
 ): UseMutationResult<void, Error, SubjectFields> {
   const { nest } = useNest();
   const { photoFiles } = useServices();
-  // After a failed photo upload the subject exists, and a repeated create would ignore new input.
-  const [isStored, setIsStored] = useState(original !== undefined);
+  const { api } = useSession();
   const path = { subjectId };
-
-  return useNestMutation(async (api, { photo, ...fields }: SubjectFields) => {
-    if (isStored) {
-      await api.patch("/subjects/{subjectId}", { path, body: fields });
-    } else {
-      await api.post("/subjects", {
+  const sendUpdate = (body: Omit<SubjectFields, "photo">) =>
+    api.patch("/subjects/{subjectId}", { path, body });
+  const createSubject = useRetryableCreate({
+    sendCreate: (fields) =>
+      api.post("/subjects", {
         body: { ...fields, id: subjectId, nestId: nest.id },
-      });
-      setIsStored(true);
-    }
+      }),
+    sendUpdate,
+  });
 
+  return useNestMutation(async (_api, { photo, ...fields }: SubjectFields) => {
+    await (original ? sendUpdate(fields) : createSubject(fields));
     if (photo?.uri) {
       await uploadDraftPhoto(
         photoFiles,

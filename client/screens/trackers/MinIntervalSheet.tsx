@@ -10,6 +10,8 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { MINUTE_MS } from "@/lib/time/durations";
 
 interface MinIntervalSheetProps {
+  /** For a tracker that the screen behind the sheet does not single out. */
+  trackerName?: string;
   minutes: number | null;
   /** Followed by `onClose`. */
   onChange: (minutes: number | null) => void;
@@ -21,6 +23,7 @@ const PRESET_HOURS = [
 ];
 
 export function MinIntervalSheet({
+  trackerName,
   minutes,
   onChange,
   onClose,
@@ -36,6 +39,7 @@ export function MinIntervalSheet({
   return (
     <Sheet
       title={t("minInterval.title")}
+      subtitle={trackerName}
       onClose={onClose}
       footer={
         <Button

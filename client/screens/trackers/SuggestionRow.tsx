@@ -15,6 +15,7 @@ import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
 import { MinIntervalSheet } from "@/screens/trackers/MinIntervalSheet";
 import type { Suggestion } from "@/screens/trackers/suggestions";
+import { useTrackerCreation } from "@/screens/trackers/useTrackerCreation";
 
 interface SuggestionRowProps {
   suggestion: Suggestion;
@@ -26,7 +27,7 @@ export function SuggestionRow({
   subjectId,
 }: SuggestionRowProps): ReactNode {
   const { t } = useTranslation("trackers");
-  const { nest, activeTrackers } = useNest();
+  const { activeTrackers } = useNest();
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
   const [{ measurementSystem }] = useLocales();
@@ -36,19 +37,17 @@ export function SuggestionRow({
   const { kind, color, icon, units } = suggestion;
   const name = t(`suggestions.${suggestion.key}`);
   const unit = units?.[measurementSystem === "us" ? "us" : "metric"];
-  const creation = useNestMutation((api, minIntervalMinutes: number | null) =>
-    api.post("/trackers", {
-      body: {
-        id: trackerId,
-        nestId: nest.id,
-        subjectId,
-        name,
-        kind,
-        color,
-        icon,
-        unit,
-        minIntervalMinutes,
-      },
+  const sendTracker = useTrackerCreation(trackerId);
+  const creation = useNestMutation((_api, minIntervalMinutes: number | null) =>
+    sendTracker({
+      subjectId,
+      name,
+      kind,
+      color,
+      icon,
+      unit: unit ?? null,
+      pinned: false,
+      minIntervalMinutes,
     }),
   );
   const isAdded = activeTrackers.some(
@@ -62,6 +61,11 @@ export function SuggestionRow({
     });
   }
 
+  function addSuggestion(): void {
+    if (suggestion.asksForMinInterval) setIsAskingForInterval(true);
+    else createTracker(null);
+  }
+
   return (
     <>
       <ListRow
@@ -70,6 +74,8 @@ export function SuggestionRow({
           unit ? t("numberIn", { unit }) : t(`kinds.${kind}.description`)
         }
         leading={<TrackerIcon tracker={suggestion} />}
+        disabled={creation.isPending}
+        onPress={isAdded ? undefined : addSuggestion}
         trailing={
           isAdded ? (
             <Badge icon={CheckIcon} label={t("new.added")} />
@@ -78,17 +84,14 @@ export function SuggestionRow({
               icon={PlusIcon}
               label={t("new.addSuggestion", { name })}
               disabled={creation.isPending}
-              onPress={() =>
-                suggestion.asksForMinInterval
-                  ? setIsAskingForInterval(true)
-                  : createTracker(null)
-              }
+              onPress={addSuggestion}
             />
           )
         }
       />
       {isAskingForInterval && (
         <MinIntervalSheet
+          trackerName={name}
           minutes={null}
           onChange={createTracker}
           onClose={() => setIsAskingForInterval(false)}

@@ -118,3 +118,21 @@ it("offers no archiving to a member who did not create the tracker", async () =>
 
   expect(screen.queryByRole("button", { name: "Archive tracker" })).toBeNull();
 });
+
+it("saves a name that was changed after a lost response", async () => {
+  const server = await renderEditor();
+  await fillField("Name", "Wakl");
+  server.refuse("POST /trackers", 503, "service_unavailable");
+  await pressControl("Save");
+  await screen.findByText(/unavailable right now/);
+  server.removeLastHandler();
+
+  await fillField("Name", "Walk");
+  await pressControl("Save");
+
+  await waitFor(() =>
+    expect(getBodies(server, "PATCH /trackers/{trackerId}")).toMatchObject([
+      { name: "Walk" },
+    ]),
+  );
+});

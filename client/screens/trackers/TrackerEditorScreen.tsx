@@ -12,10 +12,10 @@ import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useNestMutation } from "@/hooks/useNestMutation";
 import { useServices } from "@/hooks/useServices";
+import { selectChangedFields } from "@/lib/selectChangedFields";
 import type { ScreenProps } from "@/navigation/types";
 import {
   getNewTrackerFields,
-  selectChangedFields,
   toFormValues,
   toTrackerFields,
   type TrackerFields,
@@ -27,13 +27,14 @@ import {
   KindFields,
 } from "@/screens/trackers/TrackerFormFields";
 import { useTrackerArchiving } from "@/screens/trackers/useTrackerArchiving";
+import { useTrackerCreation } from "@/screens/trackers/useTrackerCreation";
 
 export function TrackerEditorScreen({
   navigation,
   route,
 }: ScreenProps<"TrackerEditor">): ReactNode {
   const { t } = useTranslation("trackers");
-  const { nest, trackersById, activeTrackers } = useNest();
+  const { trackersById, activeTrackers } = useNest();
   const { canManage } = useNestAccess();
   const { createId } = useServices();
   const getErrorMessage = useErrorMessage();
@@ -51,15 +52,14 @@ export function TrackerEditorScreen({
     ),
   });
   const archiving = useTrackerArchiving();
+  const createTracker = useTrackerCreation(trackerId);
   const saving = useNestMutation((api, fields: TrackerFields) =>
     tracker
       ? api.patch("/trackers/{trackerId}", {
           path: { trackerId },
           body: selectChangedFields(tracker, fields),
         })
-      : api.post("/trackers", {
-          body: { ...fields, id: trackerId, nestId: nest.id },
-        }),
+      : createTracker(fields),
   );
 
   function saveFields(fields: TrackerFields): void {
@@ -84,7 +84,7 @@ export function TrackerEditorScreen({
       onSave={submitForm}
       onDone={tracker ? undefined : navigation.popToTop}
     >
-      <IdentityFields control={control} />
+      <IdentityFields control={control} autoFocus={!tracker} />
       <KindFields control={control} isLocked={hasEntries} />
       <AppearanceFields control={control} />
       <BehaviorFields control={control} />

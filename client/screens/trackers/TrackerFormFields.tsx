@@ -32,7 +32,10 @@ interface FieldsProps {
 
 const KINDS: TrackerKind[] = ["completion", "number", "text", "yesno"];
 
-export function IdentityFields({ control }: FieldsProps): ReactNode {
+export function IdentityFields({
+  control,
+  autoFocus,
+}: FieldsProps & { autoFocus: boolean }): ReactNode {
   const { t } = useTranslation("trackers");
   const { field: subjectId } = useController({ control, name: "subjectId" });
   return (
@@ -42,6 +45,7 @@ export function IdentityFields({ control }: FieldsProps): ReactNode {
         name="name"
         label={t("editor.name")}
         placeholder={t("editor.namePlaceholder")}
+        autoFocus={autoFocus}
         maxLength={LIMITS.trackerNameMaxLength}
         validate={(text) =>
           validateRequiredText(text, LIMITS.trackerNameMaxLength)

@@ -65,15 +65,3 @@ export function toTrackerFields(values: TrackerFormValues): TrackerFields {
   const unit = values.kind === "number" ? values.unit.trim() : "";
   return { ...values, name: values.name.trim(), unit: unit || null };
 }
-
-/** An edit sends only these, so that it does not revert what another member changed meanwhile. */
-export function selectChangedFields(
-  initial: TrackerFields,
-  edited: TrackerFields,
-): Partial<TrackerFields> {
-  return Object.fromEntries(
-    Object.entries(edited).filter(
-      ([key, value]) => value !== initial[key as keyof TrackerFields],
-    ),
-  );
-}

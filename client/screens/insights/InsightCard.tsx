@@ -1,8 +1,5 @@
-import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
-import ChevronUpIcon from "lucide-react-native/icons/chevron-up";
-import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Entry, Tracker } from "@/api/types";
@@ -10,13 +7,12 @@ import { AppPressable } from "@/components/AppPressable";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { TrackerIcon } from "@/components/TrackerIcon";
-import { SIZES, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { joinLabels } from "@/lib/joinLabels";
 import type { DayNumber } from "@/lib/time/zonedDays";
-import { CalendarSection } from "@/screens/insights/CalendarSection";
 import { InsightSummary } from "@/screens/insights/InsightSummary";
-import { TimeOfDaySection } from "@/screens/insights/TimeOfDaySection";
+import { PatternsDisclosure } from "@/screens/insights/PatternsDisclosure";
 import { useTrackerInsights } from "@/screens/insights/useTrackerInsights";
 
 interface InsightCardProps {
@@ -39,7 +35,6 @@ export function InsightCard({
   forecast,
   onOpen,
 }: InsightCardProps): ReactNode {
-  const { t } = useTranslation("insights");
   const { colors } = useTheme();
   const { insights, metric, setMetric, overview } = useTrackerInsights(
     tracker,
@@ -47,9 +42,6 @@ export function InsightCard({
     today,
     dayCount,
   );
-  const [isExpanded, setIsExpanded] = useState(false);
-  const hasEntries = insights.totals.count > 0;
-  const ExpandIcon = isExpanded ? ChevronUpIcon : ChevronDownIcon;
 
   return (
     <Card>
@@ -78,32 +70,13 @@ export function InsightCard({
           {forecast}
         </View>
       ) : null}
-      {hasEntries && (
-        <AppPressable
-          label={t("showPatterns")}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-          style={[
-            styles.row,
-            styles.disclosure,
-            { borderColor: colors.border },
-          ]}
-        >
-          <AppText variant="smallLabel" color="primary" style={styles.fill}>
-            {t("showPatterns")}
-          </AppText>
-          <ExpandIcon size={20} color={colors.primary} />
-        </AppPressable>
-      )}
-      {hasEntries && isExpanded && (
-        <>
-          <CalendarSection
-            entries={entries}
-            today={today}
-            color={tracker.color}
-          />
-          <TimeOfDaySection insights={insights} color={tracker.color} />
-        </>
+      {insights.totals.count > 0 && (
+        <PatternsDisclosure
+          entries={entries}
+          insights={insights}
+          today={today}
+          color={tracker.color}
+        />
       )}
     </Card>
   );
@@ -113,10 +86,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   fill: { flex: 1 },
   section: { paddingTop: SPACING.md, borderTopWidth: 1 },
-  disclosure: {
-    minHeight: SIZES.touchTarget,
-    marginBottom: -SPACING.sm,
-    paddingTop: SPACING.xs,
-    borderTopWidth: 1,
-  },
 });

@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { buildEntry } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 import { renderApp } from "@/testing/renderApp";
+import { pressControl } from "@/testing/userActions";
 
 function renderTrackerDetail(entries) {
   return renderApp({
@@ -12,10 +13,12 @@ function renderTrackerDetail(entries) {
 }
 
 describe("TrackerCharts", () => {
-  it("shows the days, the time of day and the calendar", async () => {
+  it("adds the time of day and the calendar on request", async () => {
     await renderTrackerDetail([
       buildEntry({ occurredAt: new Date().toISOString() }),
     ]);
+
+    await pressControl("Calendar and time of day");
 
     expect(screen.getAllByRole("adjustable")).toHaveLength(3);
   });

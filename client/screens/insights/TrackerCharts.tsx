@@ -7,21 +7,20 @@ import { Card } from "@/components/Card";
 import { SPACING } from "@/constants/theme";
 import { useTrackerEntries } from "@/hooks/useEntries";
 import { useToday } from "@/hooks/useToday";
-import { CalendarSection } from "@/screens/insights/CalendarSection";
 import { ChartHeading } from "@/screens/insights/ChartHeading";
 import { InsightSummary } from "@/screens/insights/InsightSummary";
+import { PatternsDisclosure } from "@/screens/insights/PatternsDisclosure";
 import {
   DEFAULT_DAY_COUNT,
   PeriodControl,
 } from "@/screens/insights/PeriodControl";
-import { TimeOfDaySection } from "@/screens/insights/TimeOfDaySection";
 import { useTrackerInsights } from "@/screens/insights/useTrackerInsights";
 
 interface TrackerChartsProps {
   tracker: Tracker;
 }
 
-/** The chart cards of Tracker Detail. There are none until the tracker has an entry. */
+/** The chart card of Tracker Detail. There is none until the tracker has an entry. */
 export function TrackerCharts({ tracker }: TrackerChartsProps): ReactNode {
   const { t } = useTranslation("insights");
   const entries = useTrackerEntries(tracker.id);
@@ -50,15 +49,9 @@ export function TrackerCharts({ tracker }: TrackerChartsProps): ReactNode {
           metric={metric}
           onMetricChange={setMetric}
         />
-      </Card>
-      {insights.totals.count > 0 && (
-        <Card>
-          <TimeOfDaySection insights={insights} color={tracker.color} />
-        </Card>
-      )}
-      <Card>
-        <CalendarSection
+        <PatternsDisclosure
           entries={entries}
+          insights={insights}
           today={today}
           color={tracker.color}
         />

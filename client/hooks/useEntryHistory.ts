@@ -9,6 +9,7 @@ import {
   createEntryMatcher,
   type EntryFilter,
 } from "@/lib/entries/entryFilter";
+import { DAY_MS } from "@/lib/time/durations";
 import { getNestQueryKey } from "@/stores/queryClient";
 import type { LocalEntry } from "@/sync/types";
 
@@ -88,10 +89,16 @@ export function useEntryHistory(filter: EntryFilter): EntryHistory {
       (serverMatchIds.has(entry.id) || matchesFilter(entry)),
   );
 
+  // In a nest that is younger than the cache, older entries were imported or backdated, which leaves one from before the nest's first day.
+  const { createdAt } = nestView.nest;
+  const oldestTime = Date.parse(cachedEntries.at(-1)?.occurredAt ?? createdAt);
+  const mayHaveOlderEntries =
+    createdAt < completeFrom || oldestTime < Date.parse(createdAt) - DAY_MS;
+
   function getStatus(): EntryHistory["status"] {
     if (matches.length > windowSize) return "partial";
     if (isExhausted) return "complete";
-    if (!isOnline) return "offline";
+    if (!isOnline) return mayHaveOlderEntries ? "offline" : "complete";
     return isBlocked ? "failed" : "loading";
   }
   const status = getStatus();

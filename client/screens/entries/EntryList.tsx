@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, type Ref, useState } from "react";
-import { RefreshControl, StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { getCardPosition } from "@/components/CardSegment";
@@ -11,12 +11,11 @@ import type { EntryHistory } from "@/hooks/useEntryHistory";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNest } from "@/hooks/useNest";
 import { useNow } from "@/hooks/useNow";
-import { useSession } from "@/hooks/useSession";
-import { useTheme } from "@/hooks/useTheme";
 import { buildFeedItems, type FeedItem } from "@/lib/entries/feedItems";
 import { EntryListRow } from "@/screens/entries/EntryListRow";
 import { HistoryFooter } from "@/screens/entries/HistoryFooter";
 import { RunHeaderRow } from "@/screens/entries/RunHeaderRow";
+import { useNestRefreshControl } from "@/screens/entries/useNestRefreshControl";
 import type { LocalEntry } from "@/sync/types";
 
 export type EntryListRef = FlashListRef<FeedItem<LocalEntry>>;
@@ -42,20 +41,12 @@ export function EntryList({
   ref,
 }: EntryListProps): ReactNode {
   const navigation = useNavigation();
-  const { colors } = useTheme();
-  const { engine } = useSession();
   const { nest, routines } = useNest();
   const { formatDayHeading } = useFormatter();
   const padding = useListPadding({ hasFloatingButton });
   const now = useNow();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useNestRefreshControl();
   const items = buildFeedItems(history.entries, nest.timezone, routines);
-
-  async function refreshEntries(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([engine.sendOutbox(), engine.syncNest(nest.id)]);
-    setIsRefreshing(false);
-  }
 
   function openEntry(entryId: string): void {
     navigation.navigate("EntryDetail", { entryId });
@@ -114,15 +105,7 @@ export function EntryList({
       ListFooterComponent={
         <HistoryFooter status={history.status} onRetry={history.retry} />
       }
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={() => void refreshEntries()}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={refreshControl}
     />
   );
 }

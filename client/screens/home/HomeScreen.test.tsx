@@ -144,8 +144,19 @@ describe("feed", () => {
     expect(getRowLabels()).toHaveLength(2);
   });
 
+  it("mentions no older entries offline in a nest that is younger than the cache", async () => {
+    const server = new FakeServer({ entries: [buildPastEntry(5)] });
+    const { services } = await startDevice(server);
+    server.isOnline = false;
+
+    await renderNest({}, { server, services });
+
+    expect(screen.queryByText(/^Older entries/)).toBeNull();
+  });
+
   it("loads older entries when the connection returns", async () => {
     const server = new FakeServer({
+      nest: buildNest({ createdAt: "2025-01-01T00:00:00.000Z" }),
       entries: [buildPastEntry(5), buildPastEntry(200 * MINUTES_PER_DAY)],
     });
     const { services } = await startDevice(server);

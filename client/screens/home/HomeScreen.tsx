@@ -15,8 +15,10 @@ import { useNestAccess } from "@/hooks/useNestAccess";
 import { type EntryFilter, hasSelection } from "@/lib/entries/entryFilter";
 import { EntryFilterBar } from "@/screens/entries/EntryFilterBar";
 import { EntryList, type EntryListRef } from "@/screens/entries/EntryList";
+import { useNestRefreshControl } from "@/screens/entries/useNestRefreshControl";
 import { EmptyFeed } from "@/screens/home/EmptyFeed";
 import { FailedEntriesBanner } from "@/screens/home/FailedEntriesBanner";
+import { InvitePrompt } from "@/screens/home/InvitePrompt";
 import { NestHeader } from "@/screens/home/NestHeader";
 import { StatusTiles } from "@/screens/home/StatusTiles";
 import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
@@ -30,6 +32,7 @@ function NestHome(): ReactNode {
   const { openQuickLog } = useLogging();
   const [filter, setFilter] = useState<EntryFilter>({});
   const history = useEntryHistory(filter);
+  const refreshControl = useNestRefreshControl();
   const listRef = useRef<EntryListRef>(null);
   useScrollToTop(listRef);
 
@@ -43,6 +46,7 @@ function NestHome(): ReactNode {
       <StatusTiles />
       <ConnectionNotice />
       <FailedEntriesBanner />
+      {!isReadOnly && <InvitePrompt />}
       {hasEntries && <EntryFilterBar filter={filter} onChange={setFilter} />}
     </View>
   );
@@ -53,6 +57,7 @@ function NestHome(): ReactNode {
   return (
     <Screen
       scrollable={!hasEntries}
+      refreshControl={refreshControl}
       header={
         <NestHeader
           name={nest.name}

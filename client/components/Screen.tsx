@@ -12,6 +12,7 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useToastOffset } from "@/components/overlay/useToastOffset";
 import { SPACING } from "@/constants/theme";
 import { useBottomInset, useListPadding } from "@/hooks/useBottomInset";
 import { useTheme } from "@/hooks/useTheme";
@@ -28,8 +29,8 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** Leaves room for a field's error between the cursor and the keyboard. */
-const KEYBOARD_CLEARANCE = 56;
+/** Leaves room for a field's error, or the button below it, between the cursor and the keyboard. */
+const KEYBOARD_CLEARANCE = 88;
 
 export function Screen({
   header,
@@ -47,6 +48,11 @@ export function Screen({
     hasFloatingButton: Boolean(floatingButton),
   });
   const [footerHeight, setFooterHeight] = useState(0);
+  // Above the "+" button, so that a second press of it never lands on Undo.
+  useToastOffset(
+    footer ? bottomInset + footerHeight : listPadding.paddingBottom,
+  );
+
   return (
     <View
       style={[

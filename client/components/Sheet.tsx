@@ -1,7 +1,6 @@
-import { Portal } from "@gorhom/portal";
-import { type ReactNode, useEffect, useId } from "react";
-import { Keyboard } from "react-native";
+import type { ReactNode } from "react";
 
+import { OverlayPortal } from "@/components/overlay/OverlayPortal";
 import {
   SheetPanel,
   type SheetPanelProps,
@@ -16,21 +15,10 @@ export function Sheet({
   visible = true,
   ...panelProps
 }: SheetProps): ReactNode {
-  // The portal host renders its nodes as an array, so stacked sheets need keys to keep their state.
-  const key = useId();
-
-  useEffect(() => {
-    if (visible) {
-      Keyboard.dismiss();
-    }
-  }, [visible]);
-
-  if (!visible) {
-    return null;
-  }
+  if (!visible) return null;
   return (
-    <Portal>
-      <SheetPanel key={key} {...panelProps} />
-    </Portal>
+    <OverlayPortal title={panelProps.title}>
+      <SheetPanel {...panelProps} />
+    </OverlayPortal>
   );
 }

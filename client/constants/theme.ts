@@ -109,5 +109,7 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 export const MAX_FONT_SCALE = 2;
 /** Headers do not scroll, so they grow less. */
 export const MAX_HEADER_FONT_SCALE = 1.4;
+/** A sign-in or invite code is already large, and must fit one line. */
+export const MAX_CODE_FONT_SCALE = 1.25;
 export const DISABLED_OPACITY = 0.45;
 export const SPRING = { damping: 24, mass: 0.5, stiffness: 320 } as const;

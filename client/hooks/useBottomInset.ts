@@ -1,6 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use } from "react";
-import type { ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SIZES, SPACING } from "@/constants/theme";
@@ -12,10 +11,10 @@ export function useBottomInset(): number {
 }
 
 /** Returns the `contentContainerStyle` that lets a screen's list scroll clear of everything that floats over it. */
-export function useListPadding({ hasFloatingButton = false } = {}): Pick<
-  ViewStyle,
-  "paddingHorizontal" | "paddingBottom"
-> {
+export function useListPadding({ hasFloatingButton = false } = {}): {
+  paddingHorizontal: number;
+  paddingBottom: number;
+} {
   const buttonClearance = hasFloatingButton
     ? SIZES.floatingButton + SPACING.lg
     : 0;

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { act, configure, render, waitFor } from "@testing-library/react-native";
 import { createRef, useImperativeHandle } from "react";
+import { Animated } from "react-native";
 
 import { App } from "@/App";
 import { createTestRuntime } from "@/testing/createTestRuntime";
@@ -27,6 +28,10 @@ export async function renderApp({
   services: overrides = {},
   route = null,
 } = {}) {
+  // A finished tab transition sets state from a timer, which would be outside act().
+  jest
+    .spyOn(Animated, "parallel")
+    .mockReturnValue({ start() {}, stop() {}, reset() {} });
   const services = { ...createTestServices(session), ...overrides };
   const runtime = createTestRuntime(server, services);
   const engine = (await runtime.restoreSession())?.engine;

@@ -5,18 +5,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
   ActiveToastContext,
-  ToastClearanceContext,
+  SetToastOffsetContext,
 } from "@/components/overlay/overlayContexts";
 import { Toast } from "@/components/overlay/Toast";
-import { SIZES, SPACING } from "@/constants/theme";
 
 interface ScreenLayerProps {
   isCoveredBySheet: boolean;
   children: ReactNode;
 }
-
-/** Clears the tab bar, and a pinned footer with one button. */
-const TOAST_OFFSET = SIZES.button + SPACING.xxl;
 
 /** Holds the screens and their toast. While a sheet is open, that sheet draws the toast instead. */
 export function ScreenLayer({
@@ -24,9 +20,8 @@ export function ScreenLayer({
   children,
 }: ScreenLayerProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const [toastHeight, setToastHeight] = useState<number>(SIZES.input);
+  const [bottom, setBottom] = useState(0);
   const hasToast = use(ActiveToastContext) !== null && !isCoveredBySheet;
-  const bottom = insets.bottom + TOAST_OFFSET;
   return (
     // Not collapsable: otherwise a change of aria-hidden would reparent the native screens.
     <View
@@ -34,15 +29,13 @@ export function ScreenLayer({
       aria-hidden={isCoveredBySheet}
       style={styles.layer}
     >
-      <ToastClearanceContext
-        value={hasToast ? bottom + toastHeight + SPACING.md : 0}
-      >
+      <SetToastOffsetContext value={setBottom}>
         {children}
-      </ToastClearanceContext>
+      </SetToastOffsetContext>
       {hasToast && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
-          onLayout={(event) => setToastHeight(event.nativeEvent.layout.height)}
+          testID="toast-anchor"
           style={[styles.toast, { bottom }]}
         >
           <Toast />

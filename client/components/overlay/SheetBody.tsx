@@ -14,6 +14,8 @@ import { SPACING } from "@/constants/theme";
 
 interface SheetBodyProps {
   dragOffset: SharedValue<number>;
+  /** Whether content that fits drags the sheet. */
+  isDraggable: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -21,9 +23,10 @@ interface SheetBodyProps {
 /** Leaves room for a field's error below it. */
 const FOCUS_CLEARANCE = 40;
 
-/** Scrolls content that is taller than the sheet. Content that fits drags the sheet instead. */
+/** Scrolls content that is taller than the sheet. */
 export function SheetBody({
   dragOffset,
+  isDraggable,
   onClose,
   children,
 }: SheetBodyProps): ReactNode {
@@ -59,6 +62,8 @@ export function SheetBody({
     <ScrollView
       ref={scrollViewRef}
       alwaysBounceVertical={false}
+      // The decimal keypad on iOS has no key that closes it.
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onLayout={(event) =>
         setViewportHeight(Math.ceil(event.nativeEvent.layout.height))
@@ -69,7 +74,7 @@ export function SheetBody({
     >
       <SheetDragArea
         offset={dragOffset}
-        enabled={contentHeight <= viewportHeight}
+        enabled={isDraggable && contentHeight <= viewportHeight}
         onClose={onClose}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>

@@ -1,13 +1,13 @@
-import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
   FadeIn,
   FadeOut,
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
+  withTiming,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -28,7 +28,7 @@ export interface SheetPanelProps {
   isHeaderHidden?: boolean;
   /** A request from the close button, a drag, the backdrop or Android's back button. The owner may decline it. */
   onClose: () => void;
-  /** Pinned below the scrolling content. */
+  /** Pinned below the scrolling content. Only the header then drags the sheet, since a form's inputs and date wheel take vertical drags. */
   footer?: ReactNode;
   /** Pass false for content that scrolls by itself. The sheet then takes its full height and adds no padding. */
   scrollable?: boolean;
@@ -51,11 +51,17 @@ export function SheetPanel({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isTopmost = useSheetStack(onClose);
-  const dragOffset = useSharedValue(0);
+  const dragOffset = useSharedValue(useWindowDimensions().height);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragOffset.get() }],
   }));
   const heightStyle = scrollable ? styles.contentHeight : styles.fullHeight;
+
+  // Not SlideInDown: it ends at the position measured on mount, which the keyboard of an auto-focused input then covers.
+  useEffect(() => {
+    dragOffset.set(withTiming(0, { duration: ENTER_DURATION_MS }));
+  }, [dragOffset]);
+
   return (
     <View
       collapsable={false}
@@ -85,7 +91,6 @@ export function SheetPanel({
       >
         <View style={styles.toastArea}>{isTopmost && <Toast />}</View>
         <Animated.View
-          entering={SlideInDown.duration(ENTER_DURATION_MS)}
           exiting={SlideOutDown.duration(EXIT_DURATION_MS)}
           style={heightStyle}
         >
@@ -115,7 +120,11 @@ export function SheetPanel({
               )}
             </SheetDragArea>
             {scrollable ? (
-              <SheetBody dragOffset={dragOffset} onClose={onClose}>
+              <SheetBody
+                dragOffset={dragOffset}
+                isDraggable={!footer}
+                onClose={onClose}
+              >
                 {children}
               </SheetBody>
             ) : (

@@ -4,8 +4,10 @@ import type { ToastOptions } from "@/hooks/useToast";
 
 export const ActiveToastContext = createContext<ToastOptions | null>(null);
 
-/** The distance from the bottom of the window that the toast occupies, or 0 without one. */
-export const ToastClearanceContext = createContext(0);
+/** Sets the distance between the toast and the bottom of the window. */
+export const SetToastOffsetContext = createContext<
+  ((offset: number) => void) | null
+>(null);
 
 interface SheetStack {
   /** Open sheets, the topmost last. */

@@ -393,3 +393,16 @@ describe("log link", () => {
     expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
   });
 });
+
+it("closes Quick Log when a link opens a screen", async () => {
+  const { navigation } = await renderNest();
+  await pressControl("Quick log");
+
+  await act(async () =>
+    navigation.navigate("TrackerDetail", { trackerId: "tracker-1" }),
+  );
+
+  expect(
+    screen.getByRole("button", { name: "Edit tracker" }),
+  ).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useEffect } from "react";
 import { useStore } from "zustand";
 
 import { useEntryCreation } from "@/hooks/useEntryCreation";
@@ -52,6 +53,19 @@ function OpenSheet({ sheet }: OpenSheetProps): ReactNode {
 
 /** Renders the sheet that `useLogging` opened, above any screen. */
 export function LoggingSheets(): ReactNode {
-  const sheet = useStore(useLoggingStore(), (state) => state.sheet);
+  const navigation = useNavigation();
+  const store = useLoggingStore();
+  const sheet = useStore(store, (state) => state.sheet);
+
+  // Quick Log would cover the screen that a link or notification opens. A form stays, since it holds input.
+  useEffect(
+    () =>
+      navigation.addListener("state", () => {
+        if (store.getState().sheet?.type === "quickLog")
+          store.setState({ sheet: null });
+      }),
+    [navigation, store],
+  );
+
   return sheet && <OpenSheet sheet={sheet} />;
 }

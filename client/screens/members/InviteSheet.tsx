@@ -11,7 +11,7 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { SectionLabel } from "@/components/SectionLabel";
 import { Sheet } from "@/components/Sheet";
-import { SPACING } from "@/constants/theme";
+import { MAX_CODE_FONT_SCALE, SPACING } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNest } from "@/hooks/useNest";
 import { useSession } from "@/hooks/useSession";
@@ -66,6 +66,7 @@ export function InviteSheet({ invite, onClose }: InviteSheetProps): ReactNode {
         <AppText
           selectable
           variant="display"
+          maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
           color="primary"
           align="center"
           style={styles.code}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { FormTextField } from "@/components/FormTextField";
-import { FONTS } from "@/constants/theme";
+import { FONTS, MAX_CODE_FONT_SCALE } from "@/constants/theme";
 import { isCodeComplete } from "@/lib/typedCodes";
 
 interface CodeFieldProps {
@@ -34,6 +34,7 @@ export function CodeField({
           : t("codeLength", { length })
       }
       placeholder="••••-••••"
+      maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
       autoCapitalize="characters"
       autoComplete="one-time-code"
       autoCorrect={false}

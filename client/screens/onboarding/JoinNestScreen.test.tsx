@@ -45,3 +45,11 @@ it("offers a link's invite after a member of another nest signs in", async () =>
 
   expect(await screen.findByDisplayValue("7K2M-9QXD")).toBeOnTheScreen();
 });
+
+it("returns to Welcome when the session ends while it is open", async () => {
+  const { runtime } = await renderApp({ route: ["JoinNest"] });
+
+  await act(() => runtime.signOut());
+
+  expect(await screen.findByLabelText("E-mail address")).toBeOnTheScreen();
+});

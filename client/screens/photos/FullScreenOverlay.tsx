@@ -1,13 +1,13 @@
-import { Portal } from "@gorhom/portal";
 import XIcon from "lucide-react-native/icons/x";
-import { type ReactNode, useEffect, useId } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HeaderBar } from "@/components/HeaderBar";
 import { IconButton } from "@/components/IconButton";
+import { OverlayPortal } from "@/components/overlay/OverlayPortal";
 import { Toast } from "@/components/overlay/Toast";
 import { useSheetStack } from "@/components/overlay/useSheetStack";
 import { ThemeProvider } from "@/components/ThemeProvider";
@@ -31,7 +31,6 @@ function OverlayPanel({
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const isTopmost = useSheetStack(onClose);
-  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Animated.View
@@ -65,14 +64,12 @@ function OverlayPanel({
 
 /** A dark layer above the screens and any open sheet, in both themes. */
 export function FullScreenOverlay(props: FullScreenOverlayProps): ReactNode {
-  // The portal host renders its nodes as an array.
-  const key = useId();
   return (
-    <Portal>
-      <ThemeProvider key={key} preference="dark">
+    <OverlayPortal title={props.title}>
+      <ThemeProvider preference="dark">
         <OverlayPanel {...props} />
       </ThemeProvider>
-    </Portal>
+    </OverlayPortal>
   );
 }
 

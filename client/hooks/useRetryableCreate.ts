@@ -14,9 +14,12 @@ export function useRetryableCreate<Fields, Result>({
   sendUpdate,
 }: CreateRequests<Fields, Result>): (fields: Fields) => Promise<Result> {
   const sentVersionsRef = useRef(new Set<string>());
+  const isStoredRef = useRef(false);
   return async (fields) => {
+    if (isStoredRef.current) return sendUpdate(fields);
     sentVersionsRef.current.add(JSON.stringify(fields));
     const result = await sendCreate(fields);
+    isStoredRef.current = true;
     return sentVersionsRef.current.size > 1 ? sendUpdate(fields) : result;
   };
 }

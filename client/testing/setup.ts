@@ -1,6 +1,12 @@
 import "react-native-gesture-handler/jestSetup";
 import "@/locales/i18n";
 
+// As on a phone. Without it, React Navigation applies a change of screens after their effects have run.
+Object.defineProperty(globalThis, "navigator", {
+  value: { product: "ReactNative" },
+  configurable: true,
+});
+
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/src/mock"),
 );

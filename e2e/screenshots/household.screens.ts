@@ -43,6 +43,9 @@ test("members, as the owner", async ({ openDevice }) => {
   await pressButton(page, "Invite someone");
   await expect(page.getByText("Invite code")).toBeVisible();
   await captureScreen(page, "members-invite");
+  await pressButton(page, "Revoke invite");
+  await captureScreen(page, "members-invite-revoke");
+  await pressButton(page, "Cancel");
   await pressButton(page, "Close");
   await captureScreen(page, "members-open-invites");
 

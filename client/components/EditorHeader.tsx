@@ -1,10 +1,8 @@
-import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
-import { HeaderBar } from "@/components/HeaderBar";
-import { IconButton } from "@/components/IconButton";
+import { CloseHeader } from "@/components/CloseHeader";
 
 interface EditorHeaderProps {
   title: string;
@@ -25,9 +23,9 @@ export function EditorHeader({
 }: EditorHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <HeaderBar
+    <CloseHeader
       title={title}
-      leading={<IconButton icon={XIcon} label={t("close")} onPress={onClose} />}
+      onClose={onClose}
       trailing={
         <Button
           size="small"

@@ -90,6 +90,10 @@ export class FakeServer {
     return this.requests.filter(({ route }) => matchRoute(pattern, route));
   }
 
+  getBodies(pattern) {
+    return this.getRequests(pattern).map(({ body }) => body);
+  }
+
   putEntry(fields) {
     const entry = buildEntry({
       ...this.entries.get(fields.id),

@@ -1,4 +1,5 @@
 import type { DayRange } from "@/lib/time/dayRange";
+import { DAYS_PER_WEEK } from "@/lib/time/durations";
 import { type DayNumber, getWeekday } from "@/lib/time/zonedDays";
 
 export const HEATMAP_WEEK_COUNT = 13;
@@ -9,9 +10,11 @@ export function getHeatmapRange(
   today: DayNumber,
   firstWeekday: number,
 ): DayRange {
-  const startOfWeek = today - ((getWeekday(today) - firstWeekday + 7) % 7);
+  const startOfWeek =
+    today -
+    ((getWeekday(today) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK);
   return {
-    firstDay: startOfWeek - (HEATMAP_WEEK_COUNT - 1) * 7,
+    firstDay: startOfWeek - (HEATMAP_WEEK_COUNT - 1) * DAYS_PER_WEEK,
     lastDay: today,
   };
 }

@@ -81,9 +81,9 @@ describe("editing", () => {
     await fillField("Bottle, ml", "130");
     await pressControl("Save");
 
-    expect(
-      server.getRequests("PATCH /entries/{entryId}").map(({ body }) => body),
-    ).toEqual([{ valueNumber: 130, updatedAt: expect.any(String) }]);
+    expect(server.getBodies("PATCH /entries/{entryId}")).toEqual([
+      { valueNumber: 130, updatedAt: expect.any(String) },
+    ]);
   });
 
   it("edits an entry that is more than a year old", async () => {

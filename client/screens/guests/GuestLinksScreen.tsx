@@ -2,10 +2,8 @@ import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode } from "@/api/errors";
 import { BackHeader } from "@/components/BackHeader";
 import { EmptyState } from "@/components/EmptyState";
-import { ErrorState } from "@/components/ErrorState";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/SkeletonList";
@@ -14,6 +12,7 @@ import type { ScreenProps } from "@/navigation/types";
 import { GuestLinkGroups } from "@/screens/guests/GuestLinkGroups";
 import { GuestLinkSheet } from "@/screens/guests/GuestLinkSheet";
 import { useGuestLinks } from "@/screens/guests/useGuestLinks";
+import { QueryErrorState } from "@/screens/shared/QueryErrorState";
 
 export function GuestLinksScreen({
   navigation,
@@ -21,7 +20,8 @@ export function GuestLinksScreen({
 }: ScreenProps<"GuestLinks">): ReactNode {
   const { t } = useTranslation("guests");
   const requirePro = useProGate();
-  const { data: links, error, isFetching, refetch } = useGuestLinks();
+  const query = useGuestLinks();
+  const links = query.data;
   const selectedLink = links?.find(
     ({ id }) => id === route.params?.guestLinkId,
   );
@@ -35,15 +35,7 @@ export function GuestLinksScreen({
   }
 
   function renderContent(): ReactNode {
-    if (error) {
-      return (
-        <ErrorState
-          isOffline={hasErrorCode(error, "unreachable")}
-          isRetrying={isFetching}
-          onRetry={() => void refetch()}
-        />
-      );
-    }
+    if (query.error) return <QueryErrorState query={query} />;
     if (!links) return <SkeletonList rowCount={3} />;
     if (links.length > 0)
       return <GuestLinkGroups links={links} onSelect={selectLink} />;

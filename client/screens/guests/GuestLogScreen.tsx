@@ -1,14 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
-import XIcon from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode } from "@/api/errors";
+import { CloseHeader } from "@/components/CloseHeader";
 import { EmptyState } from "@/components/EmptyState";
-import { ErrorState } from "@/components/ErrorState";
 import { FormatterProvider } from "@/components/FormatterProvider";
-import { HeaderBar } from "@/components/HeaderBar";
-import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import { Skeleton } from "@/components/Skeleton";
 import { SkeletonList } from "@/components/SkeletonList";
@@ -19,6 +15,7 @@ import { useRuntime } from "@/hooks/useSession";
 import type { ScreenProps } from "@/navigation/types";
 import { getGuestViewQuery, isLinkInactive } from "@/screens/guests/guestApi";
 import { GuestVisit } from "@/screens/guests/GuestVisit";
+import { QueryErrorState } from "@/screens/shared/QueryErrorState";
 
 const REFRESH_INTERVAL_MS = 15_000;
 
@@ -29,13 +26,14 @@ export function GuestLogScreen({ route }: ScreenProps<"GuestLog">): ReactNode {
   const { publicApi } = useRuntime();
   const { deviceEvents } = useServices();
   const closeScreen = useCloseScreen();
-  const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery({
+  const query = useQuery({
     ...getGuestViewQuery(publicApi, token),
     refetchInterval: ({ state }) =>
       state.status === "error" && (!state.data || isLinkInactive(state.error))
         ? false
         : REFRESH_INTERVAL_MS,
   });
+  const { data, dataUpdatedAt, error, refetch } = query;
 
   useEffect(
     () =>
@@ -68,15 +66,7 @@ export function GuestLogScreen({ route }: ScreenProps<"GuestLog">): ReactNode {
         </FormatterProvider>
       );
     }
-    if (error) {
-      return (
-        <ErrorState
-          isOffline={hasErrorCode(error, "unreachable")}
-          isRetrying={isFetching}
-          onRetry={() => void refetch()}
-        />
-      );
-    }
+    if (error) return <QueryErrorState query={query} />;
     return (
       <>
         <Skeleton height={104} radius={RADII.card} />
@@ -85,11 +75,10 @@ export function GuestLogScreen({ route }: ScreenProps<"GuestLog">): ReactNode {
     );
   }
 
-  const closeButton = (
-    <IconButton icon={XIcon} label={t("common:close")} onPress={closeScreen} />
-  );
   return (
-    <Screen header={<HeaderBar title={t("log.title")} leading={closeButton} />}>
+    <Screen
+      header={<CloseHeader title={t("log.title")} onClose={closeScreen} />}
+    >
       {renderContent()}
     </Screen>
   );

@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
-import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { HeaderBar } from "@/components/HeaderBar";
-import { IconButton } from "@/components/IconButton";
+import { BackHeader } from "@/components/BackHeader";
+import { CloseHeader } from "@/components/CloseHeader";
 import { Screen } from "@/components/Screen";
 
 interface ImportLayoutProps {
@@ -20,20 +18,15 @@ export function ImportLayout({
   footer,
   children,
 }: ImportLayoutProps): ReactNode {
-  const { t } = useTranslation(["import", "common"]);
+  const { t } = useTranslation("import");
   const navigation = useNavigation();
-  const leading = (
-    <IconButton
-      icon={onBack ? ChevronLeftIcon : XIcon}
-      label={t(onBack ? "common:back" : "common:close")}
-      onPress={onBack ?? navigation.goBack}
-    />
+  const header = onBack ? (
+    <BackHeader title={t("title")} onBack={onBack} />
+  ) : (
+    <CloseHeader title={t("title")} onClose={navigation.goBack} />
   );
   return (
-    <Screen
-      header={<HeaderBar title={t("title")} leading={leading} />}
-      footer={footer}
-    >
+    <Screen header={header} footer={footer}>
       {children}
     </Screen>
   );

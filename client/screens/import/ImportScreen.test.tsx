@@ -80,8 +80,6 @@ async function pressWhenEnabled(name, role = "button") {
   await pressControl(name, role);
 }
 
-const getLastBody = (server, route) => server.getRequests(route).at(-1).body;
-
 it("refuses a file above 20 MB without uploading it", async () => {
   const { server } = await openImport({ byteCount: 20_971_521 });
 
@@ -114,7 +112,7 @@ it("sends every column's role when one changes", async () => {
 
   await pressControl(/^Note/, "radio");
 
-  expect(getLastBody(server, PREVIEW_ROUTE)).toEqual({
+  expect(server.getBodies(PREVIEW_ROUTE).at(-1)).toEqual({
     columnRoles: ["date", "note"],
   });
 });
@@ -127,7 +125,7 @@ it("drops the chosen roles when the header row changes", async () => {
 
   await pressControl(/^No such row/, "radio");
 
-  expect(getLastBody(server, PREVIEW_ROUTE)).toEqual({
+  expect(server.getBodies(PREVIEW_ROUTE).at(-1)).toEqual({
     headerRow: 0,
     columnRoles: null,
   });
@@ -188,7 +186,7 @@ it("confirms with the chosen settings", async () => {
   await pressControl("Import 1,200 entries");
 
   expect(await screen.findByText("1,200 entries imported")).toBeOnTheScreen();
-  expect(getLastBody(server, CONFIRM_ROUTE)).toEqual({
+  expect(server.getBodies(CONFIRM_ROUTE).at(-1)).toEqual({
     dateFormat: "day_month_year",
   });
 });

@@ -1,12 +1,9 @@
-import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { HeaderBar } from "@/components/HeaderBar";
-import { IconButton } from "@/components/IconButton";
+import { CloseHeader } from "@/components/CloseHeader";
 import { OverlayPortal } from "@/components/overlay/OverlayPortal";
 import { Toast } from "@/components/overlay/Toast";
 import { useSheetStack } from "@/components/overlay/useSheetStack";
@@ -28,7 +25,6 @@ function OverlayPanel({
   onClose,
   children,
 }: FullScreenOverlayProps): ReactNode {
-  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const isTopmost = useSheetStack(onClose);
 
@@ -47,13 +43,7 @@ function OverlayPanel({
         { paddingTop: top, paddingBottom: bottom },
       ]}
     >
-      <HeaderBar
-        title={title}
-        leading={
-          <IconButton icon={XIcon} label={t("close")} onPress={onClose} />
-        }
-        trailing={headerAction}
-      />
+      <CloseHeader title={title} onClose={onClose} trailing={headerAction} />
       {children}
       <View style={[styles.toast, { top: top + SIZES.header }]}>
         {isTopmost && <Toast />}

@@ -4,15 +4,13 @@ import HouseIcon from "lucide-react-native/icons/house";
 import LinkIcon from "lucide-react-native/icons/link";
 import ListChecksIcon from "lucide-react-native/icons/list-checks";
 import SparklesIcon from "lucide-react-native/icons/sparkles";
-import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import { HeaderBar } from "@/components/HeaderBar";
-import { IconButton } from "@/components/IconButton";
+import { CloseHeader } from "@/components/CloseHeader";
 import { IconCircle } from "@/components/IconCircle";
 import { Screen } from "@/components/Screen";
 import { LIMITS } from "@/constants/limits";
@@ -43,16 +41,13 @@ export function PaywallLayout({
   footer,
   children,
 }: PaywallLayoutProps): ReactNode {
-  const { t } = useTranslation(["pro", "common"]);
+  const { t } = useTranslation("pro");
   const closeScreen = useCloseScreen();
   const isCompact = useIsCompact();
-  const closeButton = (
-    <IconButton icon={XIcon} label={t("common:close")} onPress={closeScreen} />
-  );
 
   return (
     <Screen
-      header={<HeaderBar title={t("title")} leading={closeButton} />}
+      header={<CloseHeader title={t("title")} onClose={closeScreen} />}
       footer={footer}
       contentStyle={styles.content}
     >

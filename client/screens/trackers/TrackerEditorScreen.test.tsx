@@ -5,9 +5,6 @@ import { FakeServer } from "@/testing/FakeServer";
 import { renderApp } from "@/testing/renderApp";
 import { fillField, pressControl } from "@/testing/userActions";
 
-const getBodies = (server, route) =>
-  server.getRequests(route).map(({ body }) => body);
-
 async function renderEditor({
   params,
   session = buildSession(),
@@ -31,7 +28,7 @@ it("creates a number tracker with its unit", async () => {
   await pressControl("Save");
 
   await waitFor(() =>
-    expect(getBodies(server, "POST /trackers")).toMatchObject([
+    expect(server.getBodies("POST /trackers")).toMatchObject([
       { name: "Bottle", kind: "number", unit: "ml" },
     ]),
   );
@@ -72,7 +69,7 @@ it("sends only the changed fields of an edit", async () => {
   await pressControl("Save");
 
   await waitFor(() =>
-    expect(getBodies(server, "PATCH /trackers/tracker-1")).toEqual([
+    expect(server.getBodies("PATCH /trackers/tracker-1")).toEqual([
       { pinned: true },
     ]),
   );
@@ -104,7 +101,7 @@ it("archives after a confirmation", async () => {
   await pressControl("Archive");
 
   await waitFor(() =>
-    expect(getBodies(server, "PATCH /trackers/tracker-1")).toEqual([
+    expect(server.getBodies("PATCH /trackers/tracker-1")).toEqual([
       { archived: true },
     ]),
   );

@@ -5,9 +5,6 @@ import { FakeServer } from "@/testing/FakeServer";
 import { renderApp } from "@/testing/renderApp";
 import { pressControl } from "@/testing/userActions";
 
-const getBodies = (server, route) =>
-  server.getRequests(route).map(({ body }) => body);
-
 async function renderNest(route, nest) {
   const server = new FakeServer({ subjects: [buildSubject()], ...nest });
   [
@@ -48,7 +45,7 @@ describe("the Trackers tab", () => {
     await pressControl("Save");
 
     await waitFor(() =>
-      expect(getBodies(server, "PUT /nests/nest-1/tracker-order")).toEqual([
+      expect(server.getBodies("PUT /nests/nest-1/tracker-order")).toEqual([
         { trackerIds: ["dishes", "feed"] },
       ]),
     );
@@ -73,7 +70,7 @@ describe("suggestions", () => {
     await pressControl("Add Walk");
 
     await waitFor(() =>
-      expect(getBodies(server, "POST /trackers")).toMatchObject([
+      expect(server.getBodies("POST /trackers")).toMatchObject([
         { name: "Walk", subjectId: "subject-1" },
       ]),
     );
@@ -86,7 +83,7 @@ describe("suggestions", () => {
     await pressControl("6 h", "radio");
 
     await waitFor(() =>
-      expect(getBodies(server, "POST /trackers")).toMatchObject([
+      expect(server.getBodies("POST /trackers")).toMatchObject([
         { minIntervalMinutes: 360 },
       ]),
     );

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { act, configure, render, waitFor } from "@testing-library/react-native";
+import { act, render, waitFor } from "@testing-library/react-native";
 import { createRef, useImperativeHandle } from "react";
 import { Animated } from "react-native";
 
@@ -9,8 +9,10 @@ import { createTestServices } from "@/testing/createTestServices";
 import { buildSession } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 
-// With a cold cache, a query can be waiting while Jest transforms the modules of a screen.
-configure({ asyncUtilTimeout: 60_000 });
+// On real timers, a slow machine would time out queries and fire the libraries' timers outside `act`.
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+});
 
 function NavigationHandle({ ref }) {
   const navigation = useNavigation();

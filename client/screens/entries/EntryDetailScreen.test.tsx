@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildNest, buildTracker } from "@/testing/factories";
-import { advanceTime, installFakeClock } from "@/testing/fakeClock";
+import { advanceTime, fixStartTime } from "@/testing/fakeClock";
 import {
   buildPastEntry,
   listStoredEntries,
@@ -11,7 +11,7 @@ import { fillField, pressControl } from "@/testing/userActions";
 
 const BOTTLE = buildTracker({ name: "Bottle", kind: "number", unit: "ml" });
 
-installFakeClock();
+fixStartTime();
 
 function openEntry(overrides = {}, nest = buildNest()) {
   const entry = buildPastEntry(60, {

@@ -8,7 +8,7 @@ import {
   buildNest,
   buildTracker,
 } from "@/testing/factories";
-import { advanceTime, installFakeClock } from "@/testing/fakeClock";
+import { advanceTime, fixStartTime } from "@/testing/fakeClock";
 import { FakeServer } from "@/testing/FakeServer";
 import {
   buildPastEntry,
@@ -21,7 +21,7 @@ import { pressControl } from "@/testing/userActions";
 const MINUTES_PER_DAY = 24 * 60;
 const BY_SAM = { authorUserId: "user-2", authorName: "Sam" };
 
-installFakeClock();
+fixStartTime();
 afterEach(() => jest.restoreAllMocks());
 
 /** FlashList recycles its rows, so their order in the tree can differ from their order in the list. */

@@ -34,8 +34,7 @@ function renderInsights(data) {
   });
 }
 
-beforeEach(() => jest.spyOn(Date, "now").mockReturnValue(NOW));
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => jest.setSystemTime(NOW));
 
 describe("InsightsScreen", () => {
   it("offers to create a tracker when there is none", async () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildNest, buildTracker } from "@/testing/factories";
-import { advanceTime, installFakeClock } from "@/testing/fakeClock";
+import { advanceTime, fixStartTime } from "@/testing/fakeClock";
 import {
   buildPastEntry,
   failOutboxWrites,
@@ -24,7 +24,7 @@ const VITAMIN = buildTracker({
 });
 const BY_SAM = { authorUserId: "user-2", authorName: "Sam" };
 
-installFakeClock();
+fixStartTime();
 
 async function openBottleForm(entries = []) {
   const app = await renderNest({ trackers: [BOTTLE], entries });

@@ -16,8 +16,6 @@ async function submitCode(code) {
   await pressControl("Sign in");
 }
 
-afterEach(() => jest.useRealTimers());
-
 it("signs in with a code typed in lower case with a hyphen", async () => {
   const { server } = await renderCheckMail();
   server.handle("POST /auth/verify", () => buildSession({ displayName: null }));
@@ -62,7 +60,6 @@ it("resends at once after the code has expired", async () => {
 });
 
 it("allows a resend after 30 seconds", async () => {
-  jest.useFakeTimers();
   await renderCheckMail();
 
   act(() => jest.advanceTimersByTime(29_000));

@@ -32,9 +32,7 @@ function createDeferred() {
   return deferred;
 }
 
-beforeEach(() =>
-  jest.spyOn(Date, "now").mockReturnValue(Date.parse("2026-03-20T16:00:00Z")),
-);
+beforeEach(() => jest.setSystemTime(Date.parse("2026-03-20T16:00:00Z")));
 afterEach(() => jest.restoreAllMocks());
 
 describe("selection", () => {

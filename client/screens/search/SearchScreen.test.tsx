@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildTracker } from "@/testing/factories";
-import { advanceTime, installFakeClock } from "@/testing/fakeClock";
+import { advanceTime, fixStartTime } from "@/testing/fakeClock";
 import { buildPastEntry, renderNest } from "@/testing/loggingHelpers";
 import { fillField } from "@/testing/userActions";
 
-installFakeClock();
+fixStartTime();
 
 function openSearch(params) {
   return renderNest(

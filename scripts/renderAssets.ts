@@ -18,12 +18,10 @@ async function renderAssets(): Promise<void> {
   for (const fileName of fileNames.filter((name) => name.endsWith(".svg"))) {
     const svgPath = path.join(ASSETS_DIRECTORY, fileName);
     await page.setContent(await readFile(svgPath, "utf8"));
-    await page
-      .locator("svg")
-      .screenshot({
-        path: svgPath.replace(/svg$/, "png"),
-        omitBackground: true,
-      });
+    await page.locator("svg").screenshot({
+      path: svgPath.replace(/svg$/, "png"),
+      omitBackground: true,
+    });
   }
   await browser.close();
 }

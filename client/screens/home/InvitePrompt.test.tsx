@@ -1,10 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildMember, buildNest } from "@/testing/factories";
-import { installFakeClock, renderNest } from "@/testing/loggingHelpers";
+import { fixStartTime } from "@/testing/fakeClock";
+import { renderNest } from "@/testing/loggingHelpers";
 import { pressControl } from "@/testing/userActions";
 
-installFakeClock();
+fixStartTime();
 
 const newNest = buildNest({ createdAt: "2026-03-09T19:00:00.000Z" });
 

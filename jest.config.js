@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const ES_MODULE_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
@@ -34,6 +36,8 @@ function createProject(platform, testMatch) {
 
 // Tests that render run under both presets. The others do not depend on the platform.
 module.exports = {
+  // The default would leave one of two cores idle. On a cold cache, each worker repeats much of the transform.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // With a cold cache, the first test that renders the app also transforms its modules.
   testTimeout: 120_000,
   projects: [

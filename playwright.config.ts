@@ -1,10 +1,15 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
-import which from "which";
+
+import { findChromium } from "./scripts/findChromium";
 
 export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/harness/globalSetup.ts",
   fullyParallel: true,
+  // The default, half of the cores, would leave one of two idle.
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 90_000,
@@ -13,7 +18,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+      executablePath: findChromium(),
     },
   },
   projects: [

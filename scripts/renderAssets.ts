@@ -3,15 +3,15 @@ import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 
 import { chromium } from "@playwright/test";
-import which from "which";
 
+import { findChromium } from "./findChromium";
 import { ROOT_DIRECTORY } from "./paths";
 
 const ASSETS_DIRECTORY = path.join(ROOT_DIRECTORY, "assets");
 
 async function renderAssets(): Promise<void> {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+    executablePath: findChromium(),
   });
   const page = await browser.newPage();
   const fileNames = await readdir(ASSETS_DIRECTORY);

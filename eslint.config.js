@@ -68,13 +68,13 @@ module.exports = defineConfig([
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
   {
     files: ["**/*.{ts,tsx}"],
+    settings: { "import/internal-regex": "^@/" },
     rules: {
       "@typescript-eslint/consistent-type-imports": "error",
       "import/order": [
         "error",
         {
           groups: ["builtin", "external", "internal", ["parent", "sibling"]],
-          pathGroups: [{ pattern: "@/**", group: "internal" }],
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
         },

@@ -1,3 +1,6 @@
+import type { UseMutationResult } from "@tanstack/react-query";
+
+import type { Tracker } from "@/api/types";
 import { useNestMutation } from "@/hooks/useNestMutation";
 
 interface ArchiveChange {
@@ -5,7 +8,11 @@ interface ArchiveChange {
   archived: boolean;
 }
 
-export function useTrackerArchiving() {
+export function useTrackerArchiving(): UseMutationResult<
+  Tracker,
+  Error,
+  ArchiveChange
+> {
   return useNestMutation((api, { trackerId, archived }: ArchiveChange) =>
     api.patch("/trackers/{trackerId}", {
       path: { trackerId },

@@ -7,6 +7,7 @@ import { AppPressable } from "@/components/AppPressable";
 import { AppText } from "@/components/AppText";
 import { SelectionMark } from "@/components/SelectionMark";
 import { SPACING } from "@/constants/theme";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useTheme } from "@/hooks/useTheme";
 import { joinLabels } from "@/lib/joinLabels";
 
@@ -16,7 +17,7 @@ interface ListRowProps {
   /** A short text at the end of the row, such as a count. */
   value?: string;
   icon?: LucideIcon;
-  /** An avatar or tracker icon, instead of `icon`. */
+  /** An avatar or tracker icon, instead of `icon`. Very large text takes its space. */
   leading?: ReactNode;
   badge?: ReactNode;
   /** Controls at the end of the row. They are outside its touch target. */
@@ -31,6 +32,8 @@ interface ListRowProps {
   disabled?: boolean;
   accessibilityLabel?: string;
 }
+
+const MIN_LEADING_WIDTH = 240;
 
 export function ListRow({
   title,
@@ -49,12 +52,13 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
+  const hasVeryLargeText = useIsCompact(MIN_LEADING_WIDTH);
   const content = (
     <>
       {Icon && (
         <Icon size={22} color={destructive ? colors.danger : colors.primary} />
       )}
-      {leading}
+      {!hasVeryLargeText && leading}
       <View style={styles.columns}>
         <View style={styles.text}>
           <AppText variant="label" color={destructive ? "danger" : "text"}>

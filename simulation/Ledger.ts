@@ -4,6 +4,8 @@ interface EditRecord {
   note: string;
   /** `null` when the app did not confirm the edit. */
   updatedAt: string | null;
+  /** The true time of the edit. The server clamps an `updatedAt` that is ahead, but never below this. */
+  madeAt: string;
 }
 
 export interface EntryRecord {
@@ -29,9 +31,10 @@ function findLostEdit(
     appliedEdit?.updatedAt === null
   )
     return undefined;
+  const appliedAt = appliedEdit?.updatedAt ?? "";
   return record.edits.find(
-    ({ updatedAt }) =>
-      updatedAt !== null && updatedAt > (appliedEdit?.updatedAt ?? ""),
+    ({ updatedAt, madeAt }) =>
+      updatedAt !== null && updatedAt > appliedAt && madeAt > appliedAt,
   );
 }
 

@@ -86,6 +86,7 @@ async function editEntry(context: OperationContext): Promise<void> {
   const edit = {
     note: `edit ${record.edits.length}`,
     updatedAt: null as string | null,
+    madeAt: new Date().toISOString(),
   };
   record.edits.push(edit);
   record.hasSkewedTimestamp ||= isClockSkewed(context);

@@ -128,7 +128,7 @@ it("saves a name that was changed after a lost response", async () => {
   await pressControl("Save");
 
   await waitFor(() =>
-    expect(getBodies(server, "PATCH /trackers/{trackerId}")).toMatchObject([
+    expect(server.getBodies("PATCH /trackers/{trackerId}")).toMatchObject([
       { name: "Walk" },
     ]),
   );

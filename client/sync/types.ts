@@ -25,7 +25,10 @@ export type EntryContent = Pick<
   "occurredAt" | "valueNumber" | "valueText" | "valueBool" | "note"
 >;
 
-export type NestMetadata = Omit<NestSnapshot, "latestEntries" | "cursor">;
+export type NestMetadata = Omit<
+  NestSnapshot,
+  "latestEntries" | "cursor" | "revision"
+>;
 
 export interface EntrySet {
   /** Newest first, without tombstones. */

@@ -169,6 +169,7 @@ export class FakeServer {
     this.handle("GET /nests/{nestId}", () => ({
       ...this.snapshot,
       cursor: String(this.revision),
+      revision: this.revision,
       latestEntries: this.snapshot.trackers.flatMap(
         ({ id }) =>
           this.listLiveEntries().find(({ trackerId }) => trackerId === id) ??

@@ -115,6 +115,34 @@ describe("polling", () => {
     expect(listIds(device.getEntries())).toEqual(["a"]);
   });
 
+  it("does not revive an entry that was deleted before the first load", async () => {
+    const server = new FakeServer();
+    const staleCopy = server.putEntry({ id: "a" });
+    server.putEntry({ id: "a", deletedAt: "2026-03-10T12:30:00.000Z" });
+    const device = await startDevice(server);
+
+    await device.engine.mergeEntries("nest-1", [staleCopy]);
+
+    expect(device.getEntries()).toEqual([]);
+  });
+
+  it("does not revive such an entry from a response that arrives during the load", async () => {
+    const server = new FakeServer();
+    const staleCopy = server.putEntry({ id: "a" });
+    server.putEntry({ id: "a", deletedAt: "2026-03-10T12:30:00.000Z" });
+    server.isOnline = false;
+    const device = await startDevice(server);
+    server.isOnline = true;
+    server.handle("GET /nests/{nestId}/history", async () => {
+      await device.engine.mergeEntries("nest-1", [staleCopy]);
+      return { entries: [], nextPageToken: null };
+    });
+
+    await device.engine.syncAllNests();
+
+    expect(device.getEntries()).toEqual([]);
+  });
+
   it("keeps an entry that was delivered during the first load", async () => {
     const server = new FakeServer();
     server.isOnline = false;

@@ -27,6 +27,8 @@ export class NestReplica {
   private nest: StoredNest | null = null;
   private completeFrom = "";
   private savedAt = 0;
+  /** The nest's revision when the last reload began. */
+  private loadedRevision = 0;
   /** Starts as `true`, because it is not stored and may have been set when the app last stopped. */
   private isSnapshotStale = true;
   private isDiscarded = false;
@@ -61,13 +63,21 @@ export class NestReplica {
   /** Takes entries from any response. */
   async mergeEntries(incoming: readonly Entry[]): Promise<void> {
     this.mergedDuringReload?.push(...incoming);
-    await this.update({}, incoming);
+    await this.update({}, incoming.filter(this.isNewerThanLoad));
   }
 
   async discard(): Promise<void> {
     this.isDiscarded = true;
     await this.cacheStorage.clear();
   }
+
+  /**
+   * A reload brings no tombstones, so a late response could revive an entry that was
+   * deleted before it. Within the cached days, the reload is the authority up to its revision.
+   */
+  private isNewerThanLoad = (entry: Entry): boolean =>
+    entry.revision > this.loadedRevision ||
+    entry.occurredAt < this.completeFrom;
 
   private getCacheStart(): string {
     return new Date(
@@ -83,22 +93,25 @@ export class NestReplica {
 
   private async reload(): Promise<void> {
     const { api, getNow, signal } = this.context;
-    const entries: Entry[] = [];
-    this.mergedDuringReload = entries;
-    const { cursor, latestEntries, ...metadata } = await this.fetchSnapshot();
+    const merged: Entry[] = [];
+    this.mergedDuringReload = merged;
+    const { cursor, revision, latestEntries, ...metadata } =
+      await this.fetchSnapshot();
+    const history: Entry[] = [];
     const from = this.getCacheStart();
-    const addPage = (page: Entry[]) => entries.push(...page);
+    const addPage = (page: Entry[]) => history.push(...page);
     await fetchHistoryPages(api, this.nestId, { from }, addPage, signal);
     this.mergedDuringReload = null;
     if (this.isDiscarded) return;
 
-    const nest = {
-      metadata,
-      cursor,
-      entries: createEntrySet([...entries, ...latestEntries]),
-      syncedAt: getNow(),
-    };
     this.completeFrom = from;
+    this.loadedRevision = revision;
+    const entries = createEntrySet([
+      ...history,
+      ...latestEntries,
+      ...merged.filter(this.isNewerThanLoad),
+    ]);
+    const nest = { metadata, cursor, entries, syncedAt: getNow() };
     this.isSnapshotStale = false;
     this.publish(nest);
     await this.cacheStorage.replace(nest);
@@ -131,7 +144,8 @@ export class NestReplica {
   private async reloadSnapshot(): Promise<void> {
     this.isSnapshotStale = false;
     try {
-      const { cursor, latestEntries, ...metadata } = await this.fetchSnapshot();
+      const { cursor, revision, latestEntries, ...metadata } =
+        await this.fetchSnapshot();
       await this.update({ metadata }, latestEntries);
     } catch (error) {
       this.isSnapshotStale = true;

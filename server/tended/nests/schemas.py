@@ -91,4 +91,5 @@ class NestSnapshot(ApiModel):
     routines: list[Routine]
     latest_entries: list[Entry]
     cursor: str
+    revision: int = Field(description="The nest's revision at `cursor`.")
     metadata_revision: int

@@ -30,6 +30,7 @@ def get_snapshot(user_id: UUID, nest_id: UUID) -> schemas.NestSnapshot:
             "routines": db.session.scalars(routines).all(),
             "latest_entries": list_latest_entries(nest_id),
             "cursor": Cursor(nest.epoch, nest.revision).encode(),
+            "revision": nest.revision,
             "metadata_revision": nest.metadata_revision,
         }
     )

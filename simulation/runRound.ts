@@ -38,6 +38,15 @@ interface RoundResult {
   faultCounts: Faults["counts"];
 }
 
+function subtractEntries(
+  entries: readonly Entry[],
+  others: readonly Entry[],
+): Entry[] {
+  return entries.filter(
+    (entry) => !others.some((other) => isDeepStrictEqual(entry, other)),
+  );
+}
+
 /** Runs random operations and faults on 4 devices of one new nest, lets them settle, and checks the result. */
 export async function runRound(options: RoundOptions): Promise<RoundResult> {
   const { apiUrl, seed, operationCount, dropsOutboxWrites = false } = options;
@@ -114,8 +123,15 @@ export async function runRound(options: RoundOptions): Promise<RoundResult> {
   const violations = ledger.findViolations(serverEntries);
   for (const [index, device] of devices.entries()) {
     const deviceEntries = listEntries(await restartAndSync(device));
-    if (!isDeepStrictEqual(deviceEntries, serverEntries))
-      violations.push(`diverged: deviceIndex=${index}`);
+    if (!isDeepStrictEqual(deviceEntries, serverEntries)) {
+      const differences = {
+        onlyOnDevice: subtractEntries(deviceEntries, serverEntries),
+        onlyOnServer: subtractEntries(serverEntries, deviceEntries),
+      };
+      violations.push(
+        `diverged: deviceIndex=${index} ${JSON.stringify(differences)}`,
+      );
+    }
     device.killProcess();
   }
   return {

@@ -151,3 +151,11 @@ it("is cancelled past its time when the reminder is turned off", async () => {
 
   expect(await listScheduledTimes()).toEqual([]);
 });
+
+it("is removed from the notification tray on sign-out", async () => {
+  const dismissDelivered = jest.spyOn(services.pushGateway, "dismissDelivered");
+
+  await runtime.signOut();
+
+  expect(dismissDelivered).toHaveBeenCalledTimes(1);
+});

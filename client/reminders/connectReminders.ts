@@ -53,6 +53,11 @@ export function connectReminders(
   runtime.store.subscribe(({ session }, previous) => {
     if (session && session.engine !== previous.session?.engine)
       watchSession(session);
+    if (!session && previous.session)
+      void tolerateFailure(
+        "dismiss notifications",
+        pushGateway.dismissDelivered(),
+      );
     void updateNotifications();
   });
   i18n.on("languageChanged", () => void updateNotifications());

@@ -27,6 +27,8 @@ export interface PushGateway {
   /** Replaces a pending notification with the same id. */
   scheduleLocal(reminder: LocalReminder): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Removes the notifications that have already been shown. */
+  dismissDelivered(): Promise<void>;
   /** Also delivers the response that started the app. Returns the function that unsubscribes. */
   onResponse(listener: (response: ReminderResponse) => void): () => void;
 }
@@ -112,6 +114,8 @@ export const devicePushGateway: PushGateway = {
   },
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+  dismissDelivered: () => Notifications.dismissAllNotificationsAsync(),
 
   onResponse(listener) {
     function handleResponse({

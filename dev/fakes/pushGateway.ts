@@ -24,6 +24,7 @@ export function createFakePushGateway(): FakePushGateway {
     scheduleLocal: async (reminder) =>
       void remindersById.set(reminder.id, reminder),
     cancel: async (id) => void remindersById.delete(id),
+    dismissDelivered: async () => {},
     onResponse(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -5,7 +5,7 @@ import { use, useSyncExternalStore } from "react";
 export function useIsScreenFocused(): boolean {
   const navigation = use(NavigationContext);
 
-  function subscribe(onChange: () => void): () => void {
+  function subscribeToFocus(onChange: () => void): () => void {
     const removeFocusListener = navigation?.addListener("focus", onChange);
     const removeBlurListener = navigation?.addListener("blur", onChange);
     return () => {
@@ -14,5 +14,8 @@ export function useIsScreenFocused(): boolean {
     };
   }
 
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(
+    subscribeToFocus,
+    () => navigation?.isFocused() ?? true,
+  );
 }

@@ -22,7 +22,7 @@ function getChart() {
   return screen.getByRole("adjustable", { name: "Feeds per day" });
 }
 
-function swipe(actionName) {
+function sendAccessibilityAction(actionName) {
   fireEvent(getChart(), "accessibilityAction", { nativeEvent: { actionName } });
 }
 
@@ -39,19 +39,19 @@ describe("BarChart", () => {
   });
 
   it("shows the previous bar after a screen reader's swipe", () => {
-    swipe("decrement");
+    sendAccessibilityAction("decrement");
 
     expect(screen.getByText("Tuesday: 2")).toBeOnTheScreen();
   });
 
   it("stops at the last bar", () => {
-    swipe("increment");
+    sendAccessibilityAction("increment");
 
     expect(screen.getByText("Wednesday: 3")).toBeOnTheScreen();
   });
 
   it("clears the selection when the range changes", () => {
-    swipe("increment");
+    sendAccessibilityAction("increment");
 
     screen.rerender(buildChart([1, 2]));
 

@@ -27,7 +27,8 @@ export function CheckMailScreen({
   const { showToast } = useToast();
   const signIn = useSignIn();
   const signInMail = useSignInMail();
-  const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  const { remainingSeconds, restartCountdown } =
+    useCountdown(RESEND_DELAY_SECONDS);
   const { control, handleSubmit, reset, setError } = useForm({
     defaultValues: { code: "" },
   });
@@ -54,7 +55,7 @@ export function CheckMailScreen({
       onSuccess: () => {
         signIn.reset();
         reset();
-        restart();
+        restartCountdown();
         showToast({ message: t("checkMail.resent") });
       },
       onError: showError,

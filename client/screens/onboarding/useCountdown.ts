@@ -5,7 +5,7 @@ const SECOND_MS = 1000;
 /** Counts down from `durationSeconds`, by the clock, since timers pause while the app is in the background. */
 export function useCountdown(durationSeconds: number): {
   remainingSeconds: number;
-  restart: () => void;
+  restartCountdown: () => void;
 } {
   const [startedAt, setStartedAt] = useState(Date.now);
   const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);
@@ -20,10 +20,10 @@ export function useCountdown(durationSeconds: number): {
     return () => clearInterval(timer);
   }, [durationSeconds, isRunning, startedAt]);
 
-  function restart(): void {
+  function restartCountdown(): void {
     setStartedAt(Date.now());
     setRemainingSeconds(durationSeconds);
   }
 
-  return { remainingSeconds, restart };
+  return { remainingSeconds, restartCountdown };
 }

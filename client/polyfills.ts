@@ -1,10 +1,7 @@
 // Hermes lacks Intl.Locale and Intl.PluralRules (i18next's plurals), and its Intl.DateTimeFormat cannot
 // report the UTC offsets that @date-fns/tz reads. Import this module before any other.
 import "@formatjs/intl-locale/polyfill.js";
-import "@formatjs/intl-pluralrules/polyfill-force.js";
-import "@formatjs/intl-pluralrules/locale-data/en.js";
-import "@formatjs/intl-pluralrules/locale-data/de.js";
-import "@formatjs/intl-pluralrules/locale-data/es.js";
+import "intl-pluralrules";
 import "@formatjs/intl-datetimeformat/polyfill.js";
 import "@formatjs/intl-datetimeformat/locale-data/en.js";
 import "@formatjs/intl-datetimeformat/add-all-tz.js";

@@ -59,7 +59,7 @@ def create_demo_household() -> DemoHousehold:
         for entry in generate_entries(demo_tracker, new_tracker.id, random):
             entries_by_user[owner if random.random() < OWNER_SHARE else member].append(entry)
     for user, entries in entries_by_user.items():
-        create_entries(Author(str(user.display_name), user_id=user.id), entries)
+        create_entries(Author(user_id=user.id), entries)
     return DemoHousehold(
         owner=create_session(owner), member=create_session(member), nest_id=nest.id
     )

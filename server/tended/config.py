@@ -10,8 +10,14 @@ from tended import limits
 from tended.database import AUTOCOMMIT_BIND
 
 DATABASE_CONNECT_TIMEOUT_SECONDS = 5
+# An import can hold its nest's lock for a minute. Writes that waited for it without a limit would
+# occupy every request thread, and so stop the other nests too.
+DATABASE_LOCK_TIMEOUT_SECONDS = 5
 ENGINE_OPTIONS = {
-    "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
+    "connect_args": {
+        "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+        "options": f"-c lock_timeout={DATABASE_LOCK_TIMEOUT_SECONDS}s",
+    },
     # Parameters hold addresses and notes, which must not reach a logged exception.
     "hide_parameters": True,
     "json_deserializer": from_json,

@@ -8,6 +8,7 @@ from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
     CheckConstraint,
     ColumnElement,
+    Connection,
     DateTime,
     Enum,
     Executable,
@@ -65,13 +66,18 @@ def build_length_constraint(column_name: str, max_length: int) -> CheckConstrain
     )
 
 
-def read_rows(statement: Executable, parameters: Mapping[str, Any]) -> Sequence[Row[Any]]:
-    """Read committed rows outside the request's transaction. For the paths that phones poll.
+def connect_autocommit() -> Connection:
+    """Connect outside the request's transaction, for the paths that phones poll and log on.
 
     This saves the round trips of BEGIN and ROLLBACK, and the planning: psycopg discards its
     prepared statements at every ROLLBACK.
     """
-    with db.engines[AUTOCOMMIT_BIND].connect() as connection:
+    return db.engines[AUTOCOMMIT_BIND].connect()
+
+
+def read_rows(statement: Executable, parameters: Mapping[str, Any]) -> Sequence[Row[Any]]:
+    """Read committed rows outside the request's transaction."""
+    with connect_autocommit() as connection:
         return connection.execute(statement, parameters).all()
 
 

@@ -22,10 +22,8 @@ SESSION_LIFETIME = timedelta(days=180)
 SESSION_EXTENSION_INTERVAL = timedelta(days=1)
 VERIFIED_TOKEN_CACHE_SIZE = 10_000
 
-SELECT_SESSION = (
-    select(Session.user_id, Session.expires_at, User.display_name)
-    .join_from(Session, User)
-    .where(Session.id == bindparam("session_id"))
+SELECT_SESSION = select(Session.user_id, Session.expires_at).where(
+    Session.id == bindparam("session_id")
 )
 
 
@@ -33,7 +31,6 @@ SELECT_SESSION = (
 class Caller:
     user_id: UUID
     session_id: UUID
-    display_name: str | None
 
 
 def create_session(user: User) -> schemas.Session:
@@ -63,7 +60,7 @@ def authenticate_with(statement: Select[Any], **parameters: object) -> Row[Any]:
         extension = update(Session).values(expires_at=now + SESSION_LIFETIME)
         db.session.execute(extension.where(Session.id == session_id))
         db.session.commit()
-    g.caller = Caller(session.user_id, session_id, session.display_name)
+    g.caller = Caller(session.user_id, session_id)
     return session
 
 

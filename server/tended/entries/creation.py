@@ -1,68 +1,69 @@
 """Batch creation for members and guests, in a fixed number of statements."""
 
-from collections.abc import Collection, Sequence
+from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, any_, bindparam, select
+from sqlalchemy import Connection, Uuid, and_, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.exc import IntegrityError
 
 from tended.clock import get_current_time
-from tended.database import build_not_found_error, db
+from tended.database import build_not_found_error, connect_autocommit, db
 from tended.entries import rules, schemas, store
+from tended.entries.insertion import MetadataChangedError, insert_entries
 from tended.entries.models import Entry
 from tended.errors import ErrorCode, RequestError
 from tended.nests import access
 from tended.nests.models import Membership, MembershipStatus, Nest
+from tended.nests.revisions import lock_nests
 from tended.trackers.models import Tracker, TrackerKind
+from tended.users.models import User
+from tended.users.service import DEFAULT_DISPLAY_NAME
 
 
 @dataclass(frozen=True)
 class Author:
-    """A member (`user_id`), or a guest (`guest_link_id` with the link's `guest_tracker_ids`)."""
+    """A member (`user_id`), or a guest (the other fields, from their link)."""
 
-    name: str
     user_id: UUID | None = None
     guest_link_id: UUID | None = None
-    guest_tracker_ids: Collection[UUID] = ()
+    guest_name: str | None = None
+    guest_tracker_ids: Sequence[UUID] = ()
 
 
 class Target(NamedTuple):
-    """A tracker with the state of its nest and the author's membership of it."""
+    """A tracker with its nest and the author's membership, all as of `metadata_revision`."""
 
     tracker_id: UUID
     kind: TrackerKind
     nest_id: UUID
-    nest_revision: int
+    metadata_revision: int
     pro_expires_at: datetime | None
     is_primary: bool
     membership_status: MembershipStatus | None
+    member_name: str | None
 
 
-IS_REQUESTED_TRACKER = Tracker.id == any_(bindparam("tracker_ids", type_=ARRAY(Uuid)))
-LOCK_NESTS = (
-    select(Nest.id)
-    .where(Nest.id.in_(select(Tracker.nest_id).where(IS_REQUESTED_TRACKER)))
-    .order_by(Nest.id)
-    .with_for_update(key_share=True)
-)
 SELECT_TARGETS = (
     select(
         Tracker.id,
         Tracker.kind,
         Tracker.nest_id,
-        Nest.revision,
+        Nest.metadata_revision,
         Nest.pro_expires_at,
         Nest.is_primary,
         Membership.status,
+        select(User.display_name).where(User.id == bindparam("user_id")).scalar_subquery(),
     )
     .join_from(Tracker, Nest)
     .outerjoin(
         Membership, and_(Membership.nest_id == Nest.id, Membership.user_id == bindparam("user_id"))
     )
-    .where(IS_REQUESTED_TRACKER)
+    .where(Tracker.id == any_(bindparam("tracker_ids", type_=ARRAY(Uuid))))
 )
 SELECT_STORED_ENTRIES = store.SELECT_ENTRIES.where(
     Entry.id == any_(bindparam("entry_ids", type_=ARRAY(Uuid)))
@@ -72,15 +73,40 @@ SELECT_STORED_ENTRIES = store.SELECT_ENTRIES.where(
 def create_entries(
     author: Author, new_entries: Sequence[schemas.NewEntry]
 ) -> schemas.EntryBatchResults:
+    """Validate without the nest's lock, so that it is held only while the insert runs.
+
+    If the metadata changes meanwhile, or a concurrent repeat stores an id first, the batch is
+    validated again under the lock.
+    """
+    try:
+        with connect_autocommit() as connection:
+            return store_batch(connection, author, new_entries)
+    except (MetadataChangedError, IntegrityError):
+        return create_entries_under_lock(author, new_entries)
+
+
+def create_entries_under_lock(
+    author: Author, new_entries: Sequence[schemas.NewEntry]
+) -> schemas.EntryBatchResults:
+    tracker_ids = {new_entry.tracker_id for new_entry in new_entries}
+    lock_nests(Nest.id.in_(select(Tracker.nest_id).where(Tracker.id.in_(tracker_ids))))
+    results = store_batch(db.session.connection(), author, new_entries)
+    db.session.commit()
+    return results
+
+
+def store_batch(
+    connection: Connection, author: Author, new_entries: Sequence[schemas.NewEntry]
+) -> schemas.EntryBatchResults:
     """Store the valid entries. A bad one rejects only itself, or its whole routine run."""
     now = get_current_time()
-    targets = lock_targets(author, {new_entry.tracker_id for new_entry in new_entries})
     # The first occurrence of an id wins, and later ones count as repeats of it.
     unique_entries: dict[UUID, schemas.NewEntry] = {}
     for new_entry in new_entries:
         unique_entries.setdefault(new_entry.id, new_entry)
-    stored_entries = store.fetch_entries(SELECT_STORED_ENTRIES, {"entry_ids": list(unique_entries)})
-    entries = {entry.id: entry for entry in stored_entries}
+    targets = fetch_targets(connection, author, {entry.tracker_id for entry in new_entries})
+    stored_rows = connection.execute(SELECT_STORED_ENTRIES, {"entry_ids": list(unique_entries)})
+    entries = {entry.id: entry for entry in store.convert_rows(stored_rows.all())}
 
     errors: dict[UUID, RequestError] = {}
     for entry_id, new_entry in unique_entries.items():
@@ -95,11 +121,13 @@ def create_entries(
 
     unstored_entries = [entry for entry in unique_entries.values() if entry.id not in entries]
     errors = reject_incomplete_runs(unstored_entries, errors) | errors
-    valid_entries = [entry for entry in unstored_entries if entry.id not in errors]
-    if created_entries := build_entries(author, valid_entries, targets, now):
-        store.insert_entries(created_entries)
-        entries.update((entry.id, entry) for entry in created_entries)
-    db.session.commit()
+    valid_entries_by_nest = defaultdict(list)
+    for new_entry in unstored_entries:
+        if new_entry.id not in errors:
+            valid_entries_by_nest[targets[new_entry.tracker_id].nest_id].append(new_entry)
+    for valid_entries in valid_entries_by_nest.values():
+        target = targets[valid_entries[0].tracker_id]
+        entries |= insert_into_nest(connection, author, target, valid_entries, now)
 
     return schemas.EntryBatchResults(
         results=[
@@ -111,10 +139,10 @@ def create_entries(
     )
 
 
-def lock_targets(author: Author, tracker_ids: set[UUID]) -> dict[UUID, Target]:
+def fetch_targets(
+    connection: Connection, author: Author, tracker_ids: set[UUID]
+) -> dict[UUID, Target]:
     parameters = {"tracker_ids": list(tracker_ids), "user_id": author.user_id}
-    connection = db.session.connection()
-    connection.execute(LOCK_NESTS, parameters)
     return {row.id: Target(*row) for row in connection.execute(SELECT_TARGETS, parameters)}
 
 
@@ -159,26 +187,29 @@ def reject_incomplete_runs(
     }
 
 
-def build_entries(
-    author: Author, new_entries: list[schemas.NewEntry], targets: dict[UUID, Target], now: datetime
-) -> list[schemas.Entry]:
-    revisions = {target.nest_id: target.nest_revision for target in targets.values()}
-    entries = []
-    for new_entry in new_entries:
-        nest_id = targets[new_entry.tracker_id].nest_id
-        revisions[nest_id] += 1
-        logged_at = min(new_entry.logged_at, now)
-        entries.append(
-            schemas.Entry(
-                **(vars(new_entry) | {"logged_at": logged_at}),
-                nest_id=nest_id,
-                updated_at=logged_at,
-                author_user_id=author.user_id,
-                guest_link_id=author.guest_link_id,
-                author_name=author.name,
-                deleted_at=None,
-                revision=revisions[nest_id],
-                photos=[],
-            )
+def insert_into_nest(
+    connection: Connection,
+    author: Author,
+    target: Target,
+    new_entries: list[schemas.NewEntry],
+    now: datetime,
+) -> dict[UUID, schemas.Entry]:
+    """Insert entries of `target`'s nest, and return them by id."""
+    rows = [
+        {
+            **vars(new_entry),
+            "logged_at": min(new_entry.logged_at, now),
+            "updated_at": min(new_entry.logged_at, now),
+            "author_user_id": author.user_id,
+            "guest_link_id": author.guest_link_id,
+            "author_name": author.guest_name or target.member_name or DEFAULT_DISPLAY_NAME,
+        }
+        for new_entry in new_entries
+    ]
+    revisions = insert_entries(connection, target.nest_id, target.metadata_revision, rows)
+    return {
+        row["id"]: schemas.Entry(
+            **row, nest_id=target.nest_id, revision=revisions[row["id"]], deleted_at=None, photos=[]
         )
-    return entries
+        for row in rows
+    }

@@ -1,9 +1,8 @@
 from tended.api import create_api_blueprint, create_public_api_blueprint
-from tended.auth.sessions import get_caller, get_user_id
+from tended.auth.sessions import get_user_id
 from tended.entries import changes, creation, editing, history, schemas
 from tended.nests.authentication import authenticate_member
 from tended.nests.schemas import NestPath
-from tended.users.service import DEFAULT_DISPLAY_NAME
 
 api = create_api_blueprint("entries")
 # Each handler here must call `authenticate_member`, which replaces the blueprint's check.
@@ -14,9 +13,7 @@ feed_api.abp_security = api.abp_security
 @api.post("/entries", responses={200: schemas.EntryBatchResults})
 def create_entries(body: schemas.EntryBatch) -> schemas.EntryBatchResults:
     """Create a batch of entries. A repeated id returns the stored entry."""
-    caller = get_caller()
-    author = creation.Author(caller.display_name or DEFAULT_DISPLAY_NAME, user_id=caller.user_id)
-    return creation.create_entries(author, body.entries)
+    return creation.create_entries(creation.Author(user_id=get_user_id()), body.entries)
 
 
 @api.patch("/entries/<entryId>", responses={200: schemas.Entry, 409: schemas.EditConflict})

@@ -1,27 +1,11 @@
-"""Set-based reads and writes of entries. Every write needs the lock on the entry's nest."""
+"""Set-based reads and updates of entries. An update needs the lock on the entry's nest."""
 
 from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import (
-    CTE,
-    JSON,
-    ColumnElement,
-    Executable,
-    Row,
-    Text,
-    Update,
-    Uuid,
-    bindparam,
-    cast,
-    func,
-    insert,
-    literal_column,
-    select,
-    update,
-)
+from sqlalchemy import ColumnElement, Executable, Row, func, select, update
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from tended.database import build_not_found_error, db
@@ -29,7 +13,6 @@ from tended.entries import schemas
 from tended.entries.models import Entry
 from tended.nests.models import Nest
 from tended.photos.models import Photo
-from tended.trackers.models import Tracker
 
 ENTRY_LIST = TypeAdapter(list[schemas.Entry])
 COLUMN_NAMES = [name for name in schemas.Entry.model_fields if name != "photos"]
@@ -45,35 +28,6 @@ SELECT_ENTRIES = select(
     .label("photos"),
 )
 """The columns of `schemas.Entry`. Its rows are the input of `convert_rows`."""
-
-# One JSON parameter instead of 16 a row keeps the statement's text, and so its plan, constant.
-NEW_ROWS = func.json_populate_recordset(
-    literal_column("NULL::entries"), cast(bindparam("entries_json", type_=Text), JSON)
-).table_valued(*COLUMN_NAMES)
-INSERTED_ROWS = (
-    insert(Entry)
-    .from_select(
-        [*COLUMN_NAMES, "kind", "import_id"],
-        select(NEW_ROWS, Tracker.kind, bindparam("import_id", type_=Uuid)).join(
-            Tracker, Tracker.id == NEW_ROWS.c.tracker_id
-        ),
-    )
-    .returning(Entry.nest_id, Entry.revision)
-    .cte("inserted_rows")
-)
-
-
-def build_revision_update(written_rows: CTE) -> Update:
-    """Advance each nest's revision to the highest one among `written_rows`."""
-    newest = (
-        select(written_rows.c.nest_id, func.max(written_rows.c.revision).label("revision"))
-        .group_by(written_rows.c.nest_id)
-        .subquery()
-    )
-    return update(Nest).where(Nest.id == newest.c.nest_id).values(revision=newest.c.revision)
-
-
-INSERT_ENTRIES = build_revision_update(INSERTED_ROWS)
 
 
 def convert_rows(rows: Sequence[Row[Any]]) -> list[schemas.Entry]:
@@ -92,12 +46,6 @@ def get_entry(entry_id: UUID) -> schemas.Entry:
     if not entries:
         raise build_not_found_error(Entry, entry_id)
     return entries[0]
-
-
-def insert_entries(entries: list[schemas.Entry], import_id: UUID | None = None) -> None:
-    """Insert entries whose revisions continue their nest's, and advance the nest's revision."""
-    parameters = {"entries_json": ENTRY_LIST.dump_json(entries).decode(), "import_id": import_id}
-    db.session.connection().execute(INSERT_ENTRIES, parameters)
 
 
 def update_entries(nest_ids: Sequence[UUID], condition: ColumnElement[bool], **values: Any) -> None:
@@ -119,4 +67,10 @@ def update_entries(nest_ids: Sequence[UUID], condition: ColumnElement[bool], **v
         .returning(Entry.nest_id, Entry.revision)
         .cte("updated_rows")
     )
-    db.session.connection().execute(build_revision_update(updated_rows))
+    newest = (
+        select(updated_rows.c.nest_id, func.max(updated_rows.c.revision).label("revision"))
+        .group_by(updated_rows.c.nest_id)
+        .subquery()
+    )
+    advance_nests = update(Nest).where(Nest.id == newest.c.nest_id)
+    db.session.connection().execute(advance_nests.values(revision=newest.c.revision))

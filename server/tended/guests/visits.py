@@ -58,9 +58,9 @@ def create_guest_entries(
     lock_nests(Nest.id.in_(select(GuestLink.nest_id).filter_by(id=read_guest_token(token))))
     link, _ = get_active_link(token)
     author = creation.Author(
-        link.guest_name, guest_link_id=link.id, guest_tracker_ids=link.tracker_ids
+        guest_link_id=link.id, guest_name=link.guest_name, guest_tracker_ids=link.tracker_ids
     )
-    batch = creation.create_entries(author, new_entries)
+    batch = creation.create_entries_under_lock(author, new_entries)
     for result in batch.results:
         # A repeat returns the stored entry, to which the owner may have added since.
         if isinstance(result, entry_schemas.AcceptedEntry):

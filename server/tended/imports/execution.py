@@ -1,12 +1,12 @@
 """Writes a confirmed import in one transaction, under its nest's lock."""
 
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import update
 
 from tended.database import count_rows, db, get_row
-from tended.entries import store
-from tended.entries.schemas import Entry
+from tended.entries.insertion import insert_entries
 from tended.errors import ErrorCode, RequestError
 from tended.imports.duplicates import PlannedEntry
 from tended.imports.models import Import, ImportState
@@ -35,11 +35,8 @@ def execute_import(import_id: UUID) -> None:
     author_name = get_owner_name(nest)
     for start in range(0, len(plan.entries), ENTRIES_PER_INSERT):
         batch = plan.entries[start : start + ENTRIES_PER_INSERT]
-        entries = [
-            build_entry(nest.id, planned_entry, revision, author_name)
-            for revision, planned_entry in enumerate(batch, nest.revision + start + 1)
-        ]
-        store.insert_entries(entries, import_id)
+        rows = [build_row(planned_entry, import_id, author_name) for planned_entry in batch]
+        insert_entries(db.session.connection(), nest.id, nest.metadata_revision, rows)
         publish_progress(import_id, start + len(batch))
 
     record_counts(csv_import, plan)
@@ -94,23 +91,15 @@ def add_trackers(nest: Nest, plan: Plan) -> None:
     db.session.flush()
 
 
-def build_entry(
-    nest_id: UUID, entry: PlannedEntry, revision: int, default_author_name: str
-) -> Entry:
-    return Entry(
-        id=entry.id,
-        nest_id=nest_id,
-        tracker_id=entry.target.tracker.id,
-        logged_at=entry.record.occurred_at,
-        updated_at=entry.record.occurred_at,
-        author_user_id=None,
-        guest_link_id=None,
-        routine_run_id=None,
-        deleted_at=None,
-        revision=revision,
-        photos=[],
+def build_row(entry: PlannedEntry, import_id: UUID, default_author_name: str) -> dict[str, Any]:
+    return {
+        "id": entry.id,
+        "tracker_id": entry.target.tracker.id,
+        "logged_at": entry.record.occurred_at,
+        "updated_at": entry.record.occurred_at,
+        "import_id": import_id,
         **entry.build_content(default_author_name),
-    )
+    }
 
 
 def publish_progress(import_id: UUID, written_count: int) -> None:

@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, delete, select, text, update
 
 from tended.clock import get_current_time
 from tended.database import db
@@ -17,6 +17,8 @@ UNFINISHED_IMPORT_RETENTION = timedelta(days=1)
 @shared_task
 def run_import(import_id: str) -> None:
     try:
+        # A resumed run waits for the lock of the first one, whose import a timeout would fail.
+        db.session.execute(text("SET LOCAL lock_timeout = 0"))
         execute_import(UUID(import_id))
     except Exception:
         db.session.rollback()

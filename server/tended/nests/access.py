@@ -1,7 +1,8 @@
 """Who may do what in a nest.
 
 Every write locks the nest's row first and reads what it checks afterwards, so that a removal or
-a transfer that commits while the write waits is seen.
+a transfer that commits while the write waits is seen. The creation of entries instead compares
+the nest's `metadata_revision`, so every change to what it checks must increment that.
 """
 
 from datetime import datetime

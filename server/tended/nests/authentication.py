@@ -5,16 +5,18 @@ from uuid import UUID
 
 from sqlalchemy import and_, bindparam
 
+from tended.auth.models import Session
 from tended.auth.sessions import SELECT_SESSION, authenticate_with
 from tended.database import build_not_found_error
 from tended.nests.access import require_active_membership
 from tended.nests.models import Membership, Nest
-from tended.users.models import User
 
 SELECT_SESSION_WITH_NEST = (
     SELECT_SESSION.add_columns(Membership.status, Nest.epoch, Nest.revision, Nest.metadata_revision)
-    .outerjoin(
-        Membership, and_(Membership.user_id == User.id, Membership.nest_id == bindparam("nest_id"))
+    .outerjoin_from(
+        Session,
+        Membership,
+        and_(Membership.user_id == Session.user_id, Membership.nest_id == bindparam("nest_id")),
     )
     .outerjoin(Nest, Nest.id == Membership.nest_id)
 )

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { Text, type TextProps, type TextStyle } from "react-native";
 
 import {
@@ -13,6 +13,7 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle["textAlign"];
+  ref?: Ref<Text>;
 }
 
 export function AppText({

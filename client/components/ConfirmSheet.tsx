@@ -1,6 +1,6 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, type Text, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
@@ -45,6 +45,7 @@ export function ConfirmSheet({
   onCancel,
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
+  const titleRef = useRef<Text>(null);
   const isDiscouraged = intent === "discouraged";
   const cancelButton = (
     <Button
@@ -62,10 +63,21 @@ export function ConfirmSheet({
   }
 
   return (
-    <Sheet visible={visible} title={title} isHeaderHidden onClose={handleClose}>
+    <Sheet
+      visible={visible}
+      title={title}
+      contentTitleRef={titleRef}
+      onClose={handleClose}
+    >
       <View style={styles.text}>
         {icon}
-        <AppText role="heading" variant="title" align="center">
+        <AppText
+          ref={titleRef}
+          accessible
+          role="heading"
+          variant="title"
+          align="center"
+        >
           {title}
         </AppText>
         <AppText color="textSecondary" align="center">

@@ -1,11 +1,12 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, type Text, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { MAX_HEADER_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 
 interface HeaderBarProps {
   title?: string;
+  titleRef?: Ref<Text>;
   leading: ReactNode;
   trailing?: ReactNode;
 }
@@ -13,6 +14,7 @@ interface HeaderBarProps {
 /** Centers `title` on the screen for as long as it fits between `leading` and `trailing`. */
 export function HeaderBar({
   title,
+  titleRef,
   leading,
   trailing,
 }: HeaderBarProps): ReactNode {
@@ -21,6 +23,8 @@ export function HeaderBar({
       <View style={styles.side}>{leading}</View>
       {title ? (
         <AppText
+          ref={titleRef}
+          accessible
           role="heading"
           variant="label"
           align="center"

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { useToast } from "@/hooks/useToast";
+import { advanceTime } from "@/testing/fakeClock";
 import { renderWithTheme } from "@/testing/renderWithTheme";
 
 function LogButton({ onUndo = jest.fn() }) {
@@ -28,32 +29,52 @@ function pressButton(name) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it("announces a toast", () => {
+it("announces a toast with its action", () => {
   renderWithTheme(<LogButton />);
 
   pressButton("Log");
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    "Walk logged",
-  );
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith("Walk logged, Undo available", { queue: true });
 });
 
-it("hides a toast after five seconds", () => {
+it("hides a toast after five seconds", async () => {
   renderWithTheme(<LogButton />);
   pressButton("Log");
 
-  act(() => jest.advanceTimersByTime(5000));
+  await advanceTime(5000);
 
   expect(screen.queryByText("Walk logged")).toBeNull();
 });
 
-it("restarts the timeout for a replacing toast", () => {
+it("keeps a toast for 20 seconds while a screen reader runs", async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
   renderWithTheme(<LogButton />);
   pressButton("Log");
-  act(() => jest.advanceTimersByTime(4000));
+
+  await advanceTime(19_999);
+
+  expect(screen.getByText("Walk logged")).toBeOnTheScreen();
+});
+
+it("keeps a toast for the timeout that the system recommends", async () => {
+  AccessibilityInfo.getRecommendedTimeoutMillis.mockResolvedValueOnce(60_000);
+  renderWithTheme(<LogButton />);
+  pressButton("Log");
+
+  await advanceTime(59_999);
+
+  expect(screen.getByText("Walk logged")).toBeOnTheScreen();
+});
+
+it("restarts the timeout for a replacing toast", async () => {
+  renderWithTheme(<LogButton />);
+  pressButton("Log");
+  await advanceTime(4000);
 
   pressButton("Log");
-  act(() => jest.advanceTimersByTime(4999));
+  await advanceTime(4999);
 
   expect(screen.getByText("Walk logged")).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ export interface ToastOptions {
 }
 
 export interface ToastControls {
-  /** Shows a toast for five seconds, replacing the current one. */
+  /** Replaces the current toast. It stays for `UNDO_WINDOW_MS`, or longer if accessibility settings ask for it. */
   showToast: (options: ToastOptions) => void;
   hideToast: () => void;
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Linking, Platform } from "react-native";
 
+import { deviceAccessibility } from "@/services/accessibility";
 import { createAndroidWidgetBridge } from "@/services/androidWidgetBridge";
 import { deviceAppleSignIn } from "@/services/appleSignIn";
 import { deviceBackgroundTasks } from "@/services/backgroundTasks";
@@ -21,6 +22,7 @@ import { DeviceViewfinder } from "@/services/Viewfinder";
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
+    accessibility: deviceAccessibility,
     apiUrl,
     appleSignIn: deviceAppleSignIn,
     backgroundTasks: deviceBackgroundTasks,

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 
 import type { ApiClient } from "@/api/client";
+import type { Accessibility } from "@/services/accessibility";
 import type { AppleSignIn } from "@/services/appleSignIn";
 import type { BackgroundTasks } from "@/services/backgroundTasks";
 import type { BillingGateway } from "@/services/billingGateway";
@@ -19,6 +20,7 @@ import type { WidgetBridge } from "@/services/widgetBridge";
 
 /** The device capabilities that an entry point hands to the app. */
 export interface Services {
+  accessibility: Accessibility;
   apiUrl: string;
   appleSignIn: AppleSignIn | null;
   backgroundTasks: BackgroundTasks;

@@ -1,3 +1,4 @@
+import { deviceAccessibility } from "@/services/accessibility";
 import { createServerBillingGateway } from "@/services/billingGateway";
 import { createSyncServices } from "@/testing/createTestRuntime";
 import { createTestWidgetBridge } from "@/testing/createTestWidgetBridge";
@@ -8,6 +9,7 @@ import { createFakePushGateway } from "../../dev/fakes/pushGateway";
 export function createTestServices(session) {
   return {
     ...createSyncServices(session),
+    accessibility: deviceAccessibility,
     appleSignIn: null,
     backgroundTasks: { registerSyncTask: jest.fn(async () => {}) },
     createBillingGateway: createServerBillingGateway,

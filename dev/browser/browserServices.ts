@@ -15,6 +15,11 @@ import { createFakePushGateway } from "../fakes/pushGateway";
 /** Fakes for the device services that a browser lacks. */
 export function createBrowserServices(): Partial<Services> {
   return {
+    accessibility: {
+      announceMessage: () => {},
+      focusView: () => {},
+      getTimeoutMs: async (defaultMs) => defaultMs,
+    },
     backgroundTasks: { registerSyncTask: async () => {} },
     DatePicker: BrowserDatePicker,
     documentPicker: browserDocumentPicker,

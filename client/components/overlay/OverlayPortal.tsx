@@ -1,11 +1,12 @@
 import { Portal } from "@gorhom/portal";
-import { Fragment, type ReactNode, useEffect, useId } from "react";
-import { AccessibilityInfo, Keyboard } from "react-native";
+import { Fragment, type ReactNode, useEffect, useId, useRef } from "react";
+import { Keyboard } from "react-native";
 
 import { useIsScreenFocused } from "@/hooks/useIsScreenFocused";
+import { useServices } from "@/hooks/useServices";
 
 interface OverlayPortalProps {
-  /** Announced when the overlay opens, and when it changes. */
+  /** Announced when it changes. */
   title: string;
   children: ReactNode;
 }
@@ -18,14 +19,18 @@ export function OverlayPortal({
   // The portal host renders its nodes as an array, so stacked overlays need keys to keep their state.
   const key = useId();
   const isFocused = useIsScreenFocused();
+  const { accessibility } = useServices();
+  const previousTitle = useRef(title);
 
   useEffect(() => {
     if (isFocused) Keyboard.dismiss();
   }, [isFocused]);
 
   useEffect(() => {
-    if (isFocused) AccessibilityInfo.announceForAccessibility(title);
-  }, [isFocused, title]);
+    if (isFocused && title !== previousTitle.current)
+      accessibility.announceMessage(title);
+    previousTitle.current = title;
+  }, [accessibility, isFocused, title]);
 
   if (!isFocused) return null;
   return (

@@ -1,7 +1,7 @@
 import XIcon from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, type Text, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
@@ -9,6 +9,7 @@ import { MAX_HEADER_FONT_SCALE, SPACING } from "@/constants/theme";
 
 interface SheetHeaderProps {
   title: string;
+  titleRef?: Ref<Text>;
   subtitle?: string;
   leading?: ReactNode;
   onClose: () => void;
@@ -16,6 +17,7 @@ interface SheetHeaderProps {
 
 export function SheetHeader({
   title,
+  titleRef,
   subtitle,
   leading,
   onClose,
@@ -26,6 +28,8 @@ export function SheetHeader({
       {leading}
       <View style={styles.text}>
         <AppText
+          ref={titleRef}
+          accessible
           role="heading"
           variant={leading ? "label" : "title"}
           numberOfLines={2}

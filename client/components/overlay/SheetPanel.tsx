@@ -1,5 +1,11 @@
-import { type ReactNode, useEffect } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { type ReactNode, type RefObject, useEffect, useRef } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  type Text,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
   FadeIn,
@@ -24,8 +30,8 @@ export interface SheetPanelProps {
   subtitle?: string;
   /** An icon before the title. */
   leading?: ReactNode;
-  /** Leaves the title to screen readers, for content that draws its own. */
-  isHeaderHidden?: boolean;
+  /** For content that draws the title itself. The sheet then has no header. */
+  contentTitleRef?: RefObject<Text | null>;
   /** A request from the close button, a drag, the backdrop or Android's back button. The owner may decline it. */
   onClose: () => void;
   /** Pinned below the scrolling content. Only the header then drags the sheet, since a form's inputs and date wheel take vertical drags. */
@@ -42,7 +48,7 @@ export function SheetPanel({
   title,
   subtitle,
   leading,
-  isHeaderHidden = false,
+  contentTitleRef,
   onClose,
   footer,
   scrollable = true,
@@ -50,7 +56,8 @@ export function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isTopmost = useSheetStack(onClose);
+  const headerTitleRef = useRef<Text>(null);
+  const isTopmost = useSheetStack(onClose, contentTitleRef ?? headerTitleRef);
   const dragOffset = useSharedValue(useWindowDimensions().height);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragOffset.get() }],
@@ -110,9 +117,10 @@ export function SheetPanel({
               <View
                 style={[styles.handle, { backgroundColor: colors.border }]}
               />
-              {!isHeaderHidden && (
+              {!contentTitleRef && (
                 <SheetHeader
                   title={title}
+                  titleRef={headerTitleRef}
                   subtitle={subtitle}
                   leading={leading}
                   onClose={onClose}

@@ -1,7 +1,9 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useTranslation } from "react-i18next";
 
 import { ActiveToastContext } from "@/components/overlay/overlayContexts";
+import { UNDO_WINDOW_MS } from "@/constants/timing";
+import { useServices } from "@/hooks/useServices";
 import {
   type ToastControls,
   ToastControlsContext,
@@ -12,9 +14,9 @@ interface ToastProviderProps {
   children: ReactNode;
 }
 
-const TOAST_DURATION_MS = 5000;
-
 export function ToastProvider({ children }: ToastProviderProps): ReactNode {
+  const { t } = useTranslation();
+  const { accessibility } = useServices();
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [controls] = useState<ToastControls>({
     // The copy restarts the timeout when the same options are shown again.
@@ -23,13 +25,22 @@ export function ToastProvider({ children }: ToastProviderProps): ReactNode {
   });
 
   useEffect(() => {
-    if (!toast) {
-      return;
-    }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(() => setToast(null), TOAST_DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, [toast]);
+    if (!toast) return;
+    const { message, action } = toast;
+    accessibility.announceMessage(
+      action
+        ? t("toastWithAction", { message, action: action.label })
+        : message,
+    );
+  }, [accessibility, t, toast]);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = accessibility
+      .getTimeoutMs(UNDO_WINDOW_MS)
+      .then((timeoutMs) => setTimeout(controls.hideToast, timeoutMs));
+    return () => void timer.then(clearTimeout);
+  }, [accessibility, controls, toast]);
 
   return (
     <ToastControlsContext value={controls}>

@@ -2,6 +2,8 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import type { Entry } from "@/api/types";
+import { UNDO_WINDOW_MS } from "@/constants/timing";
+import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
 import { useStorageErrorToast } from "@/hooks/useStorageErrorToast";
 import { useToast } from "@/hooks/useToast";
@@ -13,6 +15,7 @@ export function useEntryDeletion(
   onDeleted: () => void,
 ): UseMutationResult<Undo, Error, Entry> {
   const { t } = useTranslation(["entries", "common"]);
+  const { accessibility } = useServices();
   const { engine } = useSession();
   const { showToast } = useToast();
   const showStorageError = useStorageErrorToast();
@@ -24,7 +27,11 @@ export function useEntryDeletion(
   }
 
   return useMutation({
-    mutationFn: (entry: Entry) => engine.entries.deleteEntryWithUndo(entry),
+    mutationFn: async (entry: Entry) =>
+      engine.entries.deleteEntryWithUndo(
+        entry,
+        await accessibility.getTimeoutMs(UNDO_WINDOW_MS),
+      ),
     onError: showStorageError,
     onSuccess: (undo) => {
       onDeleted();

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useRef } from "react";
+import { StyleSheet, type Text, View } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -26,7 +26,8 @@ function OverlayPanel({
   children,
 }: FullScreenOverlayProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const isTopmost = useSheetStack(onClose);
+  const titleRef = useRef<Text>(null);
+  const isTopmost = useSheetStack(onClose, titleRef);
 
   return (
     <Animated.View
@@ -43,7 +44,12 @@ function OverlayPanel({
         { paddingTop: top, paddingBottom: bottom },
       ]}
     >
-      <CloseHeader title={title} onClose={onClose} trailing={headerAction} />
+      <CloseHeader
+        title={title}
+        titleRef={titleRef}
+        onClose={onClose}
+        trailing={headerAction}
+      />
       {children}
       <View style={[styles.toast, { top: top + SIZES.header }]}>
         {isTopmost && <Toast />}

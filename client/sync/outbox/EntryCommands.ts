@@ -78,9 +78,10 @@ export class EntryCommands {
     await this.addItems(entries.map((entry) => this.createDeleteItem(entry)));
   }
 
-  /** Holds the delete for the undo window. The returned undo resolves to `false` once that has ended. */
+  /** Holds the delete for `undoWindowMs`. The returned undo resolves to `false` once that has ended. */
   async deleteEntryWithUndo(
     entry: EntryReference,
+    undoWindowMs = UNDO_WINDOW_MS,
   ): Promise<() => Promise<boolean>> {
     const { heldItemIds } = this.outbox;
     const item = this.createDeleteItem(entry);
@@ -91,7 +92,7 @@ export class EntryCommands {
       heldItemIds.delete(item.id);
       this.requestSend();
     };
-    const timer = setTimeout(releaseHold, UNDO_WINDOW_MS + UNDO_MARGIN_MS);
+    const timer = setTimeout(releaseHold, undoWindowMs + UNDO_MARGIN_MS);
     return async () => {
       if (!heldItemIds.has(item.id)) return false;
       clearTimeout(timer);

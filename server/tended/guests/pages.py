@@ -13,7 +13,9 @@ from tended.errors import ErrorCode, RequestError, handle_error, raise_validatio
 from tended.guests import visits
 from tended.guests.forms import MINUTES_AGO_CHOICES, EntryForm, find_conflicting_entry
 from tended.guests.rate_limits import limit_guest_requests, limit_guest_writes
-from tended.guests.schemas import GuestTracker, GuestView
+from tended.guests.schemas import GuestEntry, GuestTracker, GuestView
+from tended.localization import gettext
+from tended.users.deletion import FORMER_MEMBER_NAME
 
 LISTED_ENTRY_COUNT = 30
 
@@ -72,6 +74,12 @@ def show_error_page(error: Exception) -> ResponseReturnValue:
         return render_template("visit/inactive.html"), status_code
     is_retryable = status_code == 429 or status_code >= 500
     return render_template("visit/error.html", is_retryable=is_retryable), status_code
+
+
+@pages.app_template_filter()
+def format_author(entry: GuestEntry) -> str:
+    is_former_member = entry.author_name == FORMER_MEMBER_NAME
+    return gettext("Former member") if is_former_member else entry.author_name
 
 
 def find_tracker(view: GuestView, tracker_id: UUID | None) -> GuestTracker | None:

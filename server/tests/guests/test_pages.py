@@ -253,3 +253,12 @@ def test_busy_page_with_its_assets_is_under_100_kb(anonymous, owner, nest, link)
     assets = [anonymous.get(path, buffered=True) for path in paths]
 
     assert sum(len(response.data) for response in (page, *assets)) < 100_000
+
+
+def test_page_translates_author_of_deleted_account(anonymous, member, tracker, link):
+    create_entry(member, tracker, occurredAt=RECENTLY)
+    member.delete("/me")
+
+    text = read_text(anonymous.get(link["url"], headers={"Accept-Language": "de"}))
+
+    assert "Ehemaliges Mitglied · heute" in text

@@ -6,7 +6,7 @@
   <input type="hidden" name="logAnyway" value="true" />
   {{ render_submitted_fields() }}
   <span class="icon-circle">{{ render_icon(tracker.icon) }}</span>
-  <h1 tabindex="-1" autofocus>{{ _("%(name)s logged this %(age)s", name=entry.author_name, age=entry.occurred_at | format_age) }}</h1>
+  <h1 tabindex="-1" autofocus>{{ _("%(name)s logged this %(age)s", name=entry | format_author, age=entry.occurred_at | format_age) }}</h1>
   <p class="secondary">
     {{ format_label(tracker) }}: {{ entry.occurred_at | format_day_and_time(view.timezone) }}<br />
     {{ _("It’s set to at least %(interval)s apart.", interval=tracker.min_interval_minutes | format_interval) }}

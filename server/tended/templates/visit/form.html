@@ -21,7 +21,7 @@
       <h1>{{ format_label(tracker) }}</h1>
       <p class="caption">
         {% if latest_entry %}
-        {{ _("Last: %(name)s, %(age)s", name=latest_entry.author_name, age=latest_entry.occurred_at | format_age) }}
+        {{ _("Last: %(name)s, %(age)s", name=latest_entry | format_author, age=latest_entry.occurred_at | format_age) }}
         {% else %}
         {{ _("Not in the last 24 hours") }}
         {% endif %}

@@ -25,7 +25,7 @@
       <span>
         {% if entry %}
         <strong>{{ entry.occurred_at | format_age }}</strong>
-        <span class="caption single-line">{{ [entry.author_name | e, format_value(entry, tracker)] | select | join(" · ") }}</span>
+        <span class="caption single-line">{{ [entry | format_author | e, format_value(entry, tracker)] | select | join(" · ") }}</span>
         {% else %}
         <span class="caption">{{ _("Not in the last 24 hours") }}</span>
         {% endif %}
@@ -49,7 +49,7 @@
         {% if not entry.value_text %}<span class="value">{{ format_value(entry, tracker) }}</span>{% endif %}
       </p>
       {% if entry.value_text %}<p class="value typed-text">{{ entry.value_text }}</p>{% endif %}
-      <p class="caption">{{ entry.author_name }} · {{ entry.occurred_at | format_day_and_time(view.timezone) }}</p>
+      <p class="caption">{{ entry | format_author }} · {{ entry.occurred_at | format_day_and_time(view.timezone) }}</p>
       {% if entry.note %}<p class="note typed-text">{{ entry.note }}</p>{% endif %}
     </div>
   </li>

@@ -17,9 +17,14 @@ from tended.imports.values import Value
 
 class PlannedEntry(NamedTuple):
     id: UUID
-    target: Target
+    targets: list[Target]
+    """Every tracker that the record matches. Any of them may already have the entry."""
     record: Record
     value: Value
+
+    @property
+    def target(self) -> Target:
+        return self.targets[0]
 
     def build_content(self, default_author_name: str) -> dict[str, Any]:
         return {
@@ -51,11 +56,11 @@ class StoredEntries:
             if deleted_at is None:
                 self.counts[tracker_id, get_epoch_seconds(occurred_at), Value(*values)] += 1
 
-    def claim_duplicate(self, entry: PlannedEntry, targets: list[Target]) -> bool:
+    def claim_duplicate(self, entry: PlannedEntry) -> bool:
         """A stored entry stands for one planned entry, so a file may hold two equal rows."""
-        for target in targets:
+        for target in entry.targets:
             key = target.tracker.id, get_epoch_seconds(entry.record.occurred_at), entry.value
-            if self.counts[key] > 0:
+            if self.counts.get(key):
                 self.counts[key] -= 1
                 return True
         return entry.id in self.ids

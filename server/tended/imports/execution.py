@@ -1,4 +1,4 @@
-"""Writes a confirmed import in one transaction, under its nest's lock."""
+"""Reads a confirmed import's file, then writes it in one transaction under its nest's lock."""
 
 from typing import Any
 from uuid import UUID, uuid4
@@ -6,13 +6,12 @@ from uuid import UUID, uuid4
 from sqlalchemy import update
 
 from tended.database import count_rows, db, get_row
-from tended.entries.insertion import insert_entries
+from tended.entries.insertion import MetadataChangedError, insert_entries
 from tended.errors import ErrorCode, RequestError
 from tended.imports.duplicates import PlannedEntry
 from tended.imports.models import Import, ImportState
-from tended.imports.plan import Plan, build_plan
+from tended.imports.plan import Plan, read_file, select_new_entries
 from tended.imports.schemas import ImportSettings
-from tended.imports.table import parse_rows
 from tended.nests.models import Nest
 from tended.nests.revisions import lock_nests
 from tended.trackers.models import Tracker
@@ -24,24 +23,41 @@ ENTRIES_PER_INSERT = 1000
 
 
 def execute_import(import_id: UUID) -> None:
-    """Plan again, since the nest may have changed after the preview. Safe to run twice."""
-    nest_id = get_row(Import, import_id).nest_id
-    lock_nests(Nest.id == nest_id)
-    nest, csv_import = get_row(Nest, nest_id), get_row(Import, import_id)
+    """Plan again, since the nest may have changed after the preview. Safe to run twice.
+
+    Raise `MetadataChangedError`, with nothing written, if it changes while the file is read.
+    """
+    csv_import = get_row(Import, import_id)
     if csv_import.state != ImportState.RUNNING:
         return
-    plan = build_confirmed_plan(nest, csv_import, ImportSettings(**csv_import.settings))
+    nest = get_row(Nest, csv_import.nest_id)
+    planned_revision = nest.metadata_revision
+    plan = read_file(nest, get_content(csv_import), ImportSettings(**csv_import.settings))
+
+    lock_nests(Nest.id == nest.id)
+    nest, csv_import = get_row(Nest, nest.id), get_row(Import, import_id)
+    if csv_import.state != ImportState.RUNNING:
+        return
+    if nest.metadata_revision != planned_revision:
+        raise MetadataChangedError(f"nestId={nest.id} is past metadataRevision={planned_revision}")
+    select_new_entries(plan, nest)
+    require_no_blockers(plan)
+    write_plan(nest, csv_import, plan)
+
+
+def write_plan(nest: Nest, csv_import: Import, plan: Plan) -> None:
     add_trackers(nest, plan)
     author_name = get_owner_name(nest)
     for start in range(0, len(plan.entries), ENTRIES_PER_INSERT):
         batch = plan.entries[start : start + ENTRIES_PER_INSERT]
-        rows = [build_row(planned_entry, import_id, author_name) for planned_entry in batch]
+        rows = [build_row(planned_entry, csv_import.id, author_name) for planned_entry in batch]
         insert_entries(db.session.connection(), nest.id, nest.metadata_revision, rows)
-        publish_progress(import_id, start + len(batch))
+        publish_progress(csv_import.id, start + len(batch))
 
-    record_counts(csv_import, plan)
     csv_import.state, csv_import.content = ImportState.COMPLETED, None
-    csv_import.written_count = len(plan.entries)
+    csv_import.entry_count = csv_import.written_count = len(plan.entries)
+    csv_import.duplicate_count = plan.duplicate_count
+    csv_import.problem_count = len(plan.problems)
     csv_import.created_tracker_ids = [tracker.id for tracker in plan.new_trackers]
     csv_import.created_subject_ids = [subject.id for subject in plan.new_subjects]
     if plan.entries:
@@ -49,11 +65,9 @@ def execute_import(import_id: UUID) -> None:
     db.session.commit()
 
 
-def build_confirmed_plan(nest: Nest, csv_import: Import, settings: ImportSettings) -> Plan:
-    plan = build_plan(nest, parse_rows(get_content(csv_import)), settings)
+def require_no_blockers(plan: Plan) -> None:
     if plan.blockers:
         raise RequestError(ErrorCode.IMPORT_BLOCKED, f"blockers={','.join(plan.blockers)}")
-    return plan
 
 
 def get_content(csv_import: Import) -> bytes:
@@ -71,12 +85,6 @@ def build_state_error(csv_import: Import) -> RequestError:
 def get_owner_name(nest: Nest) -> str:
     """Return the author of the rows that name none."""
     return db.session.get_one(User, nest.owner_id).display_name or DEFAULT_DISPLAY_NAME
-
-
-def record_counts(csv_import: Import, plan: Plan) -> None:
-    csv_import.entry_count = len(plan.entries)
-    csv_import.duplicate_count = plan.duplicate_count
-    csv_import.problem_count = len(plan.problems)
 
 
 def add_trackers(nest: Nest, plan: Plan) -> None:

@@ -1,17 +1,17 @@
 """Groups records by tracker and subject."""
 
 from collections import Counter, defaultdict
+from collections.abc import Callable
 
-from tended.imports.names import fold_name, join_label, split_label
+from tended.imports.names import join_label, split_label
 from tended.imports.records import Record
 from tended.imports.targets import Target, TargetDirectory
 from tended.imports.values import infer_exact_kind, infer_kind
 from tended.trackers.models import TrackerKind
 
 
-def group_records(records: list[Record], *, is_exact: bool) -> list[list[Record]]:
+def group_records(records: list[Record], get_key: Callable[[str], str]) -> list[list[Record]]:
     """Records without a value form their own group, since only a completion can hold them."""
-    get_key = str if is_exact else fold_name
     groups = defaultdict(list)
     for record in records:
         key = get_key(record.tracker_label), get_key(record.subject_name), bool(record.value_cell)

@@ -1,5 +1,6 @@
 """Splits the rows into header and data, and gives each column its role."""
 
+import re
 import unicodedata
 from dataclasses import dataclass
 from functools import cached_property
@@ -12,9 +13,10 @@ from tended.imports.names import split_label
 from tended.imports.roles import SINGLE_COLUMN_ROLES, is_known_name, propose_roles
 from tended.imports.schemas import ImportBlocker, ImportSettings
 from tended.imports.schemas import ImportColumnRole as Role
-from tended.imports.table import MAX_HEADER_ROW_COUNT, Row, build_size_error
+from tended.imports.table import MAX_HEADER_ROW_COUNT, Row, build_size_error, parse_table
 
 EXPORT_HEADER = ["date", "tracker", "subject", "value", "note", "author"]
+EXPORT_TIMESTAMP = re.compile(r"\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d[+-]\d\d:\d\d")
 NO_HEADER = Row(0, [])
 SAMPLE_CELL_COUNT = 50
 
@@ -35,15 +37,13 @@ class Column:
 
 @dataclass(frozen=True)
 class Layout:
+    top_rows: list[Row]
     header: Row
     columns: list[Column]
     data_rows: list[Row]
     tracker_name: str | None
-
-    @cached_property
-    def is_exact(self) -> bool:
-        """Whether this is Tended's own export, in which every spelling is deliberate."""
-        return self.header.cells == EXPORT_HEADER
+    is_exact: bool
+    """Whether this is Tended's own export, in which every spelling is deliberate."""
 
     def list_columns(self, role: Role) -> list[Column]:
         return [column for column in self.columns if column.role == role]
@@ -67,8 +67,10 @@ class Layout:
         return [blocker for blocker, applies in conditions.items() if applies]
 
 
-def build_layout(rows: list[Row], settings: ImportSettings) -> Layout:
-    header = get_header(rows[:MAX_HEADER_ROW_COUNT], settings.header_row)
+def build_layout(content: bytes, settings: ImportSettings) -> Layout:
+    rows, delimiter = parse_table(content)
+    top_rows = rows[:MAX_HEADER_ROW_COUNT]
+    header = get_header(top_rows, settings.header_row)
     data_rows = [row for row in rows if row.number > header.number]
     if not data_rows:
         raise RequestError(ErrorCode.IMPORT_EMPTY, f"file has no row after row={header.number}")
@@ -87,7 +89,17 @@ def build_layout(rows: list[Row], settings: ImportSettings) -> Layout:
     columns = [
         Column(index, name, roles[index], samples[index]) for index, name in enumerate(names)
     ]
-    return Layout(header, columns, data_rows, settings.tracker_name)
+    is_exact = is_unchanged_export(header, data_rows[0], delimiter)
+    return Layout(top_rows, header, columns, data_rows, settings.tracker_name, is_exact)
+
+
+def is_unchanged_export(header: Row, first_row: Row, delimiter: str) -> bool:
+    """A spreadsheet that saves an export with another delimiter also respells its numbers."""
+    return (
+        header.cells == EXPORT_HEADER
+        and delimiter == ","
+        and EXPORT_TIMESTAMP.fullmatch(first_row.cells[0]) is not None
+    )
 
 
 def get_header(top_rows: list[Row], row_number: int | None) -> Row:

@@ -19,6 +19,9 @@ class ImportState(StrEnum):
     UNDONE = "undone"
 
 
+UNFINISHED_STATES = (ImportState.DRAFT, ImportState.FAILED)
+
+
 class Import(Model):
     """One uploaded CSV file. Its content is kept only until its entries are stored."""
 

@@ -21,7 +21,6 @@ from tended.imports.schemas import (
     ImportProblem,
     ImportSettings,
 )
-from tended.imports.table import Row
 from tended.imports.targets import Target, TargetDirectory
 from tended.imports.values import read_value
 from tended.nests.models import Nest
@@ -46,9 +45,18 @@ class Plan:
         return [target.tracker for target in self.entry_counts if target.is_new]
 
 
-def build_plan(nest: Nest, rows: list[Row], settings: ImportSettings) -> Plan:
-    """Stop at the first step that has a blocker, since the later ones depend on its answer."""
-    layout = build_layout(rows, settings)
+def build_plan(nest: Nest, content: bytes, settings: ImportSettings) -> Plan:
+    plan = read_file(nest, content, settings)
+    select_new_entries(plan, nest)
+    return plan
+
+
+def read_file(nest: Nest, content: bytes, settings: ImportSettings) -> Plan:
+    """Plan an entry for every readable record. This depends on the nest's metadata only.
+
+    Stop at the first step that has a blocker, since the later ones depend on its answer.
+    """
+    layout = build_layout(content, settings)
     date_index = layout.find_index(ImportColumnRole.DATE)
     dates = propose_date_format(row.get_cell(date_index) for row in layout.data_rows)
     date_format = settings.date_format or dates.date_format
@@ -84,7 +92,7 @@ def plan_records(
     has_subjects = bool(plan.layout.list_columns(ImportColumnRole.SUBJECT))
     directory = TargetDirectory(nest.id, is_exact=is_exact)
     resolved_groups = []
-    for group in groups.group_records(records, is_exact=is_exact):
+    for group in groups.group_records(records, directory.get_key):
         try:
             targets = groups.resolve_targets(
                 directory, group, is_exact=is_exact, has_subjects=has_subjects
@@ -108,36 +116,36 @@ def plan_records(
         plan.blockers.append(ImportBlocker.DECIMAL_SEPARATOR_AMBIGUOUS)
         return
 
-    stored_entries = StoredEntries(nest.id)
+    plan.new_subjects = directory.new_subjects
     for group, targets in resolved_groups:
-        plan_entries(plan, group, targets, separator, stored_entries)
-    used_subjects = {target.subject for target in plan.entry_counts}
-    plan.new_subjects = [subject for subject in directory.new_subjects if subject in used_subjects]
-    plan.blockers += list_capacity_blockers(plan, nest)
+        plan_entries(plan, group, targets, separator)
 
 
 def plan_entries(
-    plan: Plan,
-    group: list[Record],
-    targets: list[Target],
-    separator: ImportDecimalSeparator,
-    stored_entries: StoredEntries,
+    plan: Plan, group: list[Record], targets: list[Target], separator: ImportDecimalSeparator
 ) -> None:
-    target = targets[0]
-    kind, unit = target.tracker.kind, target.tracker.unit
-    entry_ids = generate_entry_ids(target.tracker.nest_id, group)
-    for record, entry_id in zip(group, entry_ids, strict=True):
+    tracker = targets[0].tracker
+    kind, unit = tracker.kind, tracker.unit
+    for record, entry_id in zip(group, generate_entry_ids(tracker.nest_id, group), strict=True):
         try:
             value = read_value(record.value_cell, kind, unit, separator)
+            plan.entries.append(PlannedEntry(entry_id, targets, record, value))
         except CellError as error:
             plan.problems.append(error.build_problem(record.row_number))
-            continue
-        entry = PlannedEntry(entry_id, target, record, value)
-        if stored_entries.claim_duplicate(entry, targets):
-            plan.duplicate_count += 1
-        else:
-            plan.entries.append(entry)
-            plan.entry_counts[target] += 1
+
+
+def select_new_entries(plan: Plan, nest: Nest) -> None:
+    """Drop the entries that the nest already has, and the trackers and subjects left unused."""
+    if plan.blockers:
+        return
+    stored_entries = StoredEntries(nest.id)
+    new_entries = [entry for entry in plan.entries if not stored_entries.claim_duplicate(entry)]
+    plan.duplicate_count = len(plan.entries) - len(new_entries)
+    plan.entries = new_entries
+    plan.entry_counts = Counter(entry.target for entry in new_entries)
+    used_subjects = {target.subject for target in plan.entry_counts}
+    plan.new_subjects = [subject for subject in plan.new_subjects if subject in used_subjects]
+    plan.blockers += list_capacity_blockers(plan, nest)
 
 
 def list_capacity_blockers(plan: Plan, nest: Nest) -> list[ImportBlocker]:

@@ -3,14 +3,13 @@ from heapq import nlargest, nsmallest
 from tended.imports import schemas
 from tended.imports.plan import Plan
 from tended.imports.problems import build_excerpt
-from tended.imports.table import MAX_HEADER_ROW_COUNT, Row
 
 EXAMPLE_COUNT = 3
 SAMPLE_ENTRY_COUNT = 5
 LISTED_PROBLEM_COUNT = 100
 
 
-def build_preview(plan: Plan, rows: list[Row], default_author_name: str) -> schemas.ImportPreview:
+def build_preview(plan: Plan, default_author_name: str) -> schemas.ImportPreview:
     targets = [target for target, _ in plan.entry_counts.most_common()]
     newest_entries = nlargest(
         SAMPLE_ENTRY_COUNT, plan.entries, key=lambda entry: entry.record.occurred_at
@@ -19,7 +18,7 @@ def build_preview(plan: Plan, rows: list[Row], default_author_name: str) -> sche
         header_row=plan.layout.header.number,
         top_rows=[
             schemas.ImportRow(number=row.number, cells=list(map(build_excerpt, row.cells)))
-            for row in rows[:MAX_HEADER_ROW_COUNT]
+            for row in plan.layout.top_rows
         ],
         columns=[
             schemas.ImportColumn(

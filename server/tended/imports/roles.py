@@ -70,7 +70,11 @@ def propose_roles(names: list[str], samples: list[list[str]]) -> list[Role]:
     assign_role(
         Role.TIME,
         list_named_columns(Role.TIME, list_open_columns(lambda cell: not is_date(cell)))
-        or [index for index in list_open_columns(is_clock_time) if samples[index]],
+        or [
+            index
+            for index in list_open_columns(is_clock_time)
+            if samples[index] and keywords[index] not in DURATION_KEYWORDS
+        ],
     )
     for role in (Role.TRACKER, Role.SUBJECT, Role.VALUE, Role.UNIT, Role.NOTE, Role.AUTHOR):
         assign_role(role, list_named_columns(role, list_open_columns()))
@@ -87,10 +91,9 @@ def propose_roles(names: list[str], samples: list[list[str]]) -> list[Role]:
     if Role.TRACKER not in roles.values():
         # A sheet with a column for each tracker.
         assign_role(Role.VALUE, unknown_columns)
-    elif Role.VALUE in roles.values():
-        durations = [index for index in unknown_columns if keywords[index] in DURATION_KEYWORDS]
-        assign_role(Role.NOTE, durations)
-    else:
+    elif Role.VALUE not in roles.values():
         number_columns = list_open_columns(parse_quantity)
         assign_role(Role.VALUE, [index for index in unknown_columns if index in number_columns])
+    durations = [index for index in unknown_columns if keywords[index] in DURATION_KEYWORDS]
+    assign_role(Role.NOTE, [index for index in durations if index not in roles])
     return [roles.get(index, Role.IGNORE) for index in range(len(names))]

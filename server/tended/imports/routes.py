@@ -35,7 +35,7 @@ def get_import(path: schemas.ImportPath) -> schemas.Import:
 @api.post("/imports/<importId>/preview", responses={200: schemas.ImportPreview})
 @limit_file_reads
 def preview_import(path: schemas.ImportPath, body: schemas.ImportSettings) -> schemas.ImportPreview:
-    """Describe what confirming with these settings would do. Nothing is stored."""
+    """Describe what confirming with these settings would do. The nest is not changed."""
     return service.preview_import(get_user_id(), path.import_id, body)
 
 

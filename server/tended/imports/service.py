@@ -3,30 +3,27 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from tended.clock import get_current_time
 from tended.database import db, get_row
 from tended.imports import execution, schemas
 from tended.imports.layout import build_layout
-from tended.imports.models import Import, ImportState
-from tended.imports.plan import build_plan
+from tended.imports.models import UNFINISHED_STATES, Import, ImportState
+from tended.imports.plan import Plan, build_plan
 from tended.imports.preview import build_preview
 from tended.imports.problems import build_excerpt
-from tended.imports.table import parse_rows
 from tended.imports.tasks import run_import
 from tended.nests import access
 from tended.nests.contents import find_repeated_create
 from tended.nests.models import Nest
-
-UNFINISHED_STATES = (ImportState.DRAFT, ImportState.FAILED)
 
 
 def create_import(user_id: UUID, nest_id: UUID, upload: schemas.ImportUpload) -> Import:
     """Store the file as the nest's one draft, unless it cannot be read at all."""
     require_importer(access.get_nest(user_id, nest_id), user_id)
     content = upload.file.read()
-    build_layout(parse_rows(content), schemas.ImportSettings())
+    build_layout(content, schemas.ImportSettings())
 
     require_importer(access.lock_nest(user_id, nest_id), user_id)
     if stored_import := find_repeated_create(Import, upload.id, nest_id):
@@ -64,8 +61,11 @@ def preview_import(
     user_id: UUID, import_id: UUID, settings: schemas.ImportSettings
 ) -> schemas.ImportPreview:
     nest, csv_import = get_import(user_id, import_id)
-    rows = parse_rows(execution.get_content(csv_import))
-    return build_preview(build_plan(nest, rows, settings), rows, execution.get_owner_name(nest))
+    plan = build_plan(nest, execution.get_content(csv_import), settings)
+    preview = build_preview(plan, execution.get_owner_name(nest))
+    if not plan.blockers:
+        record_valid_settings(import_id, settings, plan)
+    return preview
 
 
 def confirm_import(user_id: UUID, import_id: UUID, settings: schemas.ImportSettings) -> Import:
@@ -73,17 +73,30 @@ def confirm_import(user_id: UUID, import_id: UUID, settings: schemas.ImportSetti
     access.require_writable(nest)
     if csv_import.state not in UNFINISHED_STATES:
         return csv_import
+    settings_json = settings.model_dump(mode="json")
     # Planning takes seconds for a large file, so it comes before the lock that blocks logging.
-    plan = execution.build_confirmed_plan(nest, csv_import, settings)
+    if csv_import.state == ImportState.FAILED or csv_import.settings != settings_json:
+        plan = build_plan(nest, execution.get_content(csv_import), settings)
+        execution.require_no_blockers(plan)
+        record_valid_settings(import_id, settings, plan)
 
     _, csv_import = lock_import(user_id, import_id)
     if csv_import.state in UNFINISHED_STATES:
-        execution.record_counts(csv_import, plan)
-        csv_import.settings = settings.model_dump(mode="json")
+        csv_import.settings = settings_json
         csv_import.state, csv_import.confirmed_at = ImportState.RUNNING, get_current_time()
         db.session.commit()
         run_import.delay(str(import_id))
     return csv_import
+
+
+def record_valid_settings(import_id: UUID, settings: schemas.ImportSettings, plan: Plan) -> None:
+    """Keep settings that have no blocker, so that confirming them need not read the file."""
+    db.session.execute(
+        update(Import)
+        .where(Import.id == import_id, Import.state.in_(UNFINISHED_STATES))
+        .values(settings=settings.model_dump(mode="json"), entry_count=len(plan.entries))
+    )
+    db.session.commit()
 
 
 def require_importer(nest: Nest, user_id: UUID) -> None:

@@ -23,8 +23,13 @@ class Row(NamedTuple):
         return self.cells[index] if index is not None and index < len(self.cells) else ""
 
 
-def parse_rows(content: bytes) -> list[Row]:
-    """Return the rows that are not empty."""
+class Table(NamedTuple):
+    rows: list[Row]
+    """Those that are not empty."""
+    delimiter: str
+
+
+def parse_table(content: bytes) -> Table:
     if len(content) > limits.IMPORT_MAX_BYTES:
         raise build_size_error("importMaxBytes", limits.IMPORT_MAX_BYTES)
     try:
@@ -54,7 +59,7 @@ def parse_rows(content: bytes) -> list[Row]:
         raise RequestError(
             ErrorCode.IMPORT_MALFORMED, f"file is not CSV at line={reader.line_num}: {error}"
         ) from error
-    return rows
+    return Table(rows, delimiter)
 
 
 def score_delimiter(sample: str, delimiter: str) -> tuple[int, int]:

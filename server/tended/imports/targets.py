@@ -15,6 +15,8 @@ from tended.imports.schemas import ImportProblemCode as Code
 from tended.subjects.models import Subject, SubjectType
 from tended.trackers.models import Tracker, TrackerColor, TrackerKind
 
+# The presets are in hue order. Every fifth one visits all 12, with neighbors far apart.
+COLOR_STRIDE = 5
 DEFAULT_ICON = "circle-check"
 ICON_KEYWORDS = {
     "moon": ("sleep", "nap", "schlaf", "sueno", "siesta"),
@@ -88,7 +90,6 @@ class TargetDirectory:
         if len(name) > limits.TRACKER_NAME_MAX_LENGTH:
             raise CellError(Code.NAME_TOO_LONG, name)
         subject = self.get_or_create_subject(subject_name) if subject_name else None
-        colors = list(TrackerColor)
         tracker = Tracker(
             id=uuid4(),
             nest_id=self.nest_id,
@@ -96,7 +97,7 @@ class TargetDirectory:
             name=name,
             kind=kind,
             unit=unit,
-            color=colors[(self.stored_tracker_count + self.new_tracker_count) % len(colors)],
+            color=choose_color(self.stored_tracker_count + self.new_tracker_count),
             icon=choose_icon(name),
         )
         self.new_tracker_count += 1
@@ -115,6 +116,11 @@ class TargetDirectory:
             self.subjects[self.get_key(name)] = subject
             self.new_subjects.append(subject)
         return self.subjects[self.get_key(name)]
+
+
+def choose_color(tracker_index: int) -> TrackerColor:
+    colors = list(TrackerColor)
+    return colors[tracker_index * COLOR_STRIDE % len(colors)]
 
 
 def choose_icon(tracker_name: str) -> str:

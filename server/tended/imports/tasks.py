@@ -6,8 +6,9 @@ from sqlalchemy import ColumnElement, delete, select, text, update
 
 from tended.clock import get_current_time
 from tended.database import db
+from tended.entries.insertion import MetadataChangedError
 from tended.imports.execution import execute_import
-from tended.imports.models import Import, ImportState
+from tended.imports.models import UNFINISHED_STATES, Import, ImportState
 
 RETRY_DELAY = timedelta(minutes=2)
 RUN_TIMEOUT = timedelta(minutes=15)
@@ -20,6 +21,9 @@ def run_import(import_id: str) -> None:
         # A resumed run waits for the lock of the first one, whose import a timeout would fail.
         db.session.execute(text("SET LOCAL lock_timeout = 0"))
         execute_import(UUID(import_id))
+    except MetadataChangedError:
+        db.session.rollback()
+        run_import.delay(import_id)
     except Exception:
         db.session.rollback()
         fail_running_imports(Import.id == UUID(import_id))
@@ -40,7 +44,7 @@ def resume_stalled_imports() -> None:
 
 @shared_task
 def prune_unfinished_imports() -> None:
-    is_unfinished = Import.state.in_([ImportState.DRAFT, ImportState.FAILED])
+    is_unfinished = Import.state.in_(UNFINISHED_STATES)
     is_old = Import.created_at < get_current_time() - UNFINISHED_IMPORT_RETENTION
     db.session.execute(delete(Import).where(is_unfinished, is_old))
     db.session.commit()

@@ -34,7 +34,8 @@ def infer_kind(cells: Iterable[str], label_unit: str | None) -> tuple[TrackerKin
     counts = Counter(cells)
     if all(not cell or fold_name(cell) in CHECK_MARKS for cell in counts):
         return TrackerKind.COMPLETION, None
-    if sum(n for cell, n in counts.items() if fold_name(cell) in BOOLEANS) * 2 > counts.total():
+    boolean_count = sum(count for cell, count in counts.items() if fold_name(cell) in BOOLEANS)
+    if boolean_count * 2 > counts.total():
         return TrackerKind.YESNO, None
 
     unit_counts = Counter[str | None]()
@@ -43,7 +44,9 @@ def infer_kind(cells: Iterable[str], label_unit: str | None) -> tuple[TrackerKin
             unit_counts[quantity.unit] += count
     bare_count = unit_counts.pop(None, 0)
     unit = label_unit or max(unit_counts, key=unit_counts.__getitem__, default=None)
-    with_unit_count = sum(n for other, n in unit_counts.items() if is_same_unit(other, unit))
+    with_unit_count = sum(
+        count for cell_unit, count in unit_counts.items() if is_same_unit(cell_unit, unit)
+    )
     if (bare_count + with_unit_count) * 2 > counts.total():
         return TrackerKind.NUMBER, unit
     return TrackerKind.TEXT, None

@@ -3,10 +3,17 @@ from functools import partial
 
 import pytest
 
-from tended.imports import execution, tasks
+from tended.imports import execution, service, tasks
 from tests.support.api_client import get_body, get_error
 from tests.support.concurrency import run_concurrently
-from tests.support.factories import get_history, get_ids, get_snapshot, poll_changes
+from tests.support.factories import (
+    create_entry,
+    create_tracker,
+    get_history,
+    get_ids,
+    get_snapshot,
+    poll_changes,
+)
 from tests.support.imported import list_entries, list_trackers
 from tests.support.uploads import create_draft_path, import_csv
 
@@ -37,6 +44,24 @@ def failed_path(owner, draft_path, monkeypatch):
         outage.setattr(execution, "publish_progress", fail_after_first_insert)
         owner.post(f"{draft_path}/confirm", {})
     return draft_path
+
+
+@pytest.fixture
+def run_during_reading(monkeypatch):
+    """Run an action in another request after the worker's first read of the file."""
+
+    def schedule(action):
+        read_file = execution.read_file
+
+        def read_and_run(*arguments):
+            monkeypatch.setattr(execution, "read_file", read_file)
+            plan = read_file(*arguments)
+            run_concurrently([action])
+            return plan
+
+        monkeypatch.setattr(execution, "read_file", read_and_run)
+
+    return schedule
 
 
 def test_author_stays_text_even_if_member_has_that_name(owner, nest):
@@ -80,6 +105,39 @@ def test_concurrent_confirms_import_once(owner, nest, draft_path):
     run_concurrently([partial(owner.post, f"{draft_path}/confirm", {})] * 3)
 
     assert get_body(owner.get(draft_path))["entryCount"] == len(get_history(owner, nest)) == 3
+
+
+def test_entry_logged_while_file_is_read_is_not_repeated(owner, nest, run_during_reading):
+    walk = create_tracker(owner, nest, name="Walk")
+    run_during_reading(partial(create_entry, owner, walk, occurredAt="2026-03-09T12:00:00Z"))
+
+    result = import_csv(owner, nest, "date,what\n2026-03-09T12:00:00Z,Walk")
+
+    assert (result["state"], result["duplicateCount"]) == ("completed", 1)
+
+
+def test_tracker_created_while_file_is_read_takes_its_entries(owner, nest, run_during_reading):
+    run_during_reading(partial(create_tracker, owner, nest, name="Walk"))
+
+    result = import_csv(owner, nest, THREE_WALKS)
+
+    assert (result["writtenCount"], result["createdTrackerIds"]) == (3, [])
+
+
+def test_confirm_takes_entry_count_from_preview(owner, draft_path, monkeypatch):
+    owner.post(f"{draft_path}/preview", {})
+    monkeypatch.delattr(service, "build_plan")
+    monkeypatch.setattr(tasks.run_import, "delay", lambda _import_id: None)
+
+    assert get_body(owner.post(f"{draft_path}/confirm", {}))["entryCount"] == 3
+
+
+def test_confirm_checks_settings_that_were_not_previewed(owner, draft_path):
+    owner.post(f"{draft_path}/preview", {})
+
+    response = owner.post(f"{draft_path}/confirm", {"columnRoles": ["ignore"] * 3})
+
+    assert get_error(response) == (422, "import_blocked")
 
 
 def test_import_makes_phones_reload(owner, nest):

@@ -142,3 +142,9 @@ def test_unknown_names_get_roles_from_cells(owner, nest):
     preview = preview_csv(owner, nest, "Päivä,Kello,Paino\n13.1.2026,8:00,12\n")
 
     assert [column["role"] for column in preview["columns"]] == ["date", "time", "value"]
+
+
+def test_duration_is_not_taken_for_clock_time(owner, nest):
+    import_csv(owner, nest, "Start,Activity,Duration\n2026-01-13 08:00,Nap,1:30\n")
+
+    assert list_entries(owner, nest) == [("2026-01-13T13:00:00", "Nap", None, "1:30", "Alex")]

@@ -72,3 +72,17 @@ def test_export_adds_nothing_to_its_own_nest(owner, nest):
     result = import_csv(owner, nest, build_export("Bottle (ml),Ivy,37.85,,Alex", "Diary,,12,,Alex"))
 
     assert (result["entryCount"], result["duplicateCount"]) == (0, 2)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        build_export("Bottle (ml),Ivy,90.5,,Sam").replace(",", ";").replace("90.5", "90,5"),
+        HEADER + "2026-03-10 04:00,Bottle (ml),Ivy,90.50,,Sam",
+    ],
+    ids=["saved_with_decimal_comma", "typed_under_same_header"],
+)
+def test_respelled_number_stays_number(owner, nest, content):
+    import_csv(owner, nest, content)
+
+    assert [row[1:3] for row in list_entries(owner, nest)] == [("Bottle", 90.5)]

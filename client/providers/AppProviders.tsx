@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 
 import { DesignProvider } from "@/components/DesignProvider";
@@ -27,6 +27,13 @@ export function AppProviders({
     createPreferencesStore(services.storage),
   );
   const themePreference = useStore(preferencesStore, ({ theme }) => theme);
+
+  useEffect(() => {
+    services.setColorScheme(
+      themePreference === "system" ? "unspecified" : themePreference,
+    );
+  }, [services, themePreference]);
+
   return (
     <ServicesContext value={services}>
       <RuntimeContext value={runtime}>

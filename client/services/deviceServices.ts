@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { Linking, Platform } from "react-native";
+import { Appearance, Linking, Platform } from "react-native";
 
 import { deviceAccessibility } from "@/services/accessibility";
 import { createAndroidWidgetBridge } from "@/services/androidWidgetBridge";
@@ -37,6 +37,7 @@ export function createDeviceServices(apiUrl: string): Services {
     photoSource: devicePhotoSource,
     pushGateway: devicePushGateway,
     sessionStore: secureSessionStore,
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
     storage: AsyncStorage,
     textSharing: deviceTextSharing,
     Viewfinder: DeviceViewfinder,

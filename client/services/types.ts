@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { ColorSchemeName } from "react-native";
 
 import type { ApiClient } from "@/api/client";
 import type { Accessibility } from "@/services/accessibility";
@@ -36,6 +37,8 @@ export interface Services {
   photoSource: PhotoSource;
   pushGateway: PushGateway;
   sessionStore: SessionStore;
+  /** Sets the color scheme of the system's dialogs, pickers and keyboard within this app. */
+  setColorScheme: (scheme: ColorSchemeName) => void;
   storage: KeyValueStorage;
   textSharing: TextSharing;
   Viewfinder: ComponentType<ViewfinderProps>;

@@ -28,6 +28,7 @@ export function createTestServices(session) {
     openSettings: jest.fn(async () => {}),
     photoSource: createTestPhotoSource(),
     pushGateway: createFakePushGateway(),
+    setColorScheme: jest.fn(),
     textSharing: {
       shareText: jest.fn(async () => {}),
       copyText: jest.fn(async () => {}),

@@ -34,6 +34,7 @@ export function createBrowserServices(): Partial<Services> {
     photoSource: browserPhotoSource,
     pushGateway: createFakePushGateway(),
     sessionStore: browserSessionStore,
+    setColorScheme: () => {},
     textSharing: browserTextSharing,
     Viewfinder: BrowserViewfinder,
     widgetBridge: createBrowserWidgetBridge(),

@@ -11,6 +11,7 @@ import { DiscardSheet } from "@/components/DiscardSheet";
 import { EditorHeader } from "@/components/EditorHeader";
 import { Screen } from "@/components/Screen";
 import { SPACING } from "@/constants/theme";
+import { useUnsavedInput } from "@/hooks/useUnsavedInput";
 
 interface EditorScreenProps {
   title: string;
@@ -43,7 +44,9 @@ export function EditorScreen({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  usePreventRemove(isDirty && !isDone, ({ data }) =>
+  const hasUnsavedInput = isDirty && !isDone;
+  useUnsavedInput(hasUnsavedInput);
+  usePreventRemove(hasUnsavedInput, ({ data }) =>
     setBlockedAction(data.action),
   );
 

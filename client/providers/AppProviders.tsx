@@ -7,6 +7,7 @@ import {
   RuntimeContext,
   ServicesContext,
 } from "@/hooks/contexts";
+import { UnsavedFormsContext } from "@/hooks/useUnsavedInput";
 import { SessionProvider } from "@/providers/SessionProvider";
 import type { Services } from "@/services/types";
 import type { AppRuntime } from "@/stores/AppRuntime";
@@ -26,6 +27,7 @@ export function AppProviders({
   const [preferencesStore] = useState(() =>
     createPreferencesStore(services.storage),
   );
+  const [unsavedFormIds] = useState(() => new Set<string>());
   const themePreference = useStore(preferencesStore, ({ theme }) => theme);
 
   useEffect(() => {
@@ -39,7 +41,11 @@ export function AppProviders({
       <RuntimeContext value={runtime}>
         <PreferencesContext value={preferencesStore}>
           <DesignProvider preference={themePreference}>
-            <SessionProvider>{children}</SessionProvider>
+            <SessionProvider>
+              <UnsavedFormsContext value={unsavedFormIds}>
+                {children}
+              </UnsavedFormsContext>
+            </SessionProvider>
           </DesignProvider>
         </PreferencesContext>
       </RuntimeContext>

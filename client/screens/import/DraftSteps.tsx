@@ -2,6 +2,7 @@ import { usePreventRemove } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { DiscardSheet } from "@/components/DiscardSheet";
+import { useUnsavedInput } from "@/hooks/useUnsavedInput";
 import { ColumnsStep } from "@/screens/import/ColumnsStep";
 import { ReviewStep } from "@/screens/import/ReviewStep";
 import type { CsvImport, ImportDraft } from "@/screens/import/types";
@@ -22,10 +23,12 @@ export function DraftSteps({
 }: DraftStepsProps): ReactNode {
   const [isReviewing, setIsReviewing] = useState(false);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const hasUnsavedInput = Object.keys(draft.settings).length > 0;
+  useUnsavedInput(hasUnsavedInput);
 
   function returnToPreviousStep(): void {
     if (isReviewing) setIsReviewing(false);
-    else if (Object.keys(draft.settings).length > 0) setIsDiscardOpen(true);
+    else if (hasUnsavedInput) setIsDiscardOpen(true);
     else onDiscard();
   }
   usePreventRemove(true, returnToPreviousStep);

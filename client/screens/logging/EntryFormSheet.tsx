@@ -10,6 +10,7 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { DiscardSheet } from "@/components/DiscardSheet";
 import { Sheet } from "@/components/Sheet";
+import { useUnsavedInput } from "@/hooks/useUnsavedInput";
 import { ConflictWarningSheet } from "@/screens/logging/ConflictWarningSheet";
 import type { IntervalConflict } from "@/stores/loggingStore";
 
@@ -47,6 +48,8 @@ export function EntryFormSheet<Values extends FieldValues>({
   const [conflicts, setConflicts] = useState<IntervalConflict[]>([]);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const hasUnsavedInput = isDirty || hasOtherInput;
+  useUnsavedInput(hasUnsavedInput);
 
   async function saveValues(values: Values): Promise<void> {
     setConflicts([]);
@@ -64,9 +67,7 @@ export function EntryFormSheet<Values extends FieldValues>({
     <>
       <Sheet
         {...headerProps}
-        onClose={() =>
-          isDirty || hasOtherInput ? setIsDiscardOpen(true) : onClose()
-        }
+        onClose={() => (hasUnsavedInput ? setIsDiscardOpen(true) : onClose())}
         footer={
           <>
             {hasSaveFailed && (

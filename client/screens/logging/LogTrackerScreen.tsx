@@ -7,7 +7,7 @@ import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useLogging } from "@/hooks/useLogging";
 import { useLoggingStore } from "@/hooks/useLoggingStore";
 import { useNest } from "@/hooks/useNest";
-import { useSession } from "@/hooks/useSession";
+import { useNestSwitch } from "@/hooks/useNestSwitch";
 import { useSyncState } from "@/hooks/useSyncState";
 import { useToast } from "@/hooks/useToast";
 import type { ScreenProps } from "@/navigation/types";
@@ -18,7 +18,7 @@ export function LogTrackerScreen({
 }: ScreenProps<"LogTracker">): ReactNode {
   const { t } = useTranslation("logging");
   const { trackerId } = route.params;
-  const { engine } = useSession();
+  const switchNest = useNestSwitch();
   const { confirmTracker } = useLogging();
   const loggingStore = useLoggingStore();
   const { showToast } = useToast();
@@ -35,7 +35,7 @@ export function LogTrackerScreen({
   const isInCurrentNest = metadata?.nest.id === currentNest.id;
   const isAvailable = metadata !== undefined;
 
-  const followLink = useEffectEvent(() => {
+  const followLink = useEffectEvent(async () => {
     const tracker = metadata?.trackers.find(({ id }) => id === trackerId);
     if (!metadata || !tracker) return;
     const sheetType = loggingStore.getState().sheet?.type;
@@ -47,11 +47,12 @@ export function LogTrackerScreen({
       closeScreen();
       confirmTracker(tracker);
     } else {
-      void engine.selectNest(metadata.nest);
+      const hasSwitched = await switchNest(metadata.nest);
+      if (!hasSwitched) closeScreen();
     }
   });
 
-  useEffect(() => followLink(), [trackerId, isAvailable, isInCurrentNest]);
+  useEffect(() => void followLink(), [trackerId, isAvailable, isInCurrentNest]);
 
   return (
     <Screen>

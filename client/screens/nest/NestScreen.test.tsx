@@ -1,12 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildMember, buildNest } from "@/testing/factories";
+import { buildMember } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 import {
   createHouseholdServer,
   logUnsentEntry,
 } from "@/testing/householdServer";
 import { renderApp } from "@/testing/renderApp";
+import { CABIN, createTwoNestServer } from "@/testing/twoNestServer";
 import { pressControl } from "@/testing/userActions";
 
 const route = ["Main", { screen: "Nest" }];
@@ -36,19 +37,6 @@ describe.each(["Invite", "Guest links", "Import history"])("%s", (name) => {
 });
 
 describe("switcher", () => {
-  function createTwoNestServer() {
-    const server = new FakeServer();
-    const cabin = buildNest({ id: "nest-2", name: "Cabin", isPrimary: false });
-    server.handle("GET /nests", () => ({ nests: [buildNest(), cabin] }));
-    server.handle("GET /nests/nest-2", () => ({
-      ...server.snapshot,
-      nest: cabin,
-      cursor: "0",
-      latestEntries: [],
-    }));
-    return server;
-  }
-
   it("switches to another nest", async () => {
     await renderApp({ server: createTwoNestServer(), route });
 
@@ -61,7 +49,8 @@ describe("switcher", () => {
   });
 
   it("marks a read-only nest", async () => {
-    await renderApp({ server: createTwoNestServer(), route });
+    const server = createTwoNestServer({}, { ...CABIN, isPrimary: false });
+    await renderApp({ server, route });
 
     await pressControl("Maple Street, switch nest");
 

@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import type { Nest } from "@/api/types";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
+import { useNestSwitch } from "@/hooks/useNestSwitch";
 import { useSession } from "@/hooks/useSession";
 import { useSyncState } from "@/hooks/useSyncState";
 
@@ -9,11 +11,13 @@ import { useSyncState } from "@/hooks/useSyncState";
 export function useEnterNest(): {
   /** Whether the user had no nest when the screen opened. */
   isOnboarding: boolean;
-  /** Makes `nest` the current one and replaces the stack with its Home tab. */
+  /** Makes `nest` the current one and replaces the stack with its Home tab. Over a form with unsaved input, it returns to that form instead. */
   enterNest: (nest: Nest) => Promise<void>;
 } {
   const navigation = useNavigation();
   const { engine } = useSession();
+  const switchNest = useNestSwitch();
+  const closeScreen = useCloseScreen();
   const hasNoNest = useSyncState(({ nests }) => nests?.length === 0);
   const [isOnboarding] = useState(hasNoNest);
   const [hasEntered, setHasEntered] = useState(false);
@@ -24,9 +28,13 @@ export function useEnterNest(): {
   }, [hasEntered, navigation]);
 
   async function enterNest(nest: Nest): Promise<void> {
-    await engine.selectNest(nest);
-    await engine.syncNest(nest.id);
-    setHasEntered(true);
+    if (await switchNest(nest)) {
+      await engine.syncNest(nest.id);
+      setHasEntered(true);
+    } else {
+      await engine.syncAllNests();
+      closeScreen();
+    }
   }
 
   return { isOnboarding, enterNest };

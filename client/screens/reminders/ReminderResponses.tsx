@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Reminder } from "@/api/types";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useNestSwitch } from "@/hooks/useNestSwitch";
 import { useServices } from "@/hooks/useServices";
 import { useSessionState } from "@/hooks/useSession";
 import { useToast } from "@/hooks/useToast";
@@ -22,6 +23,7 @@ export function ReminderResponses(): null {
   const { session } = useSessionState();
   const { formatDuration } = useFormatter();
   const { showToast } = useToast();
+  const switchNest = useNestSwitch();
   const [openedReminder, setOpenedReminder] = useState<Reminder | null>(null);
 
   const handleResponse = useEffectEvent(
@@ -41,8 +43,7 @@ export function ReminderResponses(): null {
             duration: formatDuration(SNOOZE_MINUTES * MINUTE_MS),
           }),
         });
-      } else {
-        await session.engine.selectNest(nest);
+      } else if (await switchNest(nest)) {
         await Promise.race([
           session.engine.syncNest(nest.id),
           new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS)),

@@ -1,6 +1,6 @@
 import type { UseMutationResult } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
@@ -8,6 +8,7 @@ import { DiscardSheet } from "@/components/DiscardSheet";
 import { FormTextField } from "@/components/FormTextField";
 import { Sheet } from "@/components/Sheet";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useUnsavedInput } from "@/hooks/useUnsavedInput";
 import { validateRequiredText } from "@/lib/validation";
 
 interface RenameSheetProps {
@@ -31,9 +32,12 @@ export function RenameSheet({
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const { control, getValues, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     defaultValues: { name: currentName },
   });
+  const hasUnsavedInput =
+    useWatch({ control, name: "name" }).trim() !== currentName;
+  useUnsavedInput(hasUnsavedInput);
 
   const submit = handleSubmit(({ name }) =>
     mutation.mutate(name.trim(), {
@@ -44,8 +48,8 @@ export function RenameSheet({
 
   function requestClose(): void {
     if (mutation.isPending) return;
-    if (getValues("name").trim() === currentName) onClose();
-    else setIsDiscarding(true);
+    if (hasUnsavedInput) setIsDiscarding(true);
+    else onClose();
   }
 
   return (

@@ -11,6 +11,7 @@ import { useSession } from "@/hooks/useSession";
 import { useSyncState } from "@/hooks/useSyncState";
 import { HomeSkeleton } from "@/screens/home/HomeSkeleton";
 import { NestHeader } from "@/screens/home/NestHeader";
+import { NestSwitcherProvider } from "@/screens/nest/NestSwitcherProvider";
 
 interface NestGateProps {
   children: ReactNode;
@@ -64,5 +65,9 @@ export function NestGate({ children }: NestGateProps): ReactNode {
     ({ cachedNests, currentNestId }) =>
       currentNestId !== null && currentNestId in cachedNests,
   );
-  return isLoaded ? children : <UnloadedNest />;
+  return (
+    <NestSwitcherProvider>
+      {isLoaded ? children : <UnloadedNest />}
+    </NestSwitcherProvider>
+  );
 }

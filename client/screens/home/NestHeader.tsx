@@ -1,8 +1,8 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TabHeader } from "@/components/TabHeader";
-import { NestSwitcherSheet } from "@/screens/nest/NestSwitcherSheet";
+import { useOpenNestSwitcher } from "@/screens/nest/NestSwitcherProvider";
 
 interface NestHeaderProps {
   name: string;
@@ -11,22 +11,16 @@ interface NestHeaderProps {
 
 export function NestHeader({ name, trailing }: NestHeaderProps): ReactNode {
   const { t } = useTranslation("home");
-  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const openSwitcher = useOpenNestSwitcher();
 
   return (
-    <>
-      <TabHeader
-        title={name}
-        titleAction={{
-          label: t("switchNest", { name }),
-          onPress: () => setIsSwitcherOpen(true),
-        }}
-        trailing={trailing}
-      />
-      <NestSwitcherSheet
-        isOpen={isSwitcherOpen}
-        onClose={() => setIsSwitcherOpen(false)}
-      />
-    </>
+    <TabHeader
+      title={name}
+      titleAction={{
+        label: t("switchNest", { name }),
+        onPress: openSwitcher,
+      }}
+      trailing={trailing}
+    />
   );
 }

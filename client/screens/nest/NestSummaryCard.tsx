@@ -1,5 +1,5 @@
 import ChevronsUpDownIcon from "lucide-react-native/icons/chevrons-up-down";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -13,7 +13,7 @@ import { useNestAccess } from "@/hooks/useNestAccess";
 import { useTheme } from "@/hooks/useTheme";
 import { getZoneCity } from "@/lib/time/timeZones";
 import { InviteButton } from "@/screens/members/InviteButton";
-import { NestSwitcherSheet } from "@/screens/nest/NestSwitcherSheet";
+import { useOpenNestSwitcher } from "@/screens/nest/NestSwitcherProvider";
 import { MemberAvatar } from "@/screens/shared/MemberAvatar";
 
 const MAX_AVATAR_COUNT = 4;
@@ -24,7 +24,7 @@ export function NestSummaryCard(): ReactNode {
   const { nest } = useNest();
   const members = useActiveMembers();
   const { isOwner } = useNestAccess();
-  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const openSwitcher = useOpenNestSwitcher();
   const summary = t("summary", {
     count: members.length,
     city: getZoneCity(nest.timezone),
@@ -35,7 +35,7 @@ export function NestSummaryCard(): ReactNode {
       <AppPressable
         label={t("switcher.open", { name: nest.name })}
         accessibilityHint={summary}
-        onPress={() => setIsSwitcherOpen(true)}
+        onPress={openSwitcher}
         style={styles.row}
       >
         <View style={styles.text}>
@@ -56,10 +56,6 @@ export function NestSummaryCard(): ReactNode {
           <InviteButton size="small" label={t("members:invites.createShort")} />
         )}
       </View>
-      <NestSwitcherSheet
-        isOpen={isSwitcherOpen}
-        onClose={() => setIsSwitcherOpen(false)}
-      />
     </Card>
   );
 }

@@ -13,12 +13,10 @@ import { useSession } from "@/hooks/useSession";
 import { NestSwitcherRow } from "@/screens/nest/NestSwitcherRow";
 
 interface NestSwitcherSheetProps {
-  isOpen: boolean;
   onClose: () => void;
 }
 
 export function NestSwitcherSheet({
-  isOpen,
   onClose,
 }: NestSwitcherSheetProps): ReactNode {
   const { t } = useTranslation("nest");
@@ -37,7 +35,7 @@ export function NestSwitcherSheet({
   }
 
   return (
-    <Sheet visible={isOpen} title={t("switcher.title")} onClose={onClose}>
+    <Sheet title={t("switcher.title")} onClose={onClose}>
       <ListGroup>
         {nests.map((nest) => (
           <NestSwitcherRow

@@ -1,18 +1,21 @@
-import { execFile, spawn, type ChildProcess } from "node:child_process";
+import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
-import { promisify } from "node:util";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
 
-import { expect } from "@playwright/test";
 import getPort from "get-port";
 
 import { getServerExecutable, SERVER_DIRECTORY } from "../scripts/paths";
+import { runDevCommand, waitUntilHealthy } from "../scripts/testServer";
 
-const START_TIMEOUT_MS = 60_000;
-
-/** The API under gunicorn, on a database of its own. */
+/** The API under gunicorn, with a database and a media directory of its own. */
 export class ApiServer {
   readonly url: string;
-  private readonly processOptions;
+  private readonly mediaDirectory = mkdtempSync(
+    path.join(tmpdir(), "tended-media-"),
+  );
+  private readonly env: NodeJS.ProcessEnv;
   private gunicorn?: ChildProcess;
 
   private constructor(
@@ -20,17 +23,17 @@ export class ApiServer {
     private readonly port: number,
   ) {
     this.url = `http://127.0.0.1:${port}`;
-    const env = {
+    this.env = {
       ...process.env,
       DATABASE_URL: databaseUrl,
+      MEDIA_DIRECTORY: this.mediaDirectory,
       RATELIMIT_ENABLED: "false",
     };
-    this.processOptions = { cwd: SERVER_DIRECTORY, env };
   }
 
   static async create(databaseUrl: string): Promise<ApiServer> {
     const server = new ApiServer(databaseUrl, await getPort());
-    await server.runDevCommand("prepare-database");
+    await runDevCommand("prepare-database", server.env);
     await server.startProcess();
     return server;
   }
@@ -43,11 +46,12 @@ export class ApiServer {
     ];
     // A process group of its own, so that one signal reaches the workers too.
     this.gunicorn = spawn(getServerExecutable("gunicorn"), commandArguments, {
-      ...this.processOptions,
+      cwd: SERVER_DIRECTORY,
+      env: this.env,
       detached: true,
       stdio: "ignore",
     });
-    await this.waitUntilHealthy();
+    await waitUntilHealthy(this.url);
   }
 
   async killProcess(): Promise<void> {
@@ -57,25 +61,9 @@ export class ApiServer {
     this.gunicorn = undefined;
   }
 
-  async waitUntilHealthy(): Promise<void> {
-    await expect(async () =>
-      expect((await fetch(`${this.url}/health`)).status).toBe(200),
-    ).toPass({
-      intervals: [100],
-      timeout: START_TIMEOUT_MS,
-    });
-  }
-
   async destroy(): Promise<void> {
     await this.killProcess();
-    await this.runDevCommand("drop-database");
-  }
-
-  private async runDevCommand(name: string): Promise<void> {
-    await promisify(execFile)(
-      getServerExecutable("flask"),
-      ["--app", "dev.app", "dev", name],
-      this.processOptions,
-    );
+    rmSync(this.mediaDirectory, { recursive: true, force: true });
+    await runDevCommand("drop-database", this.env);
   }
 }

@@ -4,6 +4,7 @@ import { parseArgs } from "node:util";
 import { ApiServer } from "./ApiServer";
 import { runRound } from "./runRound";
 import { ScratchCluster } from "./ScratchCluster";
+import { waitUntilHealthy } from "../scripts/testServer";
 
 const OPERATIONS_PER_ROUND = 2_000;
 
@@ -20,7 +21,7 @@ async function runRounds(
 
   async function restartDatabase(): Promise<void> {
     await cluster.crashAndRestart();
-    await server.waitUntilHealthy();
+    await waitUntilHealthy(server.url);
   }
 
   let violationCount = 0;
@@ -56,8 +57,11 @@ async function main(): Promise<void> {
   const cluster = await ScratchCluster.create();
   let server: ApiServer | undefined;
   const stopServers = async () => {
-    await server?.killProcess();
-    await cluster.destroy();
+    try {
+      await server?.destroy();
+    } finally {
+      await cluster.destroy();
+    }
   };
   // Both run in process groups of their own, which Ctrl-C does not reach.
   process.once(

@@ -3,7 +3,7 @@ import { after, before, mock, test } from "node:test";
 
 import { ApiServer } from "./ApiServer";
 import { runRound } from "./runRound";
-import { createTestDatabaseUrl } from "../scripts/testDatabase";
+import { createTestDatabaseUrl } from "../scripts/testServer";
 
 let server;
 

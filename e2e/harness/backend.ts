@@ -1,18 +1,18 @@
-import { type ChildProcess, execFile, spawn } from "node:child_process";
+import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdirSync, mkdtempSync, openSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { promisify } from "node:util";
 
-import { expect } from "@playwright/test";
 import getPort from "get-port";
 
 import type { Environment } from "./environment";
 import { getServerExecutable, SERVER_DIRECTORY } from "../../scripts/paths";
-import { createTestDatabaseUrl } from "../../scripts/testDatabase";
-
-const START_TIMEOUT_MS = 60_000;
+import {
+  createTestDatabaseUrl,
+  runDevCommand,
+  waitUntilHealthy,
+} from "../../scripts/testServer";
 
 interface Backend extends Omit<Environment, "appUrl"> {
   stopBackend: () => Promise<void>;
@@ -31,28 +31,19 @@ export async function startBackend(logPath: string): Promise<Backend> {
   const apiPort = await getPort();
   const apiUrl = `http://127.0.0.1:${apiPort}`;
   const databaseUrl = createTestDatabaseUrl("e2e");
-  const options = {
-    cwd: SERVER_DIRECTORY,
-    env: {
-      ...process.env,
-      DATABASE_URL: databaseUrl,
-      PUBLIC_URL: apiUrl,
-      MEDIA_DIRECTORY: path.join(dataDirectory, "media"),
-      MAIL_DIRECTORY: mailDirectory,
-      MAIL_PORT: String(await getPort()),
-      // Every test's requests come from one address.
-      RATELIMIT_ENABLED: "false",
-      PYTHONUNBUFFERED: "1",
-    },
+  const env = {
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: apiUrl,
+    MEDIA_DIRECTORY: path.join(dataDirectory, "media"),
+    MAIL_DIRECTORY: mailDirectory,
+    MAIL_PORT: String(await getPort()),
+    // Every test's requests come from one address.
+    RATELIMIT_ENABLED: "false",
+    PYTHONUNBUFFERED: "1",
   };
-  const runDevCommand = (name: string) =>
-    promisify(execFile)(
-      getServerExecutable("flask"),
-      ["--app", "dev.app", "dev", name],
-      options,
-    );
 
-  await runDevCommand("prepare-database");
+  await runDevCommand("prepare-database", env);
 
   mkdirSync(path.dirname(logPath), { recursive: true });
   const logFile = openSync(logPath, "w");
@@ -62,28 +53,25 @@ export async function startBackend(logPath: string): Promise<Backend> {
     "dev.mail_catcher",
   ].map((moduleCommand) =>
     spawn(getServerExecutable("python"), ["-m", ...moduleCommand.split(" ")], {
-      ...options,
+      cwd: SERVER_DIRECTORY,
+      env,
       stdio: ["ignore", logFile, logFile],
     }),
   );
 
   async function stopBackend(): Promise<void> {
     await Promise.all(children.map(stopProcess));
-    await runDevCommand("drop-database");
+    await runDevCommand("drop-database", env);
     rmSync(dataDirectory, { recursive: true });
   }
 
   try {
-    await expect(
-      () => fetch(`${apiUrl}/health`),
-      `API start (see ${logPath})`,
-    ).toPass({
-      intervals: [100],
-      timeout: START_TIMEOUT_MS,
-    });
+    await waitUntilHealthy(apiUrl);
   } catch (error) {
     await stopBackend();
-    throw error;
+    throw new Error(`The API did not start: see logPath=${logPath}`, {
+      cause: error,
+    });
   }
   return { apiUrl, databaseUrl, mailDirectory, stopBackend };
 }

@@ -9,20 +9,9 @@ import { createMemoryStorage } from "@/testing/memoryStorage";
 
 import { InjectedFault, type Faults } from "./Faults";
 import type { Network } from "./Network";
+import { createMemoryPhotoFiles } from "./photoFiles";
 
 const SESSION_KEY = "session";
-
-function refusePhotos(): never {
-  throw new Error("The simulation logs no photos");
-}
-
-const NO_PHOTO_FILES: PhotoFiles = {
-  save: refusePhotos,
-  hasFile: refusePhotos,
-  getUri: refusePhotos,
-  createUploadForm: refusePhotos,
-  remove: refusePhotos,
-};
 
 export interface DeviceEnvironment {
   apiUrl: string;
@@ -30,6 +19,11 @@ export interface DeviceEnvironment {
   network: Network;
   /** The defect that proves the checks can fail: outbox writes report success and store nothing. */
   dropsOutboxWrites: boolean;
+}
+
+export interface OpenApp extends ActiveSession {
+  getNow: () => number;
+  photoFiles: PhotoFiles;
 }
 
 interface AppProcess {
@@ -40,6 +34,7 @@ interface AppProcess {
 /** A phone that runs the app's real runtime. Its storage outlasts the app's process. */
 export class Device {
   private readonly storedValues = new Map<string, string>();
+  private readonly photoFiles = createMemoryPhotoFiles();
   private process: AppProcess = { isAlive: false };
 
   constructor(
@@ -48,14 +43,18 @@ export class Device {
   ) {}
 
   /** Restarts the app and signs in again, as far as either is needed. */
-  async openApp(): Promise<ActiveSession & { getNow: () => number }> {
+  async openApp(): Promise<OpenApp> {
     const runtime =
       (this.process.isAlive && this.process.runtime) || this.startProcess();
     if (!(await runtime.restoreSession()))
       await runtime.signIn(await this.createSession());
     const { session } = runtime.store.getState();
     if (!session) throw new InjectedFault("The session ended during sign-in");
-    return { ...session, getNow: runtime.clock.getNow };
+    return {
+      ...session,
+      getNow: runtime.clock.getNow,
+      photoFiles: this.photoFiles,
+    };
   }
 
   killProcess(appProcess = this.process): void {
@@ -90,7 +89,7 @@ export class Device {
         storage,
         sessionStore,
         createId: randomUUID,
-        photoFiles: NO_PHOTO_FILES,
+        photoFiles: this.photoFiles,
       },
       { adapter: network.createAdapter(() => appProcess.isAlive) },
     );

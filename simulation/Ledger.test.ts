@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { describe, test } from "node:test";
 
 import { Ledger } from "./Ledger";
 
@@ -34,4 +34,45 @@ test("an earlier edit from a clock that is ahead may lose to a later one", () =>
   ]);
 
   assert.deepEqual(violations, []);
+});
+
+test("a confirmed entry without its photo is reported", () => {
+  const ledger = new Ledger();
+  const record = ledger.getRecord("a");
+  record.isCreateConfirmed = true;
+  record.photoIds = ["photo"];
+
+  const violations = ledger.findViolations([
+    { id: "a", valueText: record.marker, photos: [] },
+  ]);
+
+  assert.deepEqual(violations, ["photo lost: entryId=a"]);
+});
+
+describe("a run of two entries, of which the server has one", () => {
+  function createRun() {
+    const ledger = new Ledger();
+    ledger.getRecord("a").routineRunId = "run";
+    ledger.getRecord("b").routineRunId = "run";
+    const { marker } = ledger.getRecord("a");
+    const storedEntry = { id: "a", valueText: marker, routineRunId: "run" };
+    return { ledger, storedEntry };
+  }
+
+  test("is reported", () => {
+    const { ledger, storedEntry } = createRun();
+
+    const violations = ledger.findViolations([storedEntry]);
+
+    assert.deepEqual(violations, ["partial run: routineRunId=run"]);
+  });
+
+  test("is accepted if a user deleted the other", () => {
+    const { ledger, storedEntry } = createRun();
+    ledger.getRecord("b").confirmedDeleteCount = 1;
+
+    const violations = ledger.findViolations([storedEntry]);
+
+    assert.deepEqual(violations, []);
+  });
 });

@@ -18,6 +18,8 @@ export interface EntryRecord {
   /** With a wrong clock, the last write by `updatedAt` need not be the last one made. */
   hasSkewedTimestamp: boolean;
   edits: EditRecord[];
+  routineRunId: string | null;
+  photoIds: string[];
 }
 
 function findLostEdit(
@@ -38,6 +40,11 @@ function findLostEdit(
   );
 }
 
+function hasLostPhoto(record: EntryRecord, entry: Entry): boolean {
+  const storedPhotoIds = entry.photos.map(({ id }) => id);
+  return record.photoIds.some((id) => !storedPhotoIds.includes(id));
+}
+
 /** What the app told its users, against which the server's final state is checked. */
 export class Ledger {
   private readonly records = new Map<string, EntryRecord>();
@@ -50,6 +57,8 @@ export class Ledger {
       isOutcomeOpen: false,
       hasSkewedTimestamp: false,
       edits: [],
+      routineRunId: null,
+      photoIds: [],
     };
     this.records.set(entryId, record);
     return record;
@@ -75,7 +84,24 @@ export class Ledger {
       if (!entry && mustExist) violations.push(`lost: entryId=${entryId}`);
       if (lostEdit)
         violations.push(`edit lost: entryId=${entryId} note=${lostEdit.note}`);
+      if (entry && mustExist && hasLostPhoto(record, entry))
+        violations.push(`photo lost: entryId=${entryId}`);
     }
+    for (const runId of this.findPartialRunIds(entriesById))
+      violations.push(`partial run: routineRunId=${runId}`);
     return violations;
+  }
+
+  /** Even an unconfirmed run must have all or none of the entries that no user removed. */
+  private findPartialRunIds(entriesById: Map<string, Entry>): string[] {
+    const storedRunIds = new Set<string>();
+    const missingRunIds = new Set<string>();
+    for (const [entryId, record] of this.records) {
+      const { routineRunId, confirmedDeleteCount, isOutcomeOpen } = record;
+      if (!routineRunId || confirmedDeleteCount > 0 || isOutcomeOpen) continue;
+      const isStored = entriesById.get(entryId)?.routineRunId === routineRunId;
+      (isStored ? storedRunIds : missingRunIds).add(routineRunId);
+    }
+    return [...storedRunIds].filter((runId) => missingRunIds.has(runId));
   }
 }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createApiClient, type ApiClient } from "@/api/client";
 import type { Session } from "@/api/types";
+import { DAY_MS } from "@/lib/time/durations";
 
 import { createDevApi } from "../dev/devApi";
 
@@ -14,7 +15,7 @@ export interface Household {
   signInMember: () => Promise<Session>;
 }
 
-/** A new nest with an owner, a member and one text tracker. */
+/** A new nest with an owner who has Pro, a member and one text tracker. */
 export async function createHousehold(baseUrl: string): Promise<Household> {
   const [nestId, trackerId] = [randomUUID(), randomUUID()];
   const devApi = createDevApi(baseUrl);
@@ -32,6 +33,7 @@ export async function createHousehold(baseUrl: string): Promise<Household> {
     sessionToken: member.sessionToken,
   });
 
+  await devApi.setProExpiry(owner, new Date(Date.now() + DAY_MS).toISOString());
   await ownerApi.post("/nests", {
     body: { id: nestId, name: "Simulation", timezone: "UTC" },
   });

@@ -1,19 +1,25 @@
 import { randomUUID } from "node:crypto";
 
+import type { Entry } from "@/api/types";
 import { HOUR_MS } from "@/lib/time/durations";
-import type { ActiveSession } from "@/stores/AppRuntime";
 import { selectEntryView } from "@/stores/nestView";
+import type { EntryDraft } from "@/sync/outbox/EntryCommands";
 import type { LocalEntry } from "@/sync/types";
 
+import type { OpenApp } from "./Device";
 import type { Ledger } from "./Ledger";
+import { PHOTO } from "./photoFiles";
 import type { Random } from "./Random";
 
 /** Changes go to the newest entries, so that devices often change the same one. */
 const CONTENDED_ENTRY_COUNT = 12;
 const CLOCK_TOLERANCE_MS = 500;
+const UNDO_PROBABILITY = 0.4;
+const DISCARD_PROBABILITY = 0.2;
+const INVALID_RUN_PROBABILITY = 0.25;
 
 export interface OperationContext {
-  app: ActiveSession & { getNow: () => number };
+  app: OpenApp;
   nestId: string;
   ownerId: string;
   trackerId: string;
@@ -44,16 +50,47 @@ function isClockSkewed({ app }: OperationContext): boolean {
   return Math.abs(app.getNow() - Date.now()) > CLOCK_TOLERANCE_MS;
 }
 
-async function createEntry(context: OperationContext): Promise<string> {
+/** Creates one entry for each item of `fieldsByEntry`, in one command. */
+async function createEntries(
+  context: OperationContext,
+  fieldsByEntry: Partial<EntryDraft>[],
+): Promise<Entry[]> {
   const { app, nestId, trackerId, ledger } = context;
+  const drafts = fieldsByEntry.map((fields) => {
+    const id = randomUUID();
+    const record = ledger.getRecord(id);
+    record.hasSkewedTimestamp = isClockSkewed(context);
+    record.routineRunId = fields.routineRunId ?? null;
+    record.photoIds = fields.photos?.map((photo) => photo.id) ?? [];
+    return { ...fields, id, trackerId, valueText: record.marker };
+  });
+  const entries = await app.engine.entries.createEntries(nestId, drafts);
+  for (const { id } of entries) ledger.getRecord(id).isCreateConfirmed = true;
+  return entries;
+}
+
+function createEntry(context: OperationContext): Promise<Entry[]> {
+  return createEntries(context, [{}]);
+}
+
+async function createEntryWithPhoto(context: OperationContext): Promise<void> {
+  const { path, width, height } = PHOTO;
   const id = randomUUID();
-  const record = ledger.getRecord(id);
-  record.hasSkewedTimestamp = isClockSkewed(context);
-  await app.engine.entries.createEntries(nestId, [
-    { id, trackerId, valueText: record.marker },
+  await context.app.photoFiles.save(id, path);
+  await createEntries(context, [{ photos: [{ id, width, height }] }]);
+}
+
+/** In some runs one entry lies in the future, so that the server rejects the run. */
+async function createRoutineRun(context: OperationContext): Promise<void> {
+  const routineRunId = randomUUID();
+  const occurredAt = context.random.drawChance(INVALID_RUN_PROBABILITY)
+    ? new Date(Date.now() + HOUR_MS).toISOString()
+    : undefined;
+  await createEntries(context, [
+    { routineRunId },
+    { routineRunId, occurredAt },
+    { routineRunId },
   ]);
-  record.isCreateConfirmed = true;
-  return id;
 }
 
 /** Leaves the entry's outcome open if `change` is interrupted. */
@@ -71,12 +108,13 @@ async function changeDeletion<Result>(
 }
 
 async function createAndUndoEntry(context: OperationContext): Promise<void> {
-  const { app, nestId, ledger } = context;
-  const id = await createEntry(context);
-  await changeDeletion(ledger, id, () =>
-    app.engine.entries.deleteEntries([{ id, nestId }]),
-  );
-  ledger.getRecord(id).confirmedDeleteCount += 1;
+  const { app, ledger } = context;
+  for (const entry of await createEntry(context)) {
+    await changeDeletion(ledger, entry.id, () =>
+      app.engine.entries.deleteEntries([entry]),
+    );
+    ledger.getRecord(entry.id).confirmedDeleteCount += 1;
+  }
 }
 
 async function editEntry(context: OperationContext): Promise<void> {
@@ -105,12 +143,12 @@ async function deleteEntry(context: OperationContext): Promise<void> {
     app.engine.entries.deleteEntryWithUndo(entry),
   );
   const isUndone =
-    random.drawChance(0.4) &&
+    random.drawChance(UNDO_PROBABILITY) &&
     (await changeDeletion(ledger, entry.id, undoDelete));
   if (!isUndone) ledger.getRecord(entry.id).confirmedDeleteCount += 1;
 }
 
-/** Corrects or discards the entries that were rejected because a skewed clock put them in the future. */
+/** Corrects or discards the entries that were rejected because they, or one of their run, lie in the future. */
 export async function resolveFailedEntries(
   context: OperationContext,
 ): Promise<void> {
@@ -118,7 +156,7 @@ export async function resolveFailedEntries(
   for (const entry of listEntries(context).filter(
     ({ syncState }) => syncState === "failed",
   )) {
-    if (random.drawChance(0.2)) {
+    if (random.drawChance(DISCARD_PROBABILITY)) {
       ledger.getRecord(entry.id).isOutcomeOpen = true;
       await app.engine.entries.discardEntryChanges(entry.id);
     } else {
@@ -133,7 +171,9 @@ const pollNest: Operation = ({ app, nestId }) => app.engine.syncNest(nestId);
 const resumeApp: Operation = ({ app }) => app.engine.syncAll();
 
 const WEIGHTED_OPERATIONS: [Operation, number][] = [
-  [createEntry, 40],
+  [createEntry, 30],
+  [createEntryWithPhoto, 5],
+  [createRoutineRun, 5],
   [createAndUndoEntry, 5],
   [editEntry, 22],
   [deleteEntry, 10],

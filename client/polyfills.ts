@@ -3,5 +3,7 @@
 import "@formatjs/intl-locale/polyfill.js";
 import "intl-pluralrules";
 import "@formatjs/intl-datetimeformat/polyfill.js";
-import "@formatjs/intl-datetimeformat/locale-data/en.js";
+// date-fns formats every date that users see, and offsets need no language, so the
+// root locale ("und") is enough. Its data is half the size of English.
+import "@formatjs/intl-datetimeformat/locale-data/und.js";
 import "@formatjs/intl-datetimeformat/add-all-tz.js";

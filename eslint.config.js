@@ -23,9 +23,9 @@ function forbidDirectories(names, message) {
 }
 
 function restrictImports(files, patterns) {
-  const developmentCode = {
-    regex: "^(@/|(\\.\\./)+)(dev|testing)(/|$)",
-    message: "Production code imports neither dev/ nor test helpers.",
+  const testHelpers = {
+    regex: "^@/testing/",
+    message: "Production code imports no test helper.",
   };
   const relativeModule = {
     regex: "^\\.(?!.*\\.(json|png|ttf)$)",
@@ -37,7 +37,7 @@ function restrictImports(files, patterns) {
     rules: {
       "@typescript-eslint/no-restricted-imports": [
         "error",
-        { patterns: [developmentCode, relativeModule, ...patterns] },
+        { patterns: [testHelpers, relativeModule, ...patterns] },
       ],
     },
   };
@@ -101,6 +101,24 @@ module.exports = defineConfig([
   },
   // Playwright fixtures take a callback named `use`, which is not React's hook.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  {
+    files: ["client/**"],
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        {
+          basePath: __dirname,
+          zones: [
+            {
+              target: "client",
+              from: "dev",
+              message: "client/ and its tests must work with dev/ deleted.",
+            },
+          ],
+        },
+      ],
+    },
+  },
   restrictImports(["client/**/*.{ts,tsx}"], []),
   layerConfigs,
   restrictImports(

@@ -1,10 +1,9 @@
 import { deviceAccessibility } from "@/services/accessibility";
 import { createServerBillingGateway } from "@/services/billingGateway";
+import { createTestPushGateway } from "@/testing/createTestPushGateway";
 import { createSyncServices } from "@/testing/createTestRuntime";
 import { createTestWidgetBridge } from "@/testing/createTestWidgetBridge";
 import { createTestPhotoSource, TestViewfinder } from "@/testing/photoServices";
-
-import { createFakePushGateway } from "../../dev/fakes/pushGateway";
 
 export function createTestServices(session) {
   return {
@@ -27,7 +26,7 @@ export function createTestServices(session) {
     },
     openSettings: jest.fn(async () => {}),
     photoSource: createTestPhotoSource(),
-    pushGateway: createFakePushGateway(),
+    pushGateway: createTestPushGateway(),
     setColorScheme: jest.fn(),
     textSharing: {
       shareText: jest.fn(async () => {}),

@@ -1,27 +1,34 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { createTestPushGateway } from "@/testing/createTestPushGateway";
 import { buildReminder } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 import { renderApp } from "@/testing/renderApp";
 import { fillField, pressControl } from "@/testing/userActions";
 
-import { useDevSettings } from "../../../dev/devSettings";
-
 const SAVE_ROUTE = "PUT /reminders/{id}";
 
-async function renderReminders(reminders = [buildReminder()]) {
+async function renderReminders(
+  reminders = [buildReminder()],
+  permission = "granted",
+) {
   const server = new FakeServer({ reminders });
   server.handle(SAVE_ROUTE, ({ path, body }) =>
     buildReminder({ ...body, id: path.id }),
   );
-  const app = await renderApp({ server, route: ["Reminders"] });
+  const app = await renderApp({
+    server,
+    services: { pushGateway: createTestPushGateway(permission) },
+    route: ["Reminders"],
+  });
   await screen.findByRole("button", { name: "Add a reminder" });
   return app;
 }
 
-beforeEach(() =>
-  useDevSettings.setState({ notificationPermission: "granted" }),
-);
+async function sendResponse({ pushGateway }, action) {
+  const [listener] = pushGateway.onResponse.mock.lastCall;
+  await act(async () => listener({ reminderId: "reminder-1", action }));
+}
 
 it("shows when a reminder fires next", async () => {
   await renderReminders();
@@ -67,12 +74,8 @@ it("requires a weekday", async () => {
 });
 
 describe("without permission", () => {
-  beforeEach(() =>
-    useDevSettings.setState({ notificationPermission: "denied" }),
-  );
-
   it("links to the system's settings", async () => {
-    const { services } = await renderReminders();
+    const { services } = await renderReminders([buildReminder()], "denied");
 
     await pressControl("Open settings");
 
@@ -80,9 +83,9 @@ describe("without permission", () => {
   });
 
   it("clears the notice on return from the settings", async () => {
-    const { services } = await renderReminders();
+    const { services } = await renderReminders([buildReminder()], "denied");
     await screen.findByText("Notifications are off");
-    useDevSettings.setState({ notificationPermission: "granted" });
+    services.pushGateway.getPermission.mockResolvedValue("granted");
 
     await act(async () =>
       services.deviceEvents.onForegroundChange.mock.calls.forEach(
@@ -106,12 +109,7 @@ describe("a notification", () => {
       occurredAt: new Date().toISOString(),
     });
 
-    await act(async () =>
-      services.pushGateway.sendResponse({
-        reminderId: "reminder-1",
-        action: "open",
-      }),
-    );
+    await sendResponse(services, "open");
 
     expect(await screen.findByText(/^Sam · Today/)).toBeOnTheScreen();
   });
@@ -119,12 +117,7 @@ describe("a notification", () => {
   it("confirms a snooze", async () => {
     const { services } = await renderReminders();
 
-    await act(async () =>
-      services.pushGateway.sendResponse({
-        reminderId: "reminder-1",
-        action: "snooze",
-      }),
-    );
+    await sendResponse(services, "snooze");
 
     expect(await screen.findByText("Snoozed for 15 min")).toBeOnTheScreen();
   });

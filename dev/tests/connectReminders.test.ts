@@ -10,6 +10,8 @@ import {
 } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 
+import { createFakePushGateway } from "../fakes/pushGateway";
+
 let server;
 let services;
 let runtime;
@@ -36,7 +38,10 @@ beforeEach(async () => {
       buildEntry({ occurredAt: "2026-03-10T06:00:00.000Z", authorName: "Sam" }),
     ],
   });
-  services = createTestServices(buildSession());
+  services = {
+    ...createTestServices(buildSession()),
+    pushGateway: createFakePushGateway(),
+  };
   runtime = createTestRuntime(server, services);
   connectReminders(runtime, services);
   await syncInBackground();

@@ -10,6 +10,7 @@ from sqlalchemy import CheckConstraint, inspect, make_url
 from tended.application import MIGRATIONS_DIRECTORY
 from tended.database import db
 from tended.entries import store
+from tended.entries.search import build_text_condition
 
 INITIAL_DATA_PATH = Path(__file__).parent / "support" / "initial_schema_data.sql"
 
@@ -25,6 +26,13 @@ def use_empty_database(empty_database_url):
         yield
         db.session.close()
         db.engine.dispose()
+
+
+def upgrade_from_initial_data():
+    flask_migrate.upgrade(revision="0001")
+    with db.engine.begin() as connection:
+        connection.exec_driver_sql(INITIAL_DATA_PATH.read_text())
+    flask_migrate.upgrade()
 
 
 def test_migrations_produce_schema_of_models():
@@ -54,12 +62,16 @@ def test_downgrade_removes_every_table():
 
 
 def test_upgrade_keeps_data_of_initial_schema():
-    flask_migrate.upgrade(revision="0001")
-    with db.engine.begin() as connection:
-        connection.exec_driver_sql(INITIAL_DATA_PATH.read_text())
-
-    flask_migrate.upgrade()
+    upgrade_from_initial_data()
 
     [entry] = store.fetch_entries(store.SELECT_ENTRIES)
     assert (entry.author_name, entry.value_number, entry.note) == ("Alex", 37.85, "Gießen 🌱")
     assert [(photo.width, photo.height) for photo in entry.photos] == [(1536, 2048)]
+
+
+def test_upgrade_makes_stored_entries_searchable():
+    upgrade_from_initial_data()
+
+    condition = build_text_condition("giessen")
+
+    assert len(store.fetch_entries(store.SELECT_ENTRIES.where(condition))) == 1

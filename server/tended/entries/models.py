@@ -12,6 +12,7 @@ from sqlalchemy import (
     UniqueConstraint,
     text,
 )
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tended import limits
@@ -19,6 +20,8 @@ from tended.database import Model, build_length_constraint
 from tended.guests.models import GuestLink
 from tended.imports.models import Import
 from tended.trackers.models import TrackerKind
+
+SEARCH_TEXT_SQL = "fold_text(coalesce(value_text || ' ' || note, value_text, note))"
 
 
 class Entry(Model):
@@ -56,11 +59,12 @@ class Entry(Model):
         Index(None, "author_user_id", "nest_id"),
         Index(None, "guest_link_id", postgresql_where=text("guest_link_id IS NOT NULL")),
         Index(None, "import_id", postgresql_where=text("import_id IS NOT NULL")),
+        Index(None, "nest_id", "author_name"),
         Index(
             None,
-            "search_text",
+            "search_trigrams",
             postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_where=text("search_trigrams IS NOT NULL"),
         ),
     )
 
@@ -82,9 +86,7 @@ class Entry(Model):
     note: Mapped[str | None]
     routine_run_id: Mapped[UUID | None]
     revision: Mapped[int] = mapped_column(BigInteger)
-    search_text: Mapped[str] = mapped_column(
-        Computed(
-            "fold_text(author_name || ' ' || coalesce(value_text, '') || ' ' || coalesce(note, ''))"
-        ),
-        deferred=True,
+    search_text: Mapped[str | None] = mapped_column(Computed(SEARCH_TEXT_SQL), deferred=True)
+    search_trigrams: Mapped[str | None] = mapped_column(
+        TSVECTOR, Computed(f"list_trigrams({SEARCH_TEXT_SQL})"), deferred=True
     )

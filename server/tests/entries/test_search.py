@@ -1,5 +1,6 @@
 import pytest
 
+from tended.entries import history
 from tests.support.api_client import get_body, get_error
 from tests.support.factories import (
     create_entry,
@@ -35,6 +36,34 @@ def test_words_may_match_different_fields(owner, nest, mood_entry):
 @pytest.mark.parametrize("search", ["cafe alex", "_", "\\", "c%e", "\N{FULLWIDTH LOW LINE}"])
 def test_search_needs_every_word_literally(owner, nest, mood_entry, search):
     assert get_history(owner, nest, search=search) == []
+
+
+@pytest.mark.parametrize("search", ["é", "ng", "猫", "🌱", "'", "l'e", "a\\b", ":*", "&|!", "1.5"])
+def test_search_finds_short_words_and_symbols(owner, nest, tracker, search):
+    entry = create_entry(owner, tracker, note="l'eau\n黒猫が🌱 a\\b :* &|! 11.50 morning")
+
+    assert get_ids(get_history(owner, nest, search=search)) == [entry["id"]]
+
+
+def test_search_needs_trigrams_in_order(owner, nest, tracker):
+    create_entry(owner, tracker, note="alk wal")
+
+    assert get_history(owner, nest, search="walk") == []
+
+
+def test_search_reaches_past_recent_entries(owner, nest, tracker, monkeypatch):
+    monkeypatch.setattr(history, "RECENT_SEARCH_ENTRY_COUNT", 2)
+    oldest = create_entry(owner, tracker, note="Vet", occurredAt="2026-01-01T08:00:00Z")
+    create_entry(owner, tracker, occurredAt="2026-02-01T08:00:00Z")
+    newest = create_entry(owner, tracker, note="Vet")
+
+    assert get_ids(get_history(owner, nest, search="vet")) == [newest["id"], oldest["id"]]
+
+
+def test_blank_search_matches_every_entry(owner, nest, tracker):
+    entry = create_entry(owner, tracker)
+
+    assert get_ids(get_history(owner, nest, search=" ")) == [entry["id"]]
 
 
 def test_search_combines_with_filters(owner, nest, mood_entry):

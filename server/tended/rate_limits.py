@@ -8,9 +8,9 @@ limiter = Limiter(key_func=get_remote_address)
 
 
 @limiter.request_filter
-def is_feed_request() -> bool:
-    """Spare polls the search for limits. The feed has none, and is most of the traffic."""
-    return request.blueprint == "feed"
+def is_sync_request() -> bool:
+    """Spare sync the search for limits. It has none, and is most of the traffic."""
+    return request.blueprint in ("feed", "entries")
 
 
 def get_user_key() -> str:

@@ -4,24 +4,21 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Connection, Uuid, and_, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Connection, select
 from sqlalchemy.exc import IntegrityError
 
 from tended.clock import get_current_time
 from tended.database import build_not_found_error, connect_autocommit, db
-from tended.entries import rules, schemas, store
+from tended.entries import rules, schemas
+from tended.entries.batch_state import Target, fetch_batch_state
 from tended.entries.insertion import MetadataChangedError, insert_entries
-from tended.entries.models import Entry
 from tended.errors import ErrorCode, RequestError
 from tended.nests import access
-from tended.nests.models import Membership, MembershipStatus, Nest
+from tended.nests.models import Nest
 from tended.nests.revisions import lock_nests
-from tended.trackers.models import Tracker, TrackerKind
-from tended.users.models import User
+from tended.trackers.models import Tracker
 from tended.users.service import DEFAULT_DISPLAY_NAME
 
 
@@ -33,41 +30,6 @@ class Author:
     guest_link_id: UUID | None = None
     guest_name: str | None = None
     guest_tracker_ids: Sequence[UUID] = ()
-
-
-class Target(NamedTuple):
-    """A tracker with its nest and the author's membership, all as of `metadata_revision`."""
-
-    tracker_id: UUID
-    kind: TrackerKind
-    nest_id: UUID
-    metadata_revision: int
-    pro_expires_at: datetime | None
-    is_primary: bool
-    membership_status: MembershipStatus | None
-    member_name: str | None
-
-
-SELECT_TARGETS = (
-    select(
-        Tracker.id,
-        Tracker.kind,
-        Tracker.nest_id,
-        Nest.metadata_revision,
-        Nest.pro_expires_at,
-        Nest.is_primary,
-        Membership.status,
-        select(User.display_name).where(User.id == bindparam("user_id")).scalar_subquery(),
-    )
-    .join_from(Tracker, Nest)
-    .outerjoin(
-        Membership, and_(Membership.nest_id == Nest.id, Membership.user_id == bindparam("user_id"))
-    )
-    .where(Tracker.id == any_(bindparam("tracker_ids", type_=ARRAY(Uuid))))
-)
-SELECT_STORED_ENTRIES = store.SELECT_ENTRIES.where(
-    Entry.id == any_(bindparam("entry_ids", type_=ARRAY(Uuid)))
-)
 
 
 def create_entries(
@@ -104,9 +66,7 @@ def store_batch(
     unique_entries: dict[UUID, schemas.NewEntry] = {}
     for new_entry in new_entries:
         unique_entries.setdefault(new_entry.id, new_entry)
-    targets = fetch_targets(connection, author, {entry.tracker_id for entry in new_entries})
-    stored_rows = connection.execute(SELECT_STORED_ENTRIES, {"entry_ids": list(unique_entries)})
-    entries = {entry.id: entry for entry in store.convert_rows(stored_rows.all())}
+    targets, entries = fetch_batch_state(connection, author.user_id, new_entries)
 
     errors: dict[UUID, RequestError] = {}
     for entry_id, new_entry in unique_entries.items():
@@ -137,13 +97,6 @@ def store_batch(
             for item in new_entries
         ]
     )
-
-
-def fetch_targets(
-    connection: Connection, author: Author, tracker_ids: set[UUID]
-) -> dict[UUID, Target]:
-    parameters = {"tracker_ids": list(tracker_ids), "user_id": author.user_id}
-    return {row.id: Target(*row) for row in connection.execute(SELECT_TARGETS, parameters)}
 
 
 def require_access(author: Author, tracker_id: UUID, targets: dict[UUID, Target]) -> Target:

@@ -2,6 +2,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useEntryView } from "@/hooks/useEntries";
+import { useFormatter } from "@/hooks/useFormatter";
 import { useNest } from "@/hooks/useNest";
 import { useSession } from "@/hooks/useSession";
 import { useSyncState } from "@/hooks/useSyncState";
@@ -64,6 +65,7 @@ function useOlderPages(filter: EntryFilter, completeFrom: string) {
 /** The current nest's entries that match `filter`: first from the cache, then page by page from the server. */
 export function useEntryHistory(filter: EntryFilter): EntryHistory {
   const nestView = useNest();
+  const { formatAuthorName } = useFormatter();
   const { entries: cachedEntries, completeFrom } = useEntryView();
   const isOnline = useSyncState((state) => state.isOnline);
   const { data, hasNextPage, isError, isFetching, fetchNextPage } =
@@ -82,7 +84,7 @@ export function useEntryHistory(filter: EntryFilter): EntryHistory {
       ? ""
       : (data?.pages.at(-1)?.oldestOccurredAt ?? completeFrom);
   const serverMatchIds = new Set(data?.pages.flatMap((page) => page.entryIds));
-  const matchesFilter = createEntryMatcher(filter, nestView);
+  const matchesFilter = createEntryMatcher(filter, nestView, formatAuthorName);
   const matches = cachedEntries.filter(
     (entry) =>
       (entry.occurredAt >= boundary || entry.syncState !== undefined) &&

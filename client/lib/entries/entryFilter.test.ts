@@ -28,7 +28,7 @@ it.each([
     },
   ],
 ])("matches %j", (filter) => {
-  expect(createEntryMatcher(filter, nest)(entry)).toBe(true);
+  expect(createEntryMatcher(filter, nest, String)(entry)).toBe(true);
 });
 
 it.each([
@@ -38,5 +38,15 @@ it.each([
   [{ search: "cafe rain" }],
   [{ search: "null" }],
 ])("rejects %j", (filter) => {
-  expect(createEntryMatcher(filter, nest)(entry)).toBe(false);
+  expect(createEntryMatcher(filter, nest, String)(entry)).toBe(false);
+});
+
+it("matches the author's name as it is shown", () => {
+  const matchesFilter = createEntryMatcher(
+    { search: "exmiembro" },
+    nest,
+    () => "Exmiembro",
+  );
+
+  expect(matchesFilter(buildEntry({ authorName: "Former member" }))).toBe(true);
 });

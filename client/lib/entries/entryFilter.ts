@@ -35,6 +35,7 @@ function isSelected(
 export function createEntryMatcher(
   filter: EntryFilter,
   { trackersById, subjectsById }: NestNames,
+  formatAuthorName: (authorName: string) => string,
 ): (entry: Entry) => boolean {
   const terms = normalizeText(filter.search ?? "")
     .split(/\s+/)
@@ -46,7 +47,7 @@ export function createEntryMatcher(
       [
         entry.note,
         entry.valueText,
-        entry.authorName,
+        formatAuthorName(entry.authorName),
         tracker?.name,
         subject?.name,
       ].join(" "),

@@ -19,7 +19,7 @@ from tended.nests import access
 from tended.nests.models import Nest
 from tended.nests.revisions import lock_nests
 from tended.trackers.models import Tracker
-from tended.users.service import DEFAULT_DISPLAY_NAME
+from tended.users.names import DEFAULT_DISPLAY_NAME
 
 
 @dataclass(frozen=True)

@@ -4,13 +4,14 @@ from collections.abc import Iterator, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, bindparam, cast, func, or_, select
+from sqlalchemy import ColumnElement, Row, and_, bindparam, case, cast, func, or_, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from tended.database import read_rows
 from tended.entries.models import Entry
 from tended.subjects.models import Subject
 from tended.trackers.models import Tracker
+from tended.users.names import FORMER_MEMBER_NAME, translate_author_name
 
 TRIGRAM_LENGTH = 3
 
@@ -30,7 +31,10 @@ AUTHORS = FIRST_AUTHOR.union_all(
         SELECT_FIRST_AUTHOR.where(Entry.author_name > FIRST_AUTHOR.c.name).scalar_subquery()
     ).where(FIRST_AUTHOR.c.name.is_not(None))
 )
-SELECT_AUTHOR_TEXTS = select(AUTHORS.c.name, func.fold_text(AUTHORS.c.name)).where(
+SHOWN_AUTHOR_NAME = case(
+    (AUTHORS.c.name == FORMER_MEMBER_NAME, bindparam("former_member_text")), else_=AUTHORS.c.name
+)
+SELECT_AUTHOR_TEXTS = select(AUTHORS.c.name, func.fold_text(SHOWN_AUTHOR_NAME)).where(
     AUTHORS.c.name.is_not(None)
 )
 
@@ -42,7 +46,8 @@ def build_search_conditions(nest_id: UUID, search: str) -> Iterator[ColumnElemen
     """
     [(folded_search,)] = read_rows(SELECT_FOLDED_TEXT, {"text": search})
     trackers = read_rows(SELECT_TRACKER_TEXTS, {"nest_id": nest_id})
-    authors = read_rows(SELECT_AUTHOR_TEXTS, {"nest_id": nest_id})
+    former_member = {"former_member_text": translate_author_name(FORMER_MEMBER_NAME)}
+    authors = read_rows(SELECT_AUTHOR_TEXTS, {"nest_id": nest_id, **former_member})
     for word in set(folded_search.split()):
         alternatives = [build_text_condition(word)]
         if tracker_ids := list_matching_keys(word, trackers):

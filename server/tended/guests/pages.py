@@ -14,8 +14,7 @@ from tended.guests import visits
 from tended.guests.forms import MINUTES_AGO_CHOICES, EntryForm, find_conflicting_entry
 from tended.guests.rate_limits import limit_guest_requests, limit_guest_writes
 from tended.guests.schemas import GuestEntry, GuestTracker, GuestView
-from tended.localization import gettext
-from tended.users.deletion import FORMER_MEMBER_NAME
+from tended.users.names import translate_author_name
 
 LISTED_ENTRY_COUNT = 30
 
@@ -78,8 +77,7 @@ def show_error_page(error: Exception) -> ResponseReturnValue:
 
 @pages.app_template_filter()
 def format_author(entry: GuestEntry) -> str:
-    is_former_member = entry.author_name == FORMER_MEMBER_NAME
-    return gettext("Former member") if is_former_member else entry.author_name
+    return translate_author_name(entry.author_name)
 
 
 def find_tracker(view: GuestView, tracker_id: UUID | None) -> GuestTracker | None:

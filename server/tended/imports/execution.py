@@ -17,7 +17,7 @@ from tended.nests.revisions import lock_nests
 from tended.trackers.models import Tracker
 from tended.trackers.service import restore_subject
 from tended.users.models import User
-from tended.users.service import DEFAULT_DISPLAY_NAME
+from tended.users.names import DEFAULT_DISPLAY_NAME
 
 ENTRIES_PER_INSERT = 1000
 

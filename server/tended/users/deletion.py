@@ -10,9 +10,8 @@ from tended.entries.store import update_entries
 from tended.errors import ErrorCode, RequestError
 from tended.nests.models import Membership, Nest
 from tended.nests.revisions import increment_metadata_revisions
+from tended.users.names import FORMER_MEMBER_NAME
 from tended.users.service import lock_user
-
-FORMER_MEMBER_NAME = "Former member"
 
 
 def delete_user(user_id: UUID) -> None:

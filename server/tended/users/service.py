@@ -9,8 +9,7 @@ from tended.entries.models import Entry
 from tended.entries.store import update_entries
 from tended.nests.revisions import increment_metadata_of_joined_nests
 from tended.users.models import User
-
-DEFAULT_DISPLAY_NAME = "Member"
+from tended.users.names import DEFAULT_DISPLAY_NAME
 
 
 def get_or_create_user(email: str) -> User:

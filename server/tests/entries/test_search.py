@@ -76,6 +76,16 @@ def test_search_follows_author_rename(owner, member, nest, mood_entry):
     assert get_ids(get_history(owner, nest, search="ines")) == [mood_entry["id"]]
 
 
+def test_search_finds_deleted_account_in_request_language(owner, member, nest, mood_entry):
+    member.delete("/me")
+
+    response = owner.get(
+        f"/nests/{nest['id']}/history?search=ehemaliges", headers={"Accept-Language": "de"}
+    )
+
+    assert get_ids(get_body(response)["entries"]) == [mood_entry["id"]]
+
+
 def test_search_omits_deleted_entry(owner, nest, mood_entry):
     owner.delete(f"/entries/{mood_entry['id']}")
 

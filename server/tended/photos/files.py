@@ -3,6 +3,7 @@ from pathlib import Path
 from uuid import UUID
 
 from flask import current_app
+from werkzeug.utils import secure_filename
 
 from tended.errors import ErrorCode, RequestError
 from tended.photos.images import EncodedImage
@@ -12,7 +13,7 @@ from tended.photos.schemas import PhotoSize
 def get_photo_path(photo_id: UUID, size: PhotoSize) -> Path:
     """The name comes from the id alone, so no part of a client's file name reaches the disk."""
     media_directory: Path = current_app.config["MEDIA_DIRECTORY"]
-    return media_directory / photo_id.hex[:2] / f"{photo_id.hex}.{size}.jpg"
+    return media_directory / photo_id.hex[:2] / secure_filename(f"{photo_id.hex}.{size}.jpg")
 
 
 def write_photo_files(photo_id: UUID, image: EncodedImage) -> None:

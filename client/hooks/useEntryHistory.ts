@@ -10,7 +10,6 @@ import {
   createEntryMatcher,
   type EntryFilter,
 } from "@/lib/entries/entryFilter";
-import { DAY_MS } from "@/lib/time/durations";
 import { getNestQueryKey } from "@/stores/queryClient";
 import type { LocalEntry } from "@/sync/types";
 
@@ -91,16 +90,16 @@ export function useEntryHistory(filter: EntryFilter): EntryHistory {
       (serverMatchIds.has(entry.id) || matchesFilter(entry)),
   );
 
-  // In a nest that is younger than the cache, older entries were imported or backdated, which leaves one from before the nest's first day.
-  const { createdAt } = nestView.nest;
-  const oldestTime = Date.parse(cachedEntries.at(-1)?.occurredAt ?? createdAt);
-  const mayHaveOlderEntries =
-    createdAt < completeFrom || oldestTime < Date.parse(createdAt) - DAY_MS;
+  // The snapshot is not reloaded for a backdated entry, but that one is in the cache.
+  const hasOlderEntries = [
+    nestView.oldestOccurredAt,
+    cachedEntries.at(-1)?.occurredAt,
+  ].some((occurredAt) => occurredAt && occurredAt < completeFrom);
 
   function getStatus(): EntryHistory["status"] {
     if (matches.length > windowSize) return "partial";
     if (isExhausted) return "complete";
-    if (!isOnline) return mayHaveOlderEntries ? "offline" : "complete";
+    if (!isOnline) return hasOlderEntries ? "offline" : "complete";
     return isBlocked ? "failed" : "loading";
   }
   const status = getStatus();

@@ -170,6 +170,7 @@ export class FakeServer {
       ...this.snapshot,
       cursor: String(this.revision),
       revision: this.revision,
+      oldestOccurredAt: this.listLiveEntries().at(-1)?.occurredAt ?? null,
       latestEntries: this.snapshot.trackers.flatMap(
         ({ id }) =>
           this.listLiveEntries().find(({ trackerId }) => trackerId === id) ??

@@ -1,10 +1,21 @@
 from collections.abc import Iterator
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, FromClause, Select, and_, bindparam, select, true, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    Select,
+    and_,
+    bindparam,
+    func,
+    select,
+    true,
+    tuple_,
+)
 
-from tended.database import read_rows
+from tended.database import db, read_rows
 from tended.entries import schemas, store
 from tended.entries.cursors import PageToken
 from tended.entries.models import Entry
@@ -97,3 +108,9 @@ def list_latest_entries(nest_id: UUID) -> list[schemas.Entry]:
     latest = SELECT_NEWEST.where(is_of_tracker, Entry.deleted_at.is_(None)).limit(1).lateral()
     statement = select(latest).join_from(Tracker, latest, true()).where(Tracker.nest_id == nest_id)
     return store.fetch_entries(statement)
+
+
+def find_oldest_occurred_at(nest_id: UUID) -> datetime | None:
+    return db.session.scalar(
+        select(func.min(Entry.occurred_at)).filter_by(nest_id=nest_id, deleted_at=None)
+    )

@@ -90,6 +90,7 @@ class NestSnapshot(ApiModel):
     trackers: list[Tracker]
     routines: list[Routine]
     latest_entries: list[Entry]
+    oldest_occurred_at: Timestamp | None = Field(description="Null if the nest has no entries.")
     cursor: str
     revision: int = Field(description="The nest's revision at `cursor`.")
     metadata_revision: int

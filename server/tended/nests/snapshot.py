@@ -6,7 +6,7 @@ from sqlalchemy import Row, case, select
 
 from tended.database import db
 from tended.entries.cursors import Cursor
-from tended.entries.history import list_latest_entries
+from tended.entries.history import find_oldest_occurred_at, list_latest_entries
 from tended.nests import access, schemas
 from tended.nests.models import Membership, Nest
 from tended.routines.models import Routine
@@ -29,6 +29,7 @@ def get_snapshot(user_id: UUID, nest_id: UUID) -> schemas.NestSnapshot:
             "trackers": db.session.scalars(trackers).all(),
             "routines": db.session.scalars(routines).all(),
             "latest_entries": list_latest_entries(nest_id),
+            "oldest_occurred_at": find_oldest_occurred_at(nest_id),
             "cursor": Cursor(nest.epoch, nest.revision).encode(),
             "revision": nest.revision,
             "metadata_revision": nest.metadata_revision,

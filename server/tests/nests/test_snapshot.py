@@ -73,3 +73,17 @@ def test_entry_leaves_metadata_revision(owner, nest, tracker):
     create_entry(owner, tracker)
 
     assert get_snapshot(owner, nest)["metadataRevision"] == revision
+
+
+def test_oldest_occurred_at_is_null_without_entries(owner, nest):
+    assert get_snapshot(owner, nest)["oldestOccurredAt"] is None
+
+
+def test_oldest_occurred_at_ignores_deleted_entries(owner, nest, tracker):
+    create_entry(owner, tracker, occurredAt="2026-03-10T09:00:00Z")
+    create_entry(owner, tracker, occurredAt="2026-03-09T09:00:00Z")
+    deleted_entry = create_entry(owner, tracker, occurredAt="2026-03-08T09:00:00Z")
+
+    owner.delete(f"/entries/{deleted_entry['id']}")
+
+    assert get_snapshot(owner, nest)["oldestOccurredAt"] == "2026-03-09T09:00:00.000Z"

@@ -10,6 +10,8 @@ import { connectReminders } from "@/reminders/connectReminders";
 import type { Services } from "@/services/types";
 import { AppRuntime } from "@/stores/AppRuntime";
 import { connectImageCache } from "@/stores/connectImageCache";
+import { removeOrphanPhotos } from "@/sync/outbox/removeOrphanPhotos";
+import { tolerateFailure } from "@/sync/tolerateFailure";
 import { connectWidgets } from "@/widgets/connectWidgets";
 
 /** Called once by an entry point. `Overlay` is rendered above the navigator. */
@@ -23,6 +25,7 @@ export function registerApp(
   connectImageCache(runtime);
   connectReminders(runtime, services);
   connectWidgets(runtime, services);
+  void tolerateFailure("remove orphan photos", removeOrphanPhotos(services));
   void preventAutoHideAsync();
   registerRootComponent(() => (
     <App services={services} runtime={runtime}>

@@ -20,6 +20,7 @@ export function createMemoryPhotoFiles(): PhotoFiles {
     save: async (photoId, sourcePath) =>
       void pathByPhotoId.set(photoId, sourcePath),
     hasFile: async (photoId) => pathByPhotoId.has(photoId),
+    listIds: async () => [...pathByPhotoId.keys()],
     getUri,
     async createUploadForm(photoId) {
       const form = new FormData();

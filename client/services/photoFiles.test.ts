@@ -3,7 +3,15 @@ import { devicePhotoFiles } from "@/services/photoFiles";
 const mockContentByUri = new Map();
 
 jest.mock("expo-file-system", () => ({
-  Paths: { document: "file:///documents" },
+  Paths: {
+    document: {
+      toString: () => "file:///documents",
+      list: () =>
+        [...mockContentByUri.keys()]
+          .filter((uri) => uri.startsWith("file:///documents/"))
+          .map((uri) => ({ name: uri.split("/").at(-1) })),
+    },
+  },
   File: class {
     constructor(...segments) {
       this.uri = segments.join("/");
@@ -53,6 +61,12 @@ it.each([
   ["p2", false],
 ])("reports whether %s has a file", async (photoId, expected) => {
   expect(await devicePhotoFiles.hasFile(photoId)).toBe(expected);
+});
+
+it("lists the ids of photos and no other file", async () => {
+  mockContentByUri.set("file:///documents/profileInstalled", "");
+
+  expect(await devicePhotoFiles.listIds()).toEqual(["p1"]);
 });
 
 it("builds a form with the id and the file's URI", async () => {

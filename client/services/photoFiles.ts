@@ -10,10 +10,13 @@ export interface PhotoFiles {
   /** Copies `sourceUri` out of the cache directory, which the system may purge. */
   save(photoId: string, sourceUri: string): Promise<void>;
   hasFile(photoId: string): Promise<boolean>;
+  listIds(): Promise<string[]>;
   getUri(photoId: string): string;
   createUploadForm(photoId: string): Promise<FormData>;
   remove(photoId: string): Promise<void>;
 }
+
+const FILE_NAME_PATTERN = /^photo-(.+)\.jpg$/;
 
 function getFile(photoId: string): File {
   return new File(Paths.document, `photo-${photoId}.jpg`);
@@ -24,6 +27,10 @@ export const devicePhotoFiles: PhotoFiles = {
     await new File(sourceUri).copy(getFile(photoId), { overwrite: true });
   },
   hasFile: async (photoId) => getFile(photoId).exists,
+  listIds: async () =>
+    Paths.document
+      .list()
+      .flatMap(({ name }) => FILE_NAME_PATTERN.exec(name)?.[1] ?? []),
   getUri: (photoId) => getFile(photoId).uri,
   async createUploadForm(photoId) {
     const { uri, name } = getFile(photoId);

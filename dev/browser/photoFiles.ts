@@ -20,13 +20,13 @@ export function createBrowserPhotoFiles(): PhotoFiles {
     );
   }
 
-  async function registerStoredPhotos(): Promise<void> {
-    for (const { url } of await (await cachePromise).keys()) {
-      await registerObjectUrl(new URL(url).pathname.slice(1));
-    }
+  async function listIds(): Promise<string[]> {
+    const requests = await (await cachePromise).keys();
+    return requests.map(({ url }) => new URL(url).pathname.slice(1));
   }
 
-  void registerStoredPhotos();
+  // A file that the app removes meanwhile, as an orphan, needs no URL.
+  void listIds().then((ids) => Promise.allSettled(ids.map(registerObjectUrl)));
   return {
     async save(photoId, sourceUri) {
       await (await cachePromise).put(`/${photoId}`, await fetch(sourceUri));
@@ -35,6 +35,7 @@ export function createBrowserPhotoFiles(): PhotoFiles {
     async hasFile(photoId) {
       return (await (await cachePromise).match(`/${photoId}`)) !== undefined;
     },
+    listIds,
     getUri: (photoId) => objectUrlByPhotoId.get(photoId) ?? "",
     async createUploadForm(photoId) {
       const form = new FormData();

@@ -3,6 +3,7 @@ import type { OutboxItem } from "@/sync/outbox/items";
 
 /** A change to `OutboxItem` needs a new version and a migration in `parseItem`. */
 const FORMAT_VERSION = 1;
+const KEY_PREFIX = "outbox:";
 
 interface StoredItem {
   formatVersion: number;
@@ -25,6 +26,14 @@ function parseItem([key, json]: readonly [
   }
 }
 
+/** The stored JSON of every user's items, in any format version. */
+export async function readRawItems(
+  storage: KeyValueStorage,
+): Promise<string[]> {
+  const pairs = await storage.multiGet(await listKeys(storage, KEY_PREFIX));
+  return pairs.map(([, json]) => json ?? "");
+}
+
 /** One key per item: no write can damage another item, whichever process makes it. */
 export class OutboxStorage {
   private readonly prefix: string;
@@ -33,7 +42,7 @@ export class OutboxStorage {
     private readonly storage: KeyValueStorage,
     userId: string,
   ) {
-    this.prefix = `outbox:${userId}:`;
+    this.prefix = `${KEY_PREFIX}${userId}:`;
   }
 
   async loadItems(): Promise<OutboxItem[]> {

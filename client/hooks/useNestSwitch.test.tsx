@@ -14,12 +14,8 @@ async function openRoute(...route) {
 }
 
 async function openCabinReminder() {
-  await act(async () =>
-    app.services.pushGateway.sendResponse({
-      reminderId: "reminder-1",
-      action: "open",
-    }),
-  );
+  const [listener] = app.services.pushGateway.onResponse.mock.lastCall;
+  await act(async () => listener({ reminderId: "reminder-1", action: "open" }));
   await advanceTime(100);
 }
 

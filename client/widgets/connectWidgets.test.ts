@@ -43,6 +43,16 @@ describe("publishing", () => {
     expect(snapshot.recentEntries[0].entry.id).toBe("entry-9");
   });
 
+  it("publishes nothing until the session is restored", async () => {
+    const services = createTestServices(buildSession());
+    connectWidgets(createTestRuntime(new FakeServer(), services), services);
+
+    await i18n.changeLanguage("de");
+    await flushPromises();
+
+    expect(services.widgetBridge.publishState).not.toHaveBeenCalled();
+  });
+
   it("publishes again when the language changes", async () => {
     const { bridge } = await startApp();
     bridge.publishState.mockClear();

@@ -22,7 +22,9 @@ export function createPublisher(
 ): () => Promise<void> {
   let publishedKey: string | null = null;
   return coalesceCalls(async () => {
-    const state = selectWidgetState(runtime.store.getState(), apiUrl);
+    const sessionState = runtime.store.getState();
+    if (sessionState.status === "loading") return;
+    const state = selectWidgetState(sessionState, apiUrl);
     const key = `${i18n.language}:${buildChangeKey(state)}`;
     if (key === publishedKey) return;
     await bridge.publishState(state);

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { fetchHistory, getPastTimestamp } from "./support/entries";
+import { createEntry, fetchHistory, getPastTimestamp } from "./support/entries";
 import { createOwner, createTracker } from "./support/nests";
 import { expect, test } from "./support/test";
 
@@ -45,4 +45,21 @@ test("sends a tap that a widget queued while offline", async ({
   await expect
     .poll(() => fetchHistory(alex, nestId))
     .toMatchObject([{ id: tap.id, occurredAt: tap.occurredAt }]);
+});
+
+test("opens a widget's link to a possible duplicate", async ({
+  openDevice,
+}) => {
+  const { owner: alex, nestId } = await createOwner();
+  const { id: trackerId } = await createTracker(alex, {
+    nestId,
+    name: "Medicine",
+    minIntervalMinutes: 240,
+  });
+  await createEntry(alex, { trackerId, occurredAt: getPastTimestamp(5) });
+  const entry = await createEntry(alex, { trackerId });
+
+  const page = await openDevice({ user: alex, path: `/entries/${entry.id}` });
+
+  await expect(page.getByText("See the other entry")).toBeVisible();
 });

@@ -17,6 +17,7 @@ export function createLinking(
         JoinNest: "join/:code?",
         GuestLog: "visit/:token",
         LogTracker: "log/:trackerId",
+        EntryDetail: "entries/:entryId",
         TrackerDetail: "trackers/:trackerId",
         Widgets: "widgets",
       },

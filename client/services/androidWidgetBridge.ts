@@ -4,6 +4,7 @@ import {
   requestWidgetUpdate,
 } from "react-native-android-widget";
 
+import { createId } from "@/services/createId";
 import type { WidgetBridge } from "@/services/widgetBridge";
 import { renderWidget, WIDGET_NAMES } from "@/widgets/renderWidget";
 
@@ -15,7 +16,8 @@ export function createAndroidWidgetBridge(): WidgetBridge {
         WIDGET_NAMES.map((widgetName) =>
           requestWidgetUpdate({
             widgetName,
-            renderWidget: (info) => renderWidget(info, state, Date.now()),
+            renderWidget: (info) =>
+              renderWidget(info, state, Date.now(), createId),
           }),
         ),
       );

@@ -10,7 +10,7 @@ import { importQueuedTaps } from "@/widgets/importQueuedTaps";
 /** Keeps the widgets and the watch in sync with `runtime`. Call it before the session is restored. */
 export function connectWidgets(
   runtime: AppRuntime,
-  { apiUrl, deviceEvents, widgetBridge }: Services,
+  { apiUrl, createId, deviceEvents, widgetBridge }: Services,
 ): void {
   const publishState = createPublisher(runtime, widgetBridge, apiUrl);
   const importTaps = coalesceCalls(async () => {
@@ -47,5 +47,7 @@ export function connectWidgets(
   deviceEvents.onForegroundChange((isForeground) => {
     if (isForeground) requestTapImport();
   });
-  widgetBridge.registerTaskHandler(createTaskHandler(runtime, apiUrl));
+  widgetBridge.registerTaskHandler(
+    createTaskHandler(runtime, { apiUrl, createId }),
+  );
 }

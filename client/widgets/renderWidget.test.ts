@@ -19,7 +19,7 @@ function drawWidget(
     snapshot: { ...readyState.snapshot, ...changes },
   };
   const info = { widgetName, height: 200 };
-  return renderWidget(info, state, Date.parse(now))[scheme];
+  return renderWidget(info, state, Date.parse(now), () => "new-id")[scheme];
 }
 
 it("has a glyph for every tracker icon", () => {
@@ -141,8 +141,43 @@ describe("QuickLog", () => {
 
     expect(listClickTargets(widget)[0]).toEqual([
       "LOG_TRACKER",
-      { trackerId: "feed" },
+      { trackerId: "feed", entryId: "new-id" },
     ]);
+  });
+
+  describe("with two entries inside the minimum interval", () => {
+    const entry = {
+      ...feed.lastEntry,
+      id: "entry-6",
+      occurredAt: "2026-03-10T14:00:00.000Z",
+      authorName: "Alex",
+    };
+    const pinnedTrackers = [
+      {
+        ...feed,
+        lastEntry: entry,
+        lastDoneEntry: entry,
+        conflictingEntry: feed.lastEntry,
+      },
+    ];
+
+    it("links to the later one", () => {
+      const widget = drawWidget("QuickLog", { pinnedTrackers });
+
+      expect(listClickTargets(widget)[0]).toEqual([
+        "OPEN_URI",
+        { uri: "tended://entries/entry-6" },
+      ]);
+    });
+
+    it.each([
+      ["2026-03-10T17:59:59.999Z", "Twice: Sam, Alex"],
+      ["2026-03-10T18:00:00.000Z", "Alex"],
+    ])("has at %s the caption %s", (now, expected) => {
+      const widget = drawWidget("QuickLog", { pinnedTrackers }, now);
+
+      expect(listTexts(widget)[2]).toBe(expected);
+    });
   });
 
   it("offers no logging in a read-only nest", () => {

@@ -18,6 +18,7 @@ export function renderWidget(
   { widgetName, height }: Pick<WidgetInfo, "widgetName" | "height">,
   state: WidgetState,
   now: number,
+  createId: () => string,
 ): { light: JSX.Element; dark: JSX.Element } {
   function renderTheme(theme: Theme): JSX.Element {
     if (state.status !== "ready")
@@ -30,6 +31,7 @@ export function renderWidget(
       theme,
       now,
       height,
+      createId,
       formatter,
       formatTime: (timestamp: string) =>
         formatTimeLabel(timestamp, now, formatter),

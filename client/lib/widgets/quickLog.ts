@@ -1,12 +1,28 @@
 import { findConflictingEntry } from "@/lib/entries/duplicates";
 import { isNestReadOnly } from "@/lib/nestAccess";
-import type { PinnedTracker, WidgetSnapshot } from "@/lib/widgets/types";
+import type {
+  PinnedTracker,
+  WidgetSnapshot,
+  WidgetState,
+} from "@/lib/widgets/types";
 
 export const QUICK_LOG_TRACKER_COUNT = 4;
 /** A widget redraws slowly, so a second tap within this time is taken as a repeat of the first. */
 const REPEATED_TAP_WINDOW_MS = 10_000;
 
-export type QuickLogAction = "log" | "confirmInApp" | "readOnly";
+/** Inside the minimum interval a tile offers `confirmInApp`, or `reviewDuplicate` once it holds two entries. */
+export type QuickLogAction =
+  "log" | "confirmInApp" | "reviewDuplicate" | "readOnly";
+
+export function findPinnedTracker(
+  state: WidgetState,
+  trackerId: string,
+): PinnedTracker | undefined {
+  if (state.status !== "ready") return undefined;
+  return state.snapshot.pinnedTrackers.find(
+    ({ tracker }) => tracker.id === trackerId,
+  );
+}
 
 export function selectQuickLogTrackers(
   snapshot: WidgetSnapshot,
@@ -18,16 +34,17 @@ export function selectQuickLogTrackers(
 
 export function getQuickLogAction(
   { nest }: WidgetSnapshot,
-  { tracker, lastDoneEntry }: PinnedTracker,
+  { tracker, lastDoneEntry, conflictingEntry }: PinnedTracker,
   now: number,
 ): QuickLogAction {
   if (isNestReadOnly(nest, now)) return "readOnly";
-  const conflictingEntry = findConflictingEntry(
+  const recentEntry = findConflictingEntry(
     tracker,
     lastDoneEntry ? [lastDoneEntry] : [],
     { occurredAt: new Date(now).toISOString() },
   );
-  return conflictingEntry ? "confirmInApp" : "log";
+  if (!recentEntry) return "log";
+  return conflictingEntry ? "reviewDuplicate" : "confirmInApp";
 }
 
 export function isRepeatedTap(
@@ -43,4 +60,8 @@ export function isRepeatedTap(
 
 export function buildLogUrl(trackerId: string): string {
   return `tended://log/${trackerId}`;
+}
+
+export function buildEntryUrl(entryId: string): string {
+  return `tended://entries/${entryId}`;
 }

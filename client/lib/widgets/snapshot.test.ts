@@ -40,6 +40,19 @@ it("skips a No when it selects the entry that starts the minimum interval", () =
   });
 });
 
+it.each([
+  ["2026-03-10T15:01:59.999Z", "entry-2"],
+  ["2026-03-10T15:02:00.000Z", undefined],
+])("gives a second feeding at %s the conflict %s", (occurredAt, expected) => {
+  const entry = buildEntry({ id: "entry-6", trackerId: "feed", occurredAt });
+
+  const { pinnedTrackers } = buildSnapshot({
+    entries: [entry, ...history.entries],
+  });
+
+  expect(pinnedTrackers[0].conflictingEntry?.id).toBe(expected);
+});
+
 it("marks an unsent entry", () => {
   const entry = { ...buildEntry({ trackerId: "walk" }), syncState: "pending" };
 

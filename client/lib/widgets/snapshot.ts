@@ -1,4 +1,5 @@
 import type { Nest, Subject, Tracker, User } from "@/api/types";
+import { findConflictingEntry } from "@/lib/entries/duplicates";
 import type {
   PinnedTracker,
   WidgetEntry,
@@ -53,13 +54,22 @@ function buildPinnedTracker(
 ): PinnedTracker {
   const isOwnEntry = (entry: LocalEntry) => entry.trackerId === tracker.id;
   const lastEntry = entries.find(isOwnEntry);
-  const lastDoneEntry =
-    tracker.minIntervalMinutes !== null &&
-    entries.find((entry) => isOwnEntry(entry) && entry.valueBool !== false);
+  const doneEntries =
+    tracker.minIntervalMinutes === null
+      ? []
+      : entries.filter(
+          (entry) => isOwnEntry(entry) && entry.valueBool !== false,
+        );
+  const [lastDoneEntry] = doneEntries;
+  const conflictingEntry =
+    lastDoneEntry && findConflictingEntry(tracker, doneEntries, lastDoneEntry);
   return {
     tracker: summarizeTracker(tracker, subjects),
     lastEntry: lastEntry ? summarizeEntry(lastEntry) : null,
     lastDoneEntry: lastDoneEntry ? summarizeEntry(lastDoneEntry) : null,
+    conflictingEntry: conflictingEntry
+      ? summarizeEntry(conflictingEntry)
+      : null,
   };
 }
 

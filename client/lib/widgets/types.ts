@@ -33,6 +33,8 @@ export interface PinnedTracker {
   lastEntry: WidgetEntry | null;
   /** The latest entry that is not a "No". `null` for a tracker without a minimum interval. */
   lastDoneEntry: WidgetEntry | null;
+  /** The earlier entry that makes `lastDoneEntry` a possible duplicate. */
+  conflictingEntry: WidgetEntry | null;
 }
 
 export interface WidgetSnapshot {

@@ -7,9 +7,14 @@ import {
   type HexColor,
 } from "react-native-android-widget";
 
-import { getTrackerPalette } from "@/constants/trackerColors";
+import type { Theme } from "@/constants/theme";
+import {
+  getTrackerPalette,
+  type TrackerPalette,
+} from "@/constants/trackerColors";
 import { joinLabels } from "@/lib/joinLabels";
 import {
+  buildEntryUrl,
   buildLogUrl,
   getQuickLogAction,
   type QuickLogAction,
@@ -32,52 +37,80 @@ interface QuickLogTileProps {
 }
 
 export const LOG_CLICK_ACTION = "LOG_TRACKER";
+export type LogClickData = { trackerId: string; entryId?: string };
 
 const ACTION_ICON_NAMES: Record<QuickLogAction, string> = {
   log: "check",
   confirmInApp: "clock",
+  reviewDuplicate: "triangle-alert",
   readOnly: "lock",
 };
 
 function getClickProps(
   action: QuickLogAction,
-  trackerId: string,
+  { tracker, lastDoneEntry }: PinnedTracker,
+  createId: () => string,
 ): ClickActionProps {
-  switch (action) {
-    case "log":
-      return { clickAction: LOG_CLICK_ACTION, clickActionData: { trackerId } };
-    case "confirmInApp":
-      return {
-        clickAction: "OPEN_URI",
-        clickActionData: { uri: buildLogUrl(trackerId) },
-      };
-    case "readOnly":
-      return { clickAction: "OPEN_APP" };
+  if (action === "readOnly") return { clickAction: "OPEN_APP" };
+  if (action === "log") {
+    const data: LogClickData = { trackerId: tracker.id, entryId: createId() };
+    return { clickAction: LOG_CLICK_ACTION, clickActionData: data };
   }
+  const uri =
+    action === "reviewDuplicate" && lastDoneEntry
+      ? buildEntryUrl(lastDoneEntry.id)
+      : buildLogUrl(tracker.id);
+  return { clickAction: "OPEN_URI", clickActionData: { uri } };
+}
+
+function getCaption(
+  action: QuickLogAction,
+  { lastEntry, conflictingEntry }: PinnedTracker,
+  { theme, formatter }: WidgetContext,
+): { text: string; color: string } {
+  if (!lastEntry)
+    return { text: t("widget.neverLogged"), color: theme.colors.textSecondary };
+
+  const name = formatter.formatAuthorName(lastEntry.authorName);
+  if (action !== "reviewDuplicate" || !conflictingEntry || lastEntry.syncState)
+    return getEntryCaption(name, lastEntry, theme);
+
+  const earlierName = formatter.formatAuthorName(conflictingEntry.authorName);
+  return {
+    text: t("widget.twice", { earlierName, name }),
+    color: theme.colors.warning,
+  };
+}
+
+function getCircleColors(
+  action: QuickLogAction,
+  palette: TrackerPalette,
+  { colors }: Theme,
+): { color: string; backgroundColor: string } {
+  if (action === "log")
+    return { color: palette.onSolid, backgroundColor: palette.solid };
+  if (action === "reviewDuplicate")
+    return { color: colors.warning, backgroundColor: colors.warningSurface };
+  return { color: palette.solid, backgroundColor: palette.tint };
 }
 
 export function QuickLogTile({
   pinned,
   isSpacious,
-  context: { snapshot, theme, now, formatter, formatTime },
+  context,
 }: QuickLogTileProps): JSX.Element {
+  const { snapshot, theme, now, createId, formatTime } = context;
   const { tracker, lastEntry } = pinned;
   const palette = getTrackerPalette(tracker.color, theme.scheme);
   const action = getQuickLogAction(snapshot, pinned, now);
   const title = formatTitle(tracker);
   const time = lastEntry && formatTime(lastEntry.occurredAt);
-  const caption = lastEntry
-    ? getEntryCaption(
-        formatter.formatAuthorName(lastEntry.authorName),
-        lastEntry,
-        theme,
-      )
-    : { text: t("widget.neverLogged"), color: theme.colors.textSecondary };
+  const caption = getCaption(action, pinned, context);
   const textProps = { color: theme.colors.text, weight: "semibold" } as const;
 
   return (
     <FlexWidget
-      {...getClickProps(action, tracker.id)}
+      {...getClickProps(action, pinned, createId)}
       accessibilityLabel={joinLabels(
         t(`widget.action.${action}`, { title }),
         time,
@@ -129,8 +162,7 @@ export function QuickLogTile({
         </FlexWidget>
         <IconCircle
           name={ACTION_ICON_NAMES[action]}
-          color={action === "log" ? palette.onSolid : palette.solid}
-          backgroundColor={action === "log" ? palette.solid : palette.tint}
+          {...getCircleColors(action, palette, theme)}
           size={isSpacious ? 34 : 28}
         />
       </FlexWidget>

@@ -28,6 +28,7 @@ export interface WidgetContext {
   now: number;
   /** The widget's height in dp. */
   height: number;
+  createId: () => string;
   formatter: Formatter;
   formatTime: (timestamp: string) => string;
 }

@@ -31,5 +31,5 @@ export function WidgetsScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xxl },
+  content: { gap: SPACING.xxl, paddingTop: SPACING.md },
 });

@@ -2,17 +2,20 @@
 
 from collections import Counter
 from collections.abc import Iterator
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any, NamedTuple
 from uuid import UUID, uuid5
 
-from sqlalchemy import select
+from sqlalchemy import Uuid, any_, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from tended.database import db
 from tended.entries.models import Entry
 from tended.imports.records import Record
 from tended.imports.targets import Target
 from tended.imports.values import Value
+
+TIME_PRECISION = timedelta(seconds=1)
 
 
 class PlannedEntry(NamedTuple):
@@ -38,23 +41,29 @@ class PlannedEntry(NamedTuple):
 
 
 class StoredEntries:
-    def __init__(self, nest_id: UUID) -> None:
-        self.ids = set[UUID]()
-        self.counts = Counter[tuple[UUID, int, Value]]()
+    """The stored entries that `planned_entries`, of which there is at least one, could repeat."""
+
+    def __init__(self, planned_entries: list[PlannedEntry]) -> None:
+        planned_ids = literal([entry.id for entry in planned_entries], ARRAY(Uuid))
+        self.ids = set(db.session.scalars(select(Entry.id).where(Entry.id == any_(planned_ids))))
+
+        tracker_ids = {target.tracker.id for entry in planned_entries for target in entry.targets}
+        times = [entry.record.occurred_at for entry in planned_entries]
         statement = select(
-            Entry.id,
-            Entry.deleted_at,
             Entry.tracker_id,
             Entry.occurred_at,
             Entry.value_number,
             Entry.value_text,
             Entry.value_bool,
-        ).filter_by(nest_id=nest_id)
-        rows = db.session.connection().execute(statement)
-        for entry_id, deleted_at, tracker_id, occurred_at, *values in rows:
-            self.ids.add(entry_id)
-            if deleted_at is None:
-                self.counts[tracker_id, get_epoch_seconds(occurred_at), Value(*values)] += 1
+        ).where(
+            Entry.tracker_id.in_(tracker_ids),
+            Entry.occurred_at.between(min(times) - TIME_PRECISION, max(times) + TIME_PRECISION),
+            Entry.deleted_at.is_(None),
+        )
+        self.counts = Counter(
+            (tracker_id, get_epoch_seconds(occurred_at), Value(*values))
+            for tracker_id, occurred_at, *values in db.session.connection().execute(statement)
+        )
 
     def claim_duplicate(self, entry: PlannedEntry) -> bool:
         """A stored entry stands for one planned entry, so a file may hold two equal rows."""
@@ -64,6 +73,13 @@ class StoredEntries:
                 self.counts[key] -= 1
                 return True
         return entry.id in self.ids
+
+
+def list_new_entries(planned_entries: list[PlannedEntry]) -> list[PlannedEntry]:
+    if not planned_entries:
+        return []
+    stored_entries = StoredEntries(planned_entries)
+    return [entry for entry in planned_entries if not stored_entries.claim_duplicate(entry)]
 
 
 def get_epoch_seconds(moment: datetime) -> int:

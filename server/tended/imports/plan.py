@@ -8,7 +8,7 @@ from tended import limits
 from tended.database import count_rows
 from tended.imports import groups
 from tended.imports.date_formats import DateProposal, propose_date_format
-from tended.imports.duplicates import PlannedEntry, StoredEntries, generate_entry_ids
+from tended.imports.duplicates import PlannedEntry, generate_entry_ids, list_new_entries
 from tended.imports.layout import Layout, build_layout
 from tended.imports.numbers import SeparatorProposal, propose_separator
 from tended.imports.problems import CellError
@@ -138,8 +138,7 @@ def select_new_entries(plan: Plan, nest: Nest) -> None:
     """Drop the entries that the nest already has, and the trackers and subjects left unused."""
     if plan.blockers:
         return
-    stored_entries = StoredEntries(nest.id)
-    new_entries = [entry for entry in plan.entries if not stored_entries.claim_duplicate(entry)]
+    new_entries = list_new_entries(plan.entries)
     plan.duplicate_count = len(plan.entries) - len(new_entries)
     plan.entries = new_entries
     plan.entry_counts = Counter(entry.target for entry in new_entries)

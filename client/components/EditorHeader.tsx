@@ -10,7 +10,6 @@ interface EditorHeaderProps {
   onSave: () => void;
   saveLabel?: string;
   isSaving?: boolean;
-  canSave?: boolean;
 }
 
 export function EditorHeader({
@@ -19,7 +18,6 @@ export function EditorHeader({
   onSave,
   saveLabel,
   isSaving,
-  canSave = true,
 }: EditorHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
@@ -32,7 +30,6 @@ export function EditorHeader({
           label={saveLabel ?? t("save")}
           onPress={onSave}
           busy={isSaving}
-          disabled={!canSave}
         />
       }
     />

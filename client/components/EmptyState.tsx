@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -14,6 +14,9 @@ interface EmptyStateProps {
   secondaryAction?: { label: string; onPress: () => void };
 }
 
+/** In a shorter window, the full picture would push the action out of view. */
+const MIN_FULL_SIZE_HEIGHT = 700;
+
 export function EmptyState({
   illustration,
   title,
@@ -21,9 +24,11 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < MIN_FULL_SIZE_HEIGHT;
   return (
-    <View style={styles.container}>
-      <Illustration name={illustration} />
+    <View style={[styles.container, isShort && styles.shortContainer]}>
+      <Illustration name={illustration} width={isShort ? 120 : undefined} />
       <AppText
         role="heading"
         variant="title"
@@ -52,6 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
+  shortContainer: { paddingVertical: SPACING.sm },
   title: { marginTop: SPACING.sm, maxWidth: "100%" },
   message: { maxWidth: 320, marginBottom: SPACING.md },
   button: { minWidth: 200, maxWidth: "100%" },

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, type Text, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -11,6 +11,9 @@ interface HeaderBarProps {
   trailing?: ReactNode;
 }
 
+/** Matching a wider trailing control would leave the title too little room. */
+const MAX_MATCHED_WIDTH = 72;
+
 /** Centers `title` on the screen for as long as it fits between `leading` and `trailing`. */
 export function HeaderBar({
   title,
@@ -18,9 +21,19 @@ export function HeaderBar({
   leading,
   trailing,
 }: HeaderBarProps): ReactNode {
+  const [trailingWidth, setTrailingWidth] = useState(0);
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{leading}</View>
+      <View style={styles.side}>
+        <View
+          style={[
+            styles.controls,
+            { minWidth: Math.min(trailingWidth, MAX_MATCHED_WIDTH) },
+          ]}
+        >
+          {leading}
+        </View>
+      </View>
       {title ? (
         <AppText
           ref={titleRef}
@@ -36,7 +49,12 @@ export function HeaderBar({
         </AppText>
       ) : null}
       <View style={[styles.side, styles.trailing]}>
-        {trailing || <View style={styles.counterweight} />}
+        <View
+          style={[styles.controls, styles.trailingControls]}
+          onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        >
+          {trailing}
+        </View>
       </View>
     </View>
   );
@@ -51,14 +69,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  side: {
-    flexGrow: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    minWidth: 72,
-  },
+  side: { flexGrow: 1, flexDirection: "row" },
   trailing: { justifyContent: "flex-end" },
-  counterweight: { width: SIZES.touchTarget },
+  controls: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  trailingControls: { justifyContent: "flex-end", minWidth: SIZES.touchTarget },
   title: { flexShrink: 1 },
 });

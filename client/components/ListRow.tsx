@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
   text: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },

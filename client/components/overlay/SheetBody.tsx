@@ -16,6 +16,8 @@ interface SheetBodyProps {
   dragOffset: SharedValue<number>;
   /** Whether content that fits drags the sheet. */
   isDraggable: boolean;
+  /** The height at the bottom that the system bar or the keyboard covers. */
+  bottomInset: number;
   onClose: () => void;
   children: ReactNode;
 }
@@ -27,6 +29,7 @@ const FOCUS_CLEARANCE = 40;
 export function SheetBody({
   dragOffset,
   isDraggable,
+  bottomInset,
   onClose,
   children,
 }: SheetBodyProps): ReactNode {
@@ -43,7 +46,7 @@ export function SheetBody({
         (_left, top, _width, height) => {
           const y = Math.min(
             top,
-            top + height + FOCUS_CLEARANCE - viewportHeight,
+            top + height + FOCUS_CLEARANCE + bottomInset - viewportHeight,
           );
           scrollViewRef.current?.scrollTo({ y: Math.max(0, y) });
         },
@@ -61,6 +64,7 @@ export function SheetBody({
   return (
     <ScrollView
       ref={scrollViewRef}
+      contentContainerStyle={{ paddingBottom: bottomInset }}
       alwaysBounceVertical={false}
       // The decimal keypad on iOS has no key that closes it.
       keyboardDismissMode="on-drag"

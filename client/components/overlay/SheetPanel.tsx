@@ -36,7 +36,7 @@ export interface SheetPanelProps {
   onClose: () => void;
   /** Pinned below the scrolling content. Only the header then drags the sheet, since a form's inputs and date wheel take vertical drags. */
   footer?: ReactNode;
-  /** Pass false for content that scrolls by itself. The sheet then takes its full height and adds no padding. */
+  /** Pass false for content that scrolls by itself, and pad that list with `useListPadding`. The sheet then takes its full height. */
   scrollable?: boolean;
   children: ReactNode;
 }
@@ -62,6 +62,7 @@ export function SheetPanel({
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragOffset.get() }],
   }));
+  const bottomInset = insets.bottom + SPACING.xs;
   const heightStyle = scrollable ? styles.contentHeight : styles.fullHeight;
 
   // Not SlideInDown: it ends at the position measured on mount, which the keyboard of an auto-focused input then covers.
@@ -108,7 +109,6 @@ export function SheetPanel({
               {
                 backgroundColor: colors.background,
                 borderColor: colors.border,
-                paddingBottom: insets.bottom + SPACING.xs,
               },
               dragStyle,
             ]}
@@ -131,6 +131,7 @@ export function SheetPanel({
               <SheetBody
                 dragOffset={dragOffset}
                 isDraggable={!footer}
+                bottomInset={footer ? 0 : bottomInset}
                 onClose={onClose}
               >
                 {children}
@@ -138,7 +139,11 @@ export function SheetPanel({
             ) : (
               <View style={styles.fullHeight}>{children}</View>
             )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? (
+              <View style={[styles.footer, { marginBottom: bottomInset }]}>
+                {footer}
+              </View>
+            ) : null}
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>

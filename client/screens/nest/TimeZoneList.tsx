@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { ListRow } from "@/components/ListRow";
 import { SearchField } from "@/components/SearchField";
 import { SPACING } from "@/constants/theme";
+import { useListPadding } from "@/hooks/useBottomInset";
 import { useNow } from "@/hooks/useNow";
 import { joinCaption } from "@/lib/joinCaption";
 import {
@@ -26,6 +27,7 @@ export function TimeZoneList({
   onSelect,
 }: TimeZoneListProps): ReactNode {
   const { t } = useTranslation("nest");
+  const listPadding = useListPadding();
   const now = useNow();
   const [query, setQuery] = useState("");
   const selected = findTimeZone(timeZone);
@@ -51,7 +53,7 @@ export function TimeZoneList({
         keyExtractor={({ name }) => name}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.padded}
+        contentContainerStyle={listPadding}
         renderItem={({ item, index }) => (
           <CardSegment position={getCardPosition(index, options.length)}>
             <ListRow

@@ -1,13 +1,10 @@
-import { createContext, use } from "react";
+import { createContext } from "react";
 
+import { useRequiredContext } from "@/hooks/contexts";
 import type { Formatter } from "@/lib/format/createFormatter";
 
 export const FormatterContext = createContext<Formatter | null>(null);
 
 export function useFormatter(): Formatter {
-  const formatter = use(FormatterContext);
-  if (!formatter) {
-    throw new Error("useFormatter requires a FormatterProvider ancestor");
-  }
-  return formatter;
+  return useRequiredContext(FormatterContext, "FormatterContext");
 }

@@ -1,4 +1,6 @@
-import { createContext, use } from "react";
+import { createContext } from "react";
+
+import { useRequiredContext } from "@/hooks/contexts";
 
 export interface ToastOptions {
   message: string;
@@ -15,9 +17,5 @@ export interface ToastControls {
 export const ToastControlsContext = createContext<ToastControls | null>(null);
 
 export function useToast(): ToastControls {
-  const controls = use(ToastControlsContext);
-  if (!controls) {
-    throw new Error("useToast requires an OverlayProvider ancestor");
-  }
-  return controls;
+  return useRequiredContext(ToastControlsContext, "ToastControlsContext");
 }

@@ -9,6 +9,7 @@ import { useSyncState } from "@/hooks/useSyncState";
 import { useLastDefined } from "@/providers/useLastDefined";
 import { selectNestView } from "@/stores/nestView";
 import { createQueryClient, getNestQueryKey } from "@/stores/queryClient";
+import { subscribeToLostNests } from "@/stores/subscribeToLostNests";
 import { startPolling } from "@/sync/startPolling";
 
 interface SessionProviderProps {
@@ -33,14 +34,9 @@ export function SessionProvider({ children }: SessionProviderProps): ReactNode {
   useEffect(() => {
     if (!engine) return;
     const stopPolling = startPolling(engine, deviceEvents);
-    const unsubscribe = engine.store.subscribe(({ cachedNests }, previous) => {
-      const lostNestIds = Object.keys(previous.cachedNests).filter(
-        (nestId) => !(nestId in cachedNests),
-      );
-      lostNestIds.forEach((nestId) =>
-        queryClient.removeQueries({ queryKey: getNestQueryKey(nestId) }),
-      );
-    });
+    const unsubscribe = subscribeToLostNests(engine, (nestId) =>
+      queryClient.removeQueries({ queryKey: getNestQueryKey(nestId) }),
+    );
     return () => {
       stopPolling();
       unsubscribe();

@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 
 import type { AppRuntime } from "@/stores/AppRuntime";
+import { subscribeToLostNests } from "@/stores/subscribeToLostNests";
 import { tolerateFailure } from "@/sync/tolerateFailure";
 
 /** expo-image cannot evict by key, so the photos of other nests are downloaded again. */
@@ -16,11 +17,6 @@ export function connectImageCache(runtime: AppRuntime): void {
   runtime.store.subscribe(({ session }, previous) => {
     if (session?.engine === previous.session?.engine) return;
     if (previous.session) clearImageCache();
-    session?.engine.store.subscribe((state, previousState) => {
-      const hasLostNest = Object.keys(previousState.cachedNests).some(
-        (nestId) => !(nestId in state.cachedNests),
-      );
-      if (hasLostNest) clearImageCache();
-    });
+    if (session) subscribeToLostNests(session.engine, clearImageCache);
   });
 }

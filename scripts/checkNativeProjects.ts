@@ -194,6 +194,18 @@ for (const name of ["quicklog", "recentactivity"]) {
   });
 }
 
+test("the Android widget library takes no request code from the clock", () => {
+  const source = readFileSync(
+    path.join(
+      ROOT_DIRECTORY,
+      "node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java",
+    ),
+    "utf8",
+  );
+
+  assert.doesNotMatch(source, /currentTimeMillis/);
+});
+
 test("the Android app's own manifest requests only the expected permissions", async () => {
   const { manifest } = await readAndroidManifest();
   const permissions = manifest["uses-permission"]

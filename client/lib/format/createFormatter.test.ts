@@ -165,6 +165,9 @@ describe("elapsed time", () => {
     [2.9 * HOUR_MS, "2\u00a0h ago"],
     [24 * HOUR_MS, "1\u00a0day ago"],
     [2400 * HOUR_MS, "100\u00a0days ago"],
+    [122 * 24 * HOUR_MS, "4\u00a0months ago"],
+    [729 * 24 * HOUR_MS, "23\u00a0months ago"],
+    [2572 * 24 * HOUR_MS, "7\u00a0years ago"],
   ])("formats an age of %d ms as %s", (ageMs, expected) => {
     expect(buildFormatter().formatRelativeTime(NOW - ageMs, NOW)).toBe(
       expected,

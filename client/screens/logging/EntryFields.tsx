@@ -1,12 +1,9 @@
 import type { ReactNode } from "react";
 import type { Control } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import type { Tracker } from "@/api/types";
-import { FormTextField } from "@/components/FormTextField";
-import { LIMITS } from "@/constants/limits";
 import type { EntryFormValues } from "@/lib/entries/entryForm";
-import { validateNote } from "@/lib/validation";
+import { NoteField } from "@/screens/logging/NoteField";
 import { TimeField } from "@/screens/logging/TimeField";
 import { ValueField } from "@/screens/logging/ValueField";
 
@@ -24,8 +21,6 @@ export function EntryFields({
   storedTime,
   autoFocus,
 }: EntryFieldsProps): ReactNode {
-  const { t } = useTranslation("logging");
-
   return (
     <>
       <ValueField
@@ -35,16 +30,7 @@ export function EntryFields({
         autoFocus={autoFocus}
       />
       <TimeField control={control} name="time" storedTime={storedTime} />
-      <FormTextField
-        control={control}
-        name="note"
-        validate={validateNote}
-        label={t("form.note")}
-        isLabelHidden
-        placeholder={t("form.notePlaceholder")}
-        maxLength={LIMITS.noteMaxLength}
-        multiline
-      />
+      <NoteField control={control} name="note" />
     </>
   );
 }

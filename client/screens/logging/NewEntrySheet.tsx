@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import type { Tracker } from "@/api/types";
 import { TrackerIcon } from "@/components/TrackerIcon";
-import { LIMITS } from "@/constants/limits";
 import { useTrackerEntries } from "@/hooks/useEntries";
 import { useEntryCreation } from "@/hooks/useEntryCreation";
 import { useEntryLabels } from "@/hooks/useEntryLabels";
@@ -19,12 +18,9 @@ import {
 import { EntryFields } from "@/screens/logging/EntryFields";
 import { EntryFormSheet } from "@/screens/logging/EntryFormSheet";
 import { IntervalNotice } from "@/screens/logging/IntervalNotice";
-import {
-  type DraftPhoto,
-  storeDraftPhotos,
-} from "@/screens/photos/draftPhotos";
+import { storeDraftPhotos } from "@/screens/photos/draftPhotos";
 import { PhotoField } from "@/screens/photos/PhotoField";
-import { usePhotoPicker } from "@/screens/photos/usePhotoPicker";
+import { useDraftPhotos } from "@/screens/photos/useDraftPhotos";
 import type { EntryDraft } from "@/sync/outbox/EntryCommands";
 
 interface NewEntrySheetProps {
@@ -49,11 +45,7 @@ export function NewEntrySheet({
     mode: "onChange",
     defaultValues: { value: "", time: CURRENT_TIME_INPUT, note: "" },
   });
-  const [photos, setPhotos] = useState<DraftPhoto[]>([]);
-  const picker = usePhotoPicker({
-    maxCount: LIMITS.photosPerEntry - photos.length,
-    onPick: (drafts) => setPhotos((current) => [...current, ...drafts]),
-  });
+  const { photos, setPhotos, picker } = useDraftPhotos();
 
   function buildDraft(values: EntryFormValues): EntryDraft {
     return {

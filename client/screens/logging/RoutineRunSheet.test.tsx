@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { selectEntryView } from "@/stores/nestView";
 import { buildNest, buildTracker } from "@/testing/factories";
 import { fixStartTime } from "@/testing/fakeClock";
 import { listStoredEntries, renderNest } from "@/testing/loggingHelpers";
@@ -74,6 +75,49 @@ it("needs no value for a tracker that is left out", async () => {
   await pressControl("Save");
 
   expect(listStoredEntries(server)).toMatchObject([{ trackerId: "tracker-1" }]);
+});
+
+it("saves the note with the first entry", async () => {
+  const { server } = await openRoutineForm();
+  await fillField("Bottle, ml", "120");
+  await fillField("Note", "Early start");
+
+  await pressControl("Save");
+
+  expect(listStoredEntries(server)).toMatchObject([
+    { trackerId: "tracker-1", note: "Early start" },
+    { trackerId: "bottle", note: null },
+  ]);
+});
+
+it("saves the note with an included entry when the chosen one is left out", async () => {
+  const { server } = await openRoutineForm();
+  await fillField("Note", "Early start");
+  await pressControl("Bottle", "radio");
+  await pressControl(/^Bottle/, "checkbox");
+
+  await pressControl("Save");
+
+  expect(listStoredEntries(server)).toMatchObject([
+    { trackerId: "tracker-1", note: "Early start" },
+  ]);
+});
+
+it("attaches a photo to the chosen entry", async () => {
+  const { server, engine } = await openRoutineForm();
+  server.isOnline = false;
+  await fillField("Bottle, ml", "120");
+  await pressControl("Library");
+  await pressControl("Bottle", "radio");
+
+  await pressControl("Save");
+
+  const { entriesByTrackerId } = selectEntryView(
+    engine.store.getState(),
+    "nest-1",
+  );
+  expect(entriesByTrackerId.get("bottle")[0].unsentPhotos).toHaveLength(1);
+  expect(entriesByTrackerId.get("tracker-1")[0].unsentPhotos).toBeUndefined();
 });
 
 it("disables a routine without Pro", async () => {

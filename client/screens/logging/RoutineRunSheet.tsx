@@ -13,12 +13,17 @@ import { useServices } from "@/hooks/useServices";
 import { useRuntime } from "@/hooks/useSession";
 import { buildEntryContent, CURRENT_TIME_INPUT } from "@/lib/entries/entryForm";
 import { selectRoutineTrackers } from "@/lib/selectRoutineTrackers";
+import { AttachmentTargetField } from "@/screens/logging/AttachmentTargetField";
 import { EntryFormSheet } from "@/screens/logging/EntryFormSheet";
+import { NoteField } from "@/screens/logging/NoteField";
 import {
   type RoutineFormValues,
   RoutineStepField,
 } from "@/screens/logging/RoutineStepField";
 import { TimeField } from "@/screens/logging/TimeField";
+import { storeDraftPhotos } from "@/screens/photos/draftPhotos";
+import { PhotoField } from "@/screens/photos/PhotoField";
+import { useDraftPhotos } from "@/screens/photos/useDraftPhotos";
 import type { EntryDraft } from "@/sync/outbox/EntryCommands";
 
 interface RoutineRunSheetProps {
@@ -31,7 +36,7 @@ export function RoutineRunSheet({
   onClose,
 }: RoutineRunSheetProps): ReactNode {
   const { t } = useTranslation("logging");
-  const { createId } = useServices();
+  const { createId, photoFiles } = useServices();
   const { clock } = useRuntime();
   const { trackersById } = useNest();
   const { findConflicts, saveEntries } = useEntryCreation();
@@ -47,24 +52,34 @@ export function RoutineRunSheet({
     mode: "onChange",
     defaultValues: {
       time: CURRENT_TIME_INPUT,
+      note: "",
       steps: run.steps.map(() => ({ isIncluded: true, value: "" })),
     },
   });
-  const includedCount = useWatch({
+  const { photos, setPhotos, picker } = useDraftPhotos();
+  const [chosenTargetId, setChosenTargetId] = useState<string>();
+  const [stepValues, noteText] = useWatch({
     control: form.control,
-    compute: ({ steps }: RoutineFormValues) =>
-      steps.filter(({ isIncluded }) => isIncluded).length,
+    name: ["steps", "note"],
   });
+  const includedTrackers = run.steps
+    .filter((_step, index) => stepValues[index]?.isIncluded)
+    .map(({ tracker }) => tracker);
+  const attachmentTarget =
+    includedTrackers.find(({ id }) => id === chosenTargetId) ??
+    includedTrackers[0];
+  const hasAttachments = noteText.trim() !== "" || photos.length > 0;
   const archivedCount = routine.trackerIds.length - run.steps.length;
 
-  function buildDrafts({ time, steps }: RoutineFormValues): EntryDraft[] {
+  function buildDrafts({ time, note, steps }: RoutineFormValues): EntryDraft[] {
     const now = clock.getNow();
     return run.steps.flatMap(({ tracker, entryId }, index) => {
       const step = steps[index];
       if (!step?.isIncluded) return [];
+      const isTarget = tracker === attachmentTarget;
       const content = buildEntryContent(
         tracker.kind,
-        { value: step.value, time, note: "" },
+        { value: step.value, time, note: isTarget ? note : "" },
         now,
       );
       return [
@@ -72,6 +87,7 @@ export function RoutineRunSheet({
           id: entryId,
           trackerId: tracker.id,
           routineRunId: run.id,
+          photos: isTarget ? photos : [],
           ...content,
         },
       ];
@@ -82,11 +98,16 @@ export function RoutineRunSheet({
     <EntryFormSheet
       form={form}
       title={routine.name}
-      subtitle={t("routine.entryCount", { count: includedCount })}
+      subtitle={t("routine.entryCount", { count: includedTrackers.length })}
       leading={<IconCircle icon={ListChecksIcon} />}
-      isSaveDisabled={includedCount === 0}
+      isSaveDisabled={includedTrackers.length === 0 || picker.isPreparing}
+      hasOtherInput={photos.length > 0}
       findConflicts={(values) => findConflicts(buildDrafts(values))}
-      onSave={(values) => saveEntries(buildDrafts(values), routine.name)}
+      onSave={(values) =>
+        storeDraftPhotos(photoFiles, photos, () =>
+          saveEntries(buildDrafts(values), routine.name),
+        )
+      }
       onClose={onClose}
     >
       {archivedCount > 0 && (
@@ -105,6 +126,15 @@ export function RoutineRunSheet({
         ))}
       </ListGroup>
       <TimeField control={form.control} name="time" />
+      <NoteField control={form.control} name="note" />
+      <PhotoField picker={picker} photos={photos} onChange={setPhotos} />
+      {hasAttachments && includedTrackers.length > 1 && (
+        <AttachmentTargetField
+          trackers={includedTrackers}
+          trackerId={attachmentTarget?.id}
+          onChange={setChosenTargetId}
+        />
+      )}
     </EntryFormSheet>
   );
 }

@@ -15,6 +15,7 @@ import { ValueField } from "@/screens/logging/ValueField";
 
 export interface RoutineFormValues {
   time: TimeInput;
+  note: string;
   steps: { isIncluded: boolean; value: ValueInput }[];
 }
 

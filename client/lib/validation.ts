@@ -38,10 +38,6 @@ export function validateDisplayName(text: string): ValidationError | undefined {
   return validateRequiredText(text, LIMITS.displayNameMaxLength);
 }
 
-export function validateNestName(text: string): ValidationError | undefined {
-  return validateRequiredText(text, LIMITS.nestNameMaxLength);
-}
-
 export function validateEntryText(text: string): ValidationError | undefined {
   return validateRequiredText(text, LIMITS.valueTextMaxLength);
 }

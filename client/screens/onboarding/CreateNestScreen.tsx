@@ -7,7 +7,6 @@ import { useTranslation } from "react-i18next";
 import { hasErrorCode } from "@/api/errors";
 import type { Nest } from "@/api/types";
 import { Button } from "@/components/Button";
-import { FormTextField } from "@/components/FormTextField";
 import { ListGroup } from "@/components/ListGroup";
 import { LIMITS } from "@/constants/limits";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
@@ -17,10 +16,10 @@ import { useRetryableCreate } from "@/hooks/useRetryableCreate";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
 import { getDefaultTimeZone } from "@/lib/time/timeZones";
-import { validateNestName } from "@/lib/validation";
 import { TimeZoneRow } from "@/screens/nest/TimeZoneRow";
 import { OnboardingStep } from "@/screens/onboarding/OnboardingStep";
 import { useEnterNest } from "@/screens/onboarding/useEnterNest";
+import { NameField } from "@/screens/shared/NameField";
 
 export function CreateNestScreen(): ReactNode {
   const { t } = useTranslation(["onboarding", "nest"]);
@@ -77,18 +76,14 @@ export function CreateNestScreen(): ReactNode {
         />
       }
     >
-      <FormTextField
+      <NameField
         control={control}
         name="name"
-        validate={validateNestName}
         label={t("nest:name")}
-
         maxLength={LIMITS.nestNameMaxLength}
         autoFocus
         selectTextOnFocus
-        autoCapitalize="words"
-        returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        onSubmit={submit}
       />
       <ListGroup footer={t("nest:timeZone.explanation")}>
         <TimeZoneRow timeZone={timezone} onChange={setTimezone} />

@@ -3,13 +3,12 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
-import { FormTextField } from "@/components/FormTextField";
 import { LIMITS } from "@/constants/limits";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useRenameUser } from "@/hooks/useRenameUser";
 import { useSignOut } from "@/hooks/useSignOut";
-import { validateDisplayName } from "@/lib/validation";
 import { OnboardingStep } from "@/screens/onboarding/OnboardingStep";
+import { NameField } from "@/screens/shared/NameField";
 
 export function DisplayNameScreen(): ReactNode {
   const { t } = useTranslation(["onboarding", "account", "common"]);
@@ -39,17 +38,14 @@ export function DisplayNameScreen(): ReactNode {
         />
       }
     >
-      <FormTextField
+      <NameField
         control={control}
         name="name"
-        validate={validateDisplayName}
         label={t("account:name")}
         maxLength={LIMITS.displayNameMaxLength}
         autoFocus
-        autoCapitalize="words"
         autoComplete="given-name"
-        returnKeyType="next"
-        onSubmitEditing={() => void submit()}
+        onSubmit={submit}
       />
       <Button
         variant="text"

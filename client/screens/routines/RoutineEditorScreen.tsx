@@ -7,7 +7,6 @@ import { hasErrorCode } from "@/api/errors";
 import type { Routine } from "@/api/types";
 import { Button } from "@/components/Button";
 import { EditorScreen } from "@/components/EditorScreen";
-import { FormTextField } from "@/components/FormTextField";
 import { LIMITS } from "@/constants/limits";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useNest } from "@/hooks/useNest";
@@ -17,10 +16,10 @@ import { useProGate } from "@/hooks/useProGate";
 import { useRetryableCreate } from "@/hooks/useRetryableCreate";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
-import { validateRequiredText } from "@/lib/validation";
 import type { ScreenProps } from "@/navigation/types";
 import { RoutineTrackersField } from "@/screens/routines/RoutineTrackersField";
 import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
+import { NameField } from "@/screens/shared/NameField";
 
 type RoutineFields = Pick<Routine, "name" | "trackerIds">;
 
@@ -87,17 +86,13 @@ export function RoutineEditorScreen({
       error={saving.error ? describeError(saving.error) : undefined}
       onSave={submitForm}
     >
-      <FormTextField
+      <NameField
         control={control}
         name="name"
-        validate={(text) =>
-          validateRequiredText(text, LIMITS.routineNameMaxLength)
-        }
         label={t("editor.name")}
         placeholder={t("editor.namePlaceholder")}
         maxLength={LIMITS.routineNameMaxLength}
         autoFocus={!routine}
-        returnKeyType="done"
       />
       <RoutineTrackersField
         trackerIds={trackerIds.field.value}

@@ -5,11 +5,10 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
 import { DiscardSheet } from "@/components/DiscardSheet";
-import { FormTextField } from "@/components/FormTextField";
 import { Sheet } from "@/components/Sheet";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useUnsavedInput } from "@/hooks/useUnsavedInput";
-import { validateRequiredText } from "@/lib/validation";
+import { NameField } from "@/screens/shared/NameField";
 
 interface RenameSheetProps {
   title: string;
@@ -65,16 +64,13 @@ export function RenameSheet({
           />
         }
       >
-        <FormTextField
+        <NameField
           control={control}
           name="name"
-          validate={(text) => validateRequiredText(text, maxLength)}
           label={label}
           maxLength={maxLength}
           autoFocus
-          autoCapitalize="words"
-          returnKeyType="done"
-          onSubmitEditing={() => void submit()}
+          onSubmit={submit}
         />
       </Sheet>
       <DiscardSheet

@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { EditorScreen } from "@/components/EditorScreen";
 import { FormSection } from "@/components/FormSection";
-import { FormTextField } from "@/components/FormTextField";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { LIMITS } from "@/constants/limits";
 import { SUBJECT_TYPES } from "@/constants/subjectTypes";
@@ -14,10 +13,10 @@ import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useServices } from "@/hooks/useServices";
-import { validateRequiredText } from "@/lib/validation";
 import type { ScreenProps } from "@/navigation/types";
 import { ProfilePhotoField } from "@/screens/photos/ProfilePhotoField";
 import { usePhotoPicker } from "@/screens/photos/usePhotoPicker";
+import { NameField } from "@/screens/shared/NameField";
 import { SubjectAvatar } from "@/screens/shared/SubjectAvatar";
 import { DeleteSubjectSheet } from "@/screens/subjects/DeleteSubjectSheet";
 import {
@@ -94,17 +93,13 @@ export function SubjectEditorScreen({
           onChange={type.onChange}
         />
       </FormSection>
-      <FormTextField
+      <NameField
         control={control}
         name="name"
         label={t("editor.name")}
         placeholder={t(`editor.namePlaceholder.${type.value}`)}
-        autoFocus={!subject}
-        autoCapitalize="words"
         maxLength={LIMITS.subjectNameMaxLength}
-        validate={(text) =>
-          validateRequiredText(text, LIMITS.subjectNameMaxLength)
-        }
+        autoFocus={!subject}
       />
       {subject && canManage(subject.createdBy) && (
         <Button

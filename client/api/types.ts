@@ -22,6 +22,7 @@ export type Session = Schemas["Session"];
 export type Subject = Schemas["Subject"];
 export type SubjectType = Schemas["SubjectType"];
 export type Subscription = Schemas["Subscription"];
+export type TimeZoneOption = Schemas["TimezoneOption"];
 export type Tracker = Schemas["Tracker"];
 export type TrackerColor = Schemas["TrackerColor"];
 export type TrackerKind = Schemas["TrackerKind"];

@@ -117,3 +117,14 @@ export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
     ...overrides,
   };
 }
+
+export function buildTimeZone(overrides = {}) {
+  return {
+    name: "America/New_York",
+    aliases: [],
+    city: "New York",
+    country: "United States",
+    keywords: "",
+    ...overrides,
+  };
+}

@@ -50,6 +50,7 @@ PERMISSIONS = {
         owner="owner_must_transfer", lapsed_owner="owner_must_transfer"
     ),
     "getSubscription": ANY_USER,
+    "listTimezones": ANY_USER,
     "listNests": ANY_USER,
     "createNest": ANY_USER._replace(lapsed_owner="pro_required"),
     "getNestSnapshot": MEMBER,

@@ -1,81 +1,74 @@
-// Hermes has no Intl.supportedValuesOf, so the list of zones is bundled.
-import { type RawTimeZone, rawTimeZones } from "@vvo/tzdb";
-
+import type { TimeZoneOption } from "@/api/types";
 import { normalizeText } from "@/lib/normalizeText";
 import { MINUTE_MS } from "@/lib/time/durations";
 import { getUtcOffset } from "@/lib/time/utcOffset";
-
-export interface TimeZoneOption {
-  /** IANA name. */
-  name: string;
-  city: string;
-  country: string;
-  /** `name`, its former names, and the country's other zones with the same rules. */
-  equivalentNames: string[];
-  searchText: string;
-}
-
-const UTC = "UTC";
-
-/** `America/New_York` becomes `New York`. */
-export function getZoneCity(name: string): string {
-  return name.slice(name.lastIndexOf("/") + 1).replace(/_/g, " ");
-}
 
 function toSearchText(text: string): string {
   return normalizeText(text).replace(/[_/]/g, " ");
 }
 
-function buildOption(zone: RawTimeZone): TimeZoneOption {
-  const { name, countryName, alternativeName, mainCities, group } = zone;
-  return {
-    name,
-    city: getZoneCity(name),
-    country: countryName,
-    equivalentNames: group,
-    searchText: toSearchText(
-      [name, countryName, alternativeName, ...mainCities, ...group].join(" "),
-    ),
-  };
-}
-
-const OPTIONS: TimeZoneOption[] = [
-  ...rawTimeZones.map(buildOption),
-  {
-    name: UTC,
-    city: UTC,
-    country: "",
-    equivalentNames: [UTC],
-    searchText: "utc gmt coordinated universal time",
-  },
-].sort((first, second) => (first.city < second.city ? -1 : 1));
-
 /** Finds the option that stands for the IANA zone `name`. */
-export function findTimeZone(name: string): TimeZoneOption | undefined {
+export function findTimeZone(
+  options: readonly TimeZoneOption[],
+  name: string | null,
+): TimeZoneOption | undefined {
   return (
-    OPTIONS.find((option) => option.name === name) ??
-    OPTIONS.find(({ equivalentNames }) => equivalentNames.includes(name))
+    options.find((option) => option.name === name) ??
+    options.find(({ aliases }) => aliases.some((alias) => alias === name))
   );
 }
 
-/** A device can report no zone, or an offset such as `GMT+05:30`, which the server refuses. */
-export function getDefaultTimeZone(deviceZone: string | null): string {
-  return deviceZone && findTimeZone(deviceZone) ? deviceZone : UTC;
+/** Without an option for `name`, `America/New_York` becomes `New York`. */
+export function getZoneCity(
+  options: readonly TimeZoneOption[],
+  name: string,
+): string {
+  return (
+    findTimeZone(options, name)?.city ??
+    name.slice(name.lastIndexOf("/") + 1).replace(/_/g, " ")
+  );
 }
 
-/** Returns the zones that match every word of `query`. Those whose city starts with it come first. */
-export function searchTimeZones(query: string): TimeZoneOption[] {
+/** The server and the device can know a zone that is newer than the app's Intl data. */
+export function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    Intl.DateTimeFormat("en", { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** A device can report no zone, or an offset such as `+05:30`, which the server refuses. */
+export function getDefaultTimeZone(deviceZone: string | null): string {
+  return deviceZone?.includes("/") && isSupportedTimeZone(deviceZone)
+    ? deviceZone
+    : "UTC";
+}
+
+/** Returns the options that match every word of `query`, by city. Cities that start with it come first. */
+export function searchTimeZones(
+  options: readonly TimeZoneOption[],
+  query: string,
+): TimeZoneOption[] {
   const phrase = toSearchText(query).trim();
   const words = phrase.split(/\s+/);
-  const matches = OPTIONS.filter(({ searchText }) =>
-    words.every((word) => searchText.includes(word)),
-  );
-  const isCityMatch = ({ city }: TimeZoneOption): boolean =>
-    city.toLowerCase().startsWith(phrase);
-  return [
-    ...matches.filter(isCityMatch),
-    ...matches.filter((option) => !isCityMatch(option)),
-  ];
+  return options
+    .filter(({ name, aliases, city, country, keywords }) => {
+      const text = toSearchText(
+        [name, ...aliases, city, country, keywords].join(" "),
+      );
+      return words.every((word) => text.includes(word));
+    })
+    .map((option) => {
+      const city = toSearchText(option.city);
+      return { option, city, rank: city.startsWith(phrase) ? 0 : 1 };
+    })
+    .sort(
+      (first, second) =>
+        first.rank - second.rank || (first.city < second.city ? -1 : 1),
+    )
+    .map(({ option }) => option);
 }
 
 /** `UTC−5` or `UTC+5:30`. */

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildNest } from "@/testing/factories";
+import { buildNest, buildTimeZone } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 import {
   createHouseholdServer,
@@ -9,12 +9,19 @@ import {
 import { renderApp } from "@/testing/renderApp";
 import { fillField, pressControl } from "@/testing/userActions";
 
+const TIME_ZONES = [
+  buildTimeZone(),
+  buildTimeZone({ name: "Europe/Vienna", city: "Wien", country: "Österreich" }),
+  buildTimeZone({ name: "Atlantic/Atlantis", city: "Atlantis" }),
+];
+
 function renderSettings(ownerId) {
   const server = createHouseholdServer(ownerId);
   server.handle("PATCH /nests/nest-1", ({ body }) => {
     server.updateSnapshot({ nest: { ...server.snapshot.nest, ...body } });
     return server.snapshot.nest;
   });
+  server.handle("GET /timezones", () => ({ timezones: TIME_ZONES }));
   return renderApp({ server, route: ["NestSettings"] });
 }
 
@@ -56,11 +63,32 @@ it("changes the time zone to a search result", async () => {
   const { server } = await renderSettings();
 
   await pressControl(/^Time zone/);
-  await fillField("Search for a city or country", "munich");
-  await pressControl(/^Berlin/, "radio");
+  await fillField("Search for a city or country", "österreich");
+  await pressControl(/^Wien/, "radio");
 
-  expect(await screen.findByLabelText("Time zone, Berlin")).toBeOnTheScreen();
-  expect(server.snapshot.nest.timezone).toBe("Europe/Berlin");
+  expect(await screen.findByLabelText("Time zone, Wien")).toBeOnTheScreen();
+  expect(server.snapshot.nest.timezone).toBe("Europe/Vienna");
+});
+
+it("disables a time zone that the app has no data for", async () => {
+  await renderSettings();
+
+  await pressControl(/^Time zone/);
+
+  expect(
+    await screen.findByRole("radio", { name: /^Atlantis/ }),
+  ).toBeDisabled();
+});
+
+it("loads the time zones on retry", async () => {
+  const { server } = await renderApp({ route: ["NestSettings"] });
+  await pressControl(/^Time zone/);
+  await screen.findByRole("button", { name: "Try again" });
+  server.handle("GET /timezones", () => ({ timezones: TIME_ZONES }));
+
+  await pressControl("Try again");
+
+  expect(await screen.findByRole("radio", { name: /^New York/ })).toBeChecked();
 });
 
 it("deletes the nest after confirmation", async () => {

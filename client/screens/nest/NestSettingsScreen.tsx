@@ -14,8 +14,8 @@ import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useNestMutation } from "@/hooks/useNestMutation";
+import { useZoneCity } from "@/hooks/useTimeZones";
 import { useToast } from "@/hooks/useToast";
-import { getZoneCity } from "@/lib/time/timeZones";
 import type { ScreenProps } from "@/navigation/types";
 import { DeleteNestRow } from "@/screens/nest/DeleteNestRow";
 import { LeaveNestRow } from "@/screens/nest/LeaveNestRow";
@@ -31,6 +31,7 @@ export function NestSettingsScreen({
   const closeScreen = useCloseScreen();
   const { showToast } = useToast();
   const { nest } = useNest();
+  const getZoneCity = useZoneCity();
   const members = useActiveMembers();
   const { isOwner, isReadOnly } = useNestAccess();
   const [isRenaming, setIsRenaming] = useState(false);

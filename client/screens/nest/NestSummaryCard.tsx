@@ -11,7 +11,7 @@ import { useActiveMembers } from "@/hooks/useActiveMembers";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useTheme } from "@/hooks/useTheme";
-import { getZoneCity } from "@/lib/time/timeZones";
+import { useZoneCity } from "@/hooks/useTimeZones";
 import { InviteButton } from "@/screens/members/InviteButton";
 import { useOpenNestSwitcher } from "@/screens/nest/NestSwitcherProvider";
 import { MemberAvatar } from "@/screens/shared/MemberAvatar";
@@ -22,6 +22,7 @@ export function NestSummaryCard(): ReactNode {
   const { t } = useTranslation(["nest", "members"]);
   const { colors } = useTheme();
   const { nest } = useNest();
+  const getZoneCity = useZoneCity();
   const members = useActiveMembers();
   const { isOwner } = useNestAccess();
   const openSwitcher = useOpenNestSwitcher();

@@ -1,21 +1,27 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useState } from "react";
+import { useCalendars } from "expo-localization";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { TimeZoneOption } from "@/api/types";
 import { CardSegment, getCardPosition } from "@/components/CardSegment";
 import { EmptyState } from "@/components/EmptyState";
 import { ListRow } from "@/components/ListRow";
 import { SearchField } from "@/components/SearchField";
+import { SkeletonList } from "@/components/SkeletonList";
 import { SPACING } from "@/constants/theme";
 import { useListPadding } from "@/hooks/useBottomInset";
 import { useNow } from "@/hooks/useNow";
+import { useTimeZones } from "@/hooks/useTimeZones";
 import { joinCaption } from "@/lib/joinCaption";
 import {
   findTimeZone,
   formatUtcOffset,
+  isSupportedTimeZone,
   searchTimeZones,
 } from "@/lib/time/timeZones";
+import { QueryErrorState } from "@/screens/shared/QueryErrorState";
 
 interface TimeZoneListProps {
   timeZone: string;
@@ -30,12 +36,45 @@ export function TimeZoneList({
   const listPadding = useListPadding();
   const now = useNow();
   const [query, setQuery] = useState("");
-  const selected = findTimeZone(timeZone);
-  const matches = searchTimeZones(query);
-  const options =
-    selected && query === ""
-      ? [selected, ...matches.filter((option) => option !== selected)]
-      : matches;
+  const [{ timeZone: deviceZone }] = useCalendars();
+  const timeZones = useTimeZones();
+  const allOptions = timeZones.data ?? [];
+  const selected = findTimeZone(allOptions, timeZone);
+  const suggestions =
+    query === "" ? [selected, findTimeZone(allOptions, deviceZone)] : [];
+  const options = [
+    ...new Set([...suggestions, ...searchTimeZones(allOptions, query)]),
+  ].filter((option) => option !== undefined);
+
+  function renderOption(option: TimeZoneOption): ReactNode {
+    const { name, city, country } = option;
+    const isSupported = isSupportedTimeZone(name);
+    return (
+      <ListRow
+        role="radio"
+        selected={option === selected}
+        disabled={!isSupported}
+        title={city}
+        subtitle={joinCaption(
+          country,
+          isSupported ? formatUtcOffset(now, name) : undefined,
+        )}
+        onPress={() => onSelect(name)}
+      />
+    );
+  }
+
+  function renderEmptyList(): ReactElement {
+    if (timeZones.isPending) return <SkeletonList />;
+    if (timeZones.isError) return <QueryErrorState query={timeZones} />;
+    return (
+      <EmptyState
+        illustration="search"
+        title={t("timeZone.noMatches")}
+        message={t("timeZone.noMatchesHint")}
+      />
+    );
+  }
 
   return (
     <>
@@ -56,25 +95,10 @@ export function TimeZoneList({
         contentContainerStyle={listPadding}
         renderItem={({ item, index }) => (
           <CardSegment position={getCardPosition(index, options.length)}>
-            <ListRow
-              role="radio"
-              selected={item === selected}
-              title={item.city}
-              subtitle={joinCaption(
-                item.country,
-                formatUtcOffset(now, item.name),
-              )}
-              onPress={() => onSelect(item.name)}
-            />
+            {renderOption(item)}
           </CardSegment>
         )}
-        ListEmptyComponent={
-          <EmptyState
-            illustration="search"
-            title={t("timeZone.noMatches")}
-            message={t("timeZone.noMatchesHint")}
-          />
-        }
+        ListEmptyComponent={renderEmptyList()}
       />
     </>
   );

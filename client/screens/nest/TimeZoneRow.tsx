@@ -6,7 +6,7 @@ import { ActivityIndicator } from "react-native";
 import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
 import { useTheme } from "@/hooks/useTheme";
-import { getZoneCity } from "@/lib/time/timeZones";
+import { useZoneCity } from "@/hooks/useTimeZones";
 import { TimeZoneList } from "@/screens/nest/TimeZoneList";
 
 interface TimeZoneRowProps {
@@ -23,6 +23,7 @@ export function TimeZoneRow({
 }: TimeZoneRowProps): ReactNode {
   const { t } = useTranslation("nest");
   const { colors } = useTheme();
+  const getZoneCity = useZoneCity();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectTimeZone(name: string): void {

@@ -15,9 +15,9 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { useNest } from "@/hooks/useNest";
 import { useServices } from "@/hooks/useServices";
 import { useTheme } from "@/hooks/useTheme";
+import { useZoneCity } from "@/hooks/useTimeZones";
 import { parseClockTime, toClockTime } from "@/lib/reminders/dueTime";
 import { MINUTE_MS } from "@/lib/time/durations";
-import { getZoneCity } from "@/lib/time/timeZones";
 import { getZonedMinuteOfDay } from "@/lib/time/zonedDays";
 import type { ReminderFormValues } from "@/screens/reminders/reminderForm";
 import { WeekdayButton } from "@/screens/reminders/WeekdayButton";
@@ -101,6 +101,7 @@ export function ClockTimeField({ control }: FieldProps): ReactNode {
   const { DatePicker } = useServices();
   const { scheme } = useTheme();
   const { formatMinuteOfDay, timeZone } = useFormatter();
+  const getZoneCity = useZoneCity();
   const { field } = useController({ control, name: "time" });
   const [isPicking, setIsPicking] = useState(false);
   const minuteOfDay = parseClockTime(field.value);

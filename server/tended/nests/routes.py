@@ -1,6 +1,7 @@
 from tended.api import NO_CONTENT, EmptyResponse, create_api_blueprint
 from tended.auth.sessions import get_user_id
-from tended.nests import deletion, members, schemas, service, snapshot
+from tended.localization import get_locale
+from tended.nests import deletion, members, schemas, service, snapshot, timezones
 
 api = create_api_blueprint("nests")
 
@@ -43,3 +44,9 @@ def remove_member(path: schemas.MemberPath) -> EmptyResponse:
     """Remove a member, or leave the nest if `userId` is the caller's."""
     members.remove_member(get_user_id(), path.nest_id, path.user_id)
     return NO_CONTENT
+
+
+@api.get("/timezones", responses={200: schemas.TimezoneList})
+def list_timezones() -> schemas.TimezoneList:
+    """List the time zones that a nest can have, named in the `Accept-Language`."""
+    return timezones.list_timezones(get_locale().language)

@@ -74,6 +74,18 @@ class NestList(ApiModel):
     nests: list[Nest]
 
 
+class TimezoneOption(ApiModel):
+    name: str = Field(description="The IANA name.")
+    aliases: list[str] = Field(description="Former IANA names, which a device may still report.")
+    city: str
+    country: str
+    keywords: str = Field(description="Further text that a search matches.")
+
+
+class TimezoneList(ApiModel):
+    timezones: list[TimezoneOption]
+
+
 class Member(ApiModel):
     user_id: UUID
     display_name: str

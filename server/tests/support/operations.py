@@ -102,6 +102,7 @@ REQUEST_BUILDERS = {
     "updateUser": lambda _: Request("PATCH", "/me", {"displayName": create_id()[:8]}),
     "deleteUser": lambda _: Request("DELETE", "/me"),
     "getSubscription": lambda _: Request("GET", "/me/subscription"),
+    "listTimezones": lambda _: Request("GET", "/timezones"),
     "listNests": lambda _: Request("GET", "/nests"),
     "createNest": lambda _: Request("POST", "/nests", factories.build_nest()),
     "getNestSnapshot": lambda home: Request("GET", home.nest_path),

@@ -8,7 +8,7 @@ const TILE_PROPS = {
   tracker: buildTracker(),
   title: "Feed",
   headline: "2 h ago",
-  caption: "Sam",
+  captionParts: ["Sam"],
 };
 
 it("logs without opening the tracker", () => {

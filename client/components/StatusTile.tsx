@@ -20,8 +20,8 @@ interface StatusTileProps {
   subjectName?: string;
   /** The time since the last entry. */
   headline: string;
-  /** Such as `Sam · 120 ml`. */
-  caption: string;
+  /** Such as `Sam` and `120 ml`. A narrow tile gives each part a line. */
+  captionParts: string[];
   onPress: () => void;
   /** Without it, the tile has no log button. */
   onLog?: () => void;
@@ -36,7 +36,7 @@ export function StatusTile({
   title,
   subjectName,
   headline,
-  caption,
+  captionParts,
   onPress,
   onLog,
 }: StatusTileProps): ReactNode {
@@ -44,12 +44,18 @@ export function StatusTile({
   const palette = useTrackerPalette(tracker.color);
   const isCompact = useIsCompact(MIN_INLINE_HEADLINE_WIDTH);
   const fullTitle = joinCaption(title, subjectName);
+  const caption = joinCaption(...captionParts);
+  const captionLines = isCompact ? captionParts : [caption];
   return (
     <View style={styles.container}>
       <AppPressable
         label={joinLabels(fullTitle, headline, caption)}
         onPress={onPress}
-        style={[styles.tile, { backgroundColor: palette.surface }]}
+        style={[
+          styles.tile,
+          isCompact && styles.compactTile,
+          { backgroundColor: palette.surface },
+        ]}
       >
         <View style={styles.titleRow}>
           {createElement(getTrackerIcon(tracker.icon), {
@@ -73,21 +79,26 @@ export function StatusTile({
           >
             {headline}
           </AppText>
-          <AppText
-            variant="footnote"
-            color="textSecondary"
-            numberOfLines={2}
-            style={[
-              onLog && styles.besideAction,
-              isCompact && styles.compactCaption,
-            ]}
+          <View
+            style={
+              onLog && (isCompact ? styles.compactCaption : styles.besideAction)
+            }
           >
-            {caption}
-          </AppText>
+            {captionLines.map((line, index) => (
+              <AppText
+                key={index}
+                variant="footnote"
+                color="textSecondary"
+                numberOfLines={isCompact ? 1 : 2}
+              >
+                {line}
+              </AppText>
+            ))}
+          </View>
         </View>
       </AppPressable>
       {onLog && (
-        <View style={styles.action}>
+        <View style={[styles.action, isCompact && styles.compactAction]}>
           <RoundAction
             tracker={tracker}
             size={ACTION_SIZE}
@@ -111,10 +122,21 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.tile,
   },
-  titleRow: { flexDirection: "row", alignItems: "center", gap: 6 },
+  compactTile: {
+    gap: 2,
+    paddingLeft: 10,
+    paddingRight: SPACING.xs,
+    paddingVertical: 10,
+  },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: 5 },
   title: { flex: 1, minWidth: 0 },
   besideAction: { paddingRight: ACTION_SIZE + 2 },
-  compactCaption: { minHeight: ACTION_SIZE + 2, paddingTop: 2 },
+  compactCaption: {
+    justifyContent: "center",
+    minHeight: ACTION_SIZE,
+    paddingRight: ACTION_SIZE + SPACING.sm,
+  },
   headline: { letterSpacing: -0.3 },
   action: { position: "absolute", right: 6, bottom: SPACING.sm + 2 },
+  compactAction: { right: SPACING.xs, bottom: SPACING.xs },
 });

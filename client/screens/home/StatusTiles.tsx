@@ -13,7 +13,6 @@ import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useNow } from "@/hooks/useNow";
 import { selectTileTrackers } from "@/lib/entries/selectTileTrackers";
-import { joinCaption } from "@/lib/joinCaption";
 import { preventWrapping } from "@/lib/preventWrapping";
 import { getZonedDay, getZonedDayStart } from "@/lib/time/zonedDays";
 
@@ -53,20 +52,20 @@ export function StatusTiles(): ReactNode {
   function describeStatus(
     tracker: Tracker,
     lastEntry: Entry | undefined,
-  ): { headline: string; caption: string } {
+  ): { headline: string; captionParts: string[] } {
     if (!lastEntry)
       return {
         headline: t("tile.neverHeadline"),
-        caption: t("tile.neverCaption"),
+        captionParts: [t("tile.neverCaption")],
       };
     const time = Date.parse(lastEntry.occurredAt);
     return {
       headline: formatRelativeTime(time, now),
-      caption: joinCaption(
+      captionParts: [
         getShortAuthorName(lastEntry),
         formatEntryValue(lastEntry, tracker.unit) ??
           preventWrapping(describeCompletions(tracker.id, time)),
-      ),
+      ],
     };
   }
 

@@ -62,11 +62,11 @@ export function TrackersPreview(household: SampleHousehold): ReactNode {
               title={tracker.name}
               subjectName={subjectName}
               headline={formatRelativeTime(time, household.now)}
-              caption={joinCaption(
+              captionParts={[
                 entry.authorName,
                 formatEntryValue(entry, tracker.unit) ??
                   preventWrapping(formatClockTime(time)),
-              )}
+              ]}
               onPress={ignorePress}
               onLog={ignorePress}
             />

@@ -9,12 +9,16 @@ fixStartTime();
 
 const newNest = buildNest({ createdAt: "2026-03-09T19:00:00.000Z" });
 
-it("leads the only member of a new nest to Members", async () => {
-  const { navigation } = await renderNest({ nest: newNest });
+it("shows the only member of a new nest an invite with one press", async () => {
+  const { server } = await renderNest({ nest: newNest });
+  server.handle("POST /invites", () => ({
+    code: "7K2M9QXD",
+    expiresAt: "2026-03-17T12:00:00.000Z",
+  }));
 
   await pressControl("Invite someone");
 
-  expect(navigation.getCurrentRoute().name).toBe("Members");
+  expect(await screen.findByText("7K2M-9QXD")).toBeOnTheScreen();
 });
 
 it("is absent once someone has joined", async () => {

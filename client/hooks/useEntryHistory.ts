@@ -104,10 +104,13 @@ export function useEntryHistory(filter: EntryFilter): EntryHistory {
   }
   const status = getStatus();
   const pageCount = data?.pages.length ?? 0;
+  // An empty nest loads its empty page too, so that its first entry is not followed by a skeleton or an error.
+  const needsPage =
+    status === "loading" || (cachedEntries.length === 0 && !data && !isBlocked);
 
   useEffect(() => {
-    if (status === "loading") void fetchNextPage({ cancelRefetch: false });
-  }, [status, filterKey, completeFrom, pageCount, fetchNextPage]);
+    if (needsPage) void fetchNextPage({ cancelRefetch: false });
+  }, [needsPage, filterKey, completeFrom, pageCount, fetchNextPage]);
 
   const retryFailedPage = useEffectEvent(() => {
     if (isError) void fetchNextPage();

@@ -65,3 +65,13 @@ it("loads older entries when the connection returns", async () => {
 
   await waitFor(() => expect(getRowLabels()).toHaveLength(2));
 });
+
+it("reports no failure below the first entry of a nest when the connection drops", async () => {
+  const { server } = await renderNest();
+  server.isOnline = false;
+
+  await pressControl("Log Feed");
+  await advanceTime(100);
+
+  expect(screen.queryByText(/^Older entries/)).toBeNull();
+});

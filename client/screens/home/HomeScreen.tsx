@@ -58,6 +58,7 @@ function NestHome(): ReactNode {
     <Screen
       scrollable={!hasEntries}
       refreshControl={refreshControl}
+      contentStyle={styles.content}
       header={
         <NestHeader
           name={nest.name}
@@ -102,5 +103,7 @@ export function HomeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // As in the list, so that the first entry does not move the tiles.
+  content: { paddingTop: 0 },
   overview: { gap: SPACING.sm },
 });

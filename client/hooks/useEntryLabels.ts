@@ -14,7 +14,7 @@ interface EntryLabels {
   getAuthorName: (entry: Entry) => string;
   /** Like `getAuthorName`, but `You` for the user's own entry. For compact captions only. */
   getShortAuthorName: (entry: Entry) => string;
-  /** `Sam · 2 h ago`, or that nothing is logged yet. */
+  /** `Sam · 2 h ago`, or that nothing is logged yet. A "No" is included, or the caption would read as done. */
   describeLastEntry: (entry: Entry | undefined, now: number) => string;
 }
 
@@ -44,6 +44,7 @@ export function useEntryLabels(): EntryLabels {
       entry
         ? joinCaption(
             getShortAuthorName(entry),
+            entry.valueBool === false ? t("common:no") : undefined,
             formatRelativeTime(Date.parse(entry.occurredAt), now),
           )
         : t("neverLogged"),

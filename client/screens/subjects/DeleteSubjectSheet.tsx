@@ -1,26 +1,25 @@
+import Trash2Icon from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Subject } from "@/api/types";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useNest } from "@/hooks/useNest";
 import { useNestMutation } from "@/hooks/useNestMutation";
+import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 
 interface DeleteSubjectSheetProps {
   subject: Subject;
   onDeleted: () => void;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
 /** Confirms the deletion, which first archives the subject's trackers. */
 export function DeleteSubjectSheet({
   subject,
   onDeleted,
-  onCancel,
+  onClose,
 }: DeleteSubjectSheetProps): ReactNode {
   const { t } = useTranslation(["subjects", "common"]);
-  const getErrorMessage = useErrorMessage();
   const trackers = useNest().activeTrackers.filter(
     ({ subjectId }) => subjectId === subject.id,
   );
@@ -41,7 +40,7 @@ export function DeleteSubjectSheet({
   const texts =
     trackers.length > 0
       ? {
-          title: t("deletion.archiveTitle", { name }),
+          title: t("deletion.archiveTitle"),
           message: t("deletion.archiveMessage", {
             name,
             count: trackers.length,
@@ -56,13 +55,11 @@ export function DeleteSubjectSheet({
         };
 
   return (
-    <ConfirmSheet
+    <ConfirmRequestSheet
       {...texts}
-      intent="destructive"
-      busy={deletion.isPending}
-      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-      onConfirm={() => deletion.mutate(undefined, { onSuccess: onDeleted })}
-      onCancel={onCancel}
+      icon={Trash2Icon}
+      sendRequest={() => deletion.mutateAsync().then(onDeleted)}
+      onClose={onClose}
     />
   );
 }

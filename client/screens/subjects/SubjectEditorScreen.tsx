@@ -35,9 +35,8 @@ export function SubjectEditorScreen({
   const getErrorMessage = useErrorMessage();
   const [subjectId] = useState(() => route.params?.subjectId ?? createId());
   const [subject] = useState(subjectsById.get(subjectId));
-  const [deletionStep, setDeletionStep] = useState<
-    "none" | "confirming" | "deleted"
-  >("none");
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
 
   const { control, formState, handleSubmit } = useForm<SubjectFields>({
     defaultValues: {
@@ -59,7 +58,7 @@ export function SubjectEditorScreen({
       title={t(subject ? "editor.editTitle" : "editor.newTitle")}
       isDirty={formState.isDirty}
       isSaving={saving.isPending || picker.isPreparing}
-      isDone={saving.isSuccess || deletionStep === "deleted"}
+      isDone={saving.isSuccess || isDeleted}
       error={saving.error ? getErrorMessage(saving.error) : undefined}
       onSave={handleSubmit((values) =>
         saving.mutate({ ...values, name: values.name.trim() }),
@@ -106,14 +105,14 @@ export function SubjectEditorScreen({
           variant="dangerText"
           icon={Trash2Icon}
           label={t("deletion.action")}
-          onPress={() => setDeletionStep("confirming")}
+          onPress={() => setIsConfirmingDelete(true)}
         />
       )}
-      {subject && deletionStep === "confirming" && (
+      {subject && isConfirmingDelete && (
         <DeleteSubjectSheet
           subject={subject}
-          onDeleted={() => setDeletionStep("deleted")}
-          onCancel={() => setDeletionStep("none")}
+          onDeleted={() => setIsDeleted(true)}
+          onClose={() => setIsConfirmingDelete(false)}
         />
       )}
     </EditorScreen>

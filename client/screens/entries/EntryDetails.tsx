@@ -90,8 +90,8 @@ export function EntryDetails({
           <AppText selectable>{entry.note}</AppText>
         </Card>
       )}
-      <EntryPhotos entry={entry} canEdit={canChange} />
       <EntryFacts entry={entry} />
+      <EntryPhotos entry={entry} canEdit={canChange} />
       <ListGroup
         footer={
           isAllowed

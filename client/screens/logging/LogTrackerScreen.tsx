@@ -58,7 +58,7 @@ export function LogTrackerScreen({
     <Screen>
       {!isAvailable && (
         <EmptyState
-          illustration="trackers"
+          illustration="search"
           title={t("unavailable.title")}
           message={t("unavailable.message")}
           action={{ label: t("unavailable.action"), onPress: closeScreen }}

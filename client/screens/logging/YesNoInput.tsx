@@ -68,9 +68,11 @@ const styles = StyleSheet.create({
   option: {
     flex: 1,
     flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "center",
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     minHeight: SIZES.input,
     borderRadius: RADII.input,
   },

@@ -77,10 +77,11 @@ function LinkVerification({ token }: LinkVerificationProps): ReactNode {
       );
     }
     if (error) {
+      const isOffline = hasErrorCode(error, "unreachable");
       return (
         <ErrorState
-          isOffline={hasErrorCode(error, "unreachable")}
-          message={getErrorMessage(error)}
+          isOffline={isOffline}
+          message={isOffline ? undefined : getErrorMessage(error)}
           onRetry={verifyToken}
         />
       );

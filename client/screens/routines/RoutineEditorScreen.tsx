@@ -92,6 +92,7 @@ export function RoutineEditorScreen({
         label={t("editor.name")}
         placeholder={t("editor.namePlaceholder")}
         maxLength={LIMITS.routineNameMaxLength}
+        autoCapitalize="sentences"
         autoFocus={!routine}
       />
       <RoutineTrackersField

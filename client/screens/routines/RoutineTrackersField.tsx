@@ -39,6 +39,8 @@ export function RoutineTrackersField({
   const isCompact = useIsCompact();
   const [isPicking, setIsPicking] = useState(false);
   const hasOptions = activeTrackers.length > 0;
+  const orderHint =
+    trackerIds.length > 1 ? t("editor.trackersHint") : undefined;
 
   function getSubtitle({ archived, subjectId }: Tracker): string | undefined {
     return archived
@@ -82,7 +84,7 @@ export function RoutineTrackersField({
   return (
     <FormSection
       label={t("editor.trackers")}
-      hint={t(hasOptions ? "editor.trackersHint" : "editor.noTrackers")}
+      hint={hasOptions ? orderHint : t("editor.noTrackers")}
     >
       {trackerIds.length > 0 && (
         <ListGroup>{trackerIds.map(renderRow)}</ListGroup>

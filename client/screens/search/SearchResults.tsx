@@ -25,6 +25,7 @@ export function SearchResults({
   const { completeFrom } = useEntryView();
   const isOnline = useSyncState((state) => state.isOnline);
   const history = useEntryHistory(filter);
+  const isFiltered = hasSelection(filter);
 
   return (
     <EntryList
@@ -43,9 +44,12 @@ export function SearchResults({
         <EmptyState
           illustration="search"
           title={t("noMatches.title")}
-          message={t("noMatches.message", { search: filter.search })}
+          message={t(
+            isFiltered ? "noMatches.filteredMessage" : "noMatches.message",
+            { search: filter.search },
+          )}
           action={
-            hasSelection(filter)
+            isFiltered
               ? { label: t("entries:filters.clear"), onPress: onClearFilter }
               : undefined
           }

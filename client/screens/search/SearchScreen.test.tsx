@@ -59,6 +59,16 @@ it("says when nothing matches", async () => {
   expect(screen.getByText("Nothing found")).toBeVisible();
 });
 
+it("says when the filters may hide a match", async () => {
+  await openSearch({ filter: { trackerIds: ["walk"] } });
+
+  await searchEntries("bag");
+
+  expect(
+    screen.getByText("No entry matches “bag” with these filters."),
+  ).toBeVisible();
+});
+
 it("searches the cache when offline, and says so", async () => {
   const { server } = await openSearch();
   server.isOnline = false;

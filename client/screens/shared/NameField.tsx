@@ -7,7 +7,12 @@ import { validateRequiredText } from "@/lib/validation";
 
 interface NameFieldProps<Values extends FieldValues> extends Pick<
   TextFieldProps,
-  "label" | "placeholder" | "autoComplete" | "autoFocus" | "selectTextOnFocus"
+  | "label"
+  | "placeholder"
+  | "autoCapitalize"
+  | "autoComplete"
+  | "autoFocus"
+  | "selectTextOnFocus"
 > {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
@@ -25,7 +30,6 @@ export function NameField<Values extends FieldValues>({
     <FormTextField
       validate={(text) => validateRequiredText(text, fieldProps.maxLength)}
       autoCapitalize="words"
-      autoCorrect={false}
       returnKeyType="done"
       onSubmitEditing={() => onSubmit?.()}
       {...fieldProps}

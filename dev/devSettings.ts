@@ -2,6 +2,7 @@ import { create } from "zustand";
 
 /** The values that each setting can take. The dev panel draws one row for each. */
 export const DEV_SETTING_OPTIONS = {
+  appleSignIn: ["hidden", "cancellation", "failure"],
   billingResult: ["success", "failure", "cancellation", "unreachable"],
   storePlans: ["offered", "none"],
   storePurchase: ["none", "restorable"],
@@ -24,6 +25,7 @@ export type DevSettings = {
 
 /** How the fakes respond. They read it on every call. */
 export const useDevSettings = create<DevSettings>(() => ({
+  appleSignIn: "hidden",
   billingResult: "success",
   storePlans: "offered",
   storePurchase: "none",

@@ -1,6 +1,7 @@
 import type { Services } from "@/services/types";
 
 import { useDevSettings } from "../devSettings";
+import { browserAppleSignIn } from "./appleSignIn";
 import { BrowserDatePicker } from "./DatePicker";
 import { browserDocumentPicker } from "./documentPicker";
 import { browserFileSharing } from "./fileSharing";
@@ -20,6 +21,7 @@ export function createBrowserServices(): Partial<Services> {
       focusView: () => {},
       getTimeoutMs: async (defaultMs) => defaultMs,
     },
+    appleSignIn: browserAppleSignIn,
     backgroundTasks: { registerSyncTask: async () => {} },
     DatePicker: BrowserDatePicker,
     documentPicker: browserDocumentPicker,

@@ -23,12 +23,38 @@ test("nest tab and settings", async ({ openDevice }) => {
   await captureScreen(page, "nest-rename");
   await pressButton(page, "Close");
   await pressButton(page, /^Time zone/);
+  await expect(page.getByText("Abidjan")).toBeVisible();
   await captureScreen(page, "nest-time-zones");
   await page.getByRole("searchbox").fill("Atlantis");
   await captureScreen(page, "nest-time-zones-empty");
   await pressButton(page, "Close");
   await pressButton(page, /^Delete nest/);
   await captureScreen(page, "nest-delete");
+  await pressButton(page, "Cancel");
+
+  await pressButton(page, "Back");
+  await pressButton(page, /switch nest/);
+  await page.getByRole("radio", { name: /^Grandma/ }).click();
+  await expect(page.getByText("1 member")).toBeVisible();
+  await captureScreen(page, "nest-tab-read-only");
+  await pressButton(page, /^Nest settings/);
+  await captureScreen(page, "nest-settings-read-only");
+});
+
+test("time zones, loading and offline", async ({ openDevice }) => {
+  const { owner } = await createOwner();
+  const page = await openDevice({ user: owner });
+  await page.route("**/timezones", () => {});
+  await openFromNestTab(page, "Nest settings");
+  await pressButton(page, /^Time zone/);
+  await captureScreen(page, "nest-time-zones-loading");
+
+  await goOffline(page);
+  await page.goto("/");
+  await openFromNestTab(page, "Nest settings");
+  await pressButton(page, /^Time zone/);
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureScreen(page, "nest-time-zones-offline");
 });
 
 test("members, as the owner", async ({ openDevice }) => {

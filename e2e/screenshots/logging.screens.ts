@@ -2,15 +2,21 @@ import { HOUR_MS } from "@/lib/time/durations";
 
 import { captureScreen } from "../support/captureScreen";
 import { pressButton } from "../support/controls";
-import { goOffline } from "../support/device";
-import { createEntry, getPastTimestamp } from "../support/entries";
+import { goOffline, goOnline } from "../support/device";
+import {
+  createEntry,
+  fetchHistory,
+  getPastTimestamp,
+} from "../support/entries";
 import { pressInQuickLog } from "../support/logging";
 import {
   addMember,
   createNest,
   createOwner,
+  createSubject,
   createTracker,
 } from "../support/nests";
+import { addCameraPhoto } from "../support/photos";
 import { createRoutine } from "../support/pro";
 import { expect, test } from "../support/test";
 import { createDemoHousehold, setProDays } from "../support/users";
@@ -66,10 +72,13 @@ test("home and the entry forms", async ({ openDevice }) => {
   await page.getByRole("textbox", { name: "Bottle, ml" }).fill("150");
   await captureScreen(page, "entry-form-number");
   await page.getByRole("textbox", { name: "Bottle, ml" }).fill("1250.125");
-  await pressButton(page, "Pick a date and time");
   await captureScreen(page, "entry-form-error");
   await pressButton(page, "Close");
   await pressButton(page, "Discard");
+
+  await pressInQuickLog(page, "New food · Ivy");
+  await captureScreen(page, "entry-form-text");
+  await pressButton(page, "Close");
 
   await pressInQuickLog(page, "Slept well · Ivy");
   await page.getByRole("radio", { name: "Yes" }).click();
@@ -77,9 +86,6 @@ test("home and the entry forms", async ({ openDevice }) => {
   await pressButton(page, "Save");
   await expect(page.getByText("Slept well logged")).toBeVisible();
   await captureScreen(page, "home-undo");
-
-  await pressInQuickLog(page, "New food · Ivy");
-  await captureScreen(page, "entry-form-text");
 });
 
 test("routine run and entry details", async ({ openDevice }) => {
@@ -97,6 +103,10 @@ test("routine run and entry details", async ({ openDevice }) => {
   await pressButton(page, "120 ml");
   await page.getByRole("radio", { name: "Yes" }).click();
   await captureScreen(page, "routine-form");
+  await page.getByRole("textbox", { name: "Note" }).fill("Drank it all");
+  await addCameraPhoto(page);
+  await page.getByRole("radio", { name: "Bottle · Ivy" }).click();
+  await captureScreen(page, "routine-form-attachments");
   await goOffline(page);
   await pressButton(page, "Save");
   await pressButton(page, "Log anyway");
@@ -245,4 +255,88 @@ test("interval notices, lapsed routines and stale data", async ({
   await page.reload();
   await expect(page.getByText("last updated")).toBeVisible();
   await captureScreen(page, "home-stale");
+});
+
+test("long names and old entries", async ({ openDevice }) => {
+  const { owner, nestId } = await createOwner({
+    nestName: "Grandma and Grandpa’s cabin by the lake",
+  });
+  const josephine = await addMember(
+    owner,
+    nestId,
+    "Josephine Okonkwo-Montgomery",
+  );
+  const dog = await createSubject(owner, {
+    nestId,
+    type: "pet",
+    name: "Sir Bartholomew Wigglesworth the Younger",
+  });
+  const medicine = await createTracker(owner, {
+    nestId,
+    subjectId: dog.id,
+    name: "Evening anti-inflammatory with wet food",
+    kind: "number",
+    unit: "tablets",
+    icon: "pill",
+    color: "#8B3FC0",
+  });
+  const checkup = await createTracker(owner, {
+    nestId,
+    name: "Vet visit",
+    kind: "text",
+  });
+  await createEntry(josephine, {
+    trackerId: medicine.id,
+    valueNumber: 1.25,
+    occurredAt: getPastTimestamp(55),
+  });
+  await createEntry(owner, {
+    trackerId: checkup.id,
+    valueText:
+      "Teeth are fine, but the left hip is getting stiff, so shorter walks for now",
+    occurredAt: getPastTimestamp(340 * 24 * 60),
+  });
+  const page = await openDevice({ user: josephine });
+  await expect(page.getByText("11 months ago")).toBeVisible();
+  await captureScreen(page, "home-long-names");
+
+  await pressButton(page, "Quick log");
+  await captureScreen(page, "quick-log-long-names");
+  await pressButton(page, /^Log Evening.*Younger$/);
+  await captureScreen(page, "entry-form-long-names");
+  await pressButton(page, "Close");
+
+  await pressButton(page, /^Vet visit, Teeth/);
+  await captureScreen(page, "entry-detail-as-other-member");
+  await pressButton(page, "Back");
+
+  await pressButton(page, "Subject");
+  await page.getByRole("checkbox", { name: /^Sir/ }).click();
+  await pressButton(page, "Done");
+  await pressButton(page, "Member");
+  await page.getByRole("checkbox", { name: "Alex" }).click();
+  await pressButton(page, "Done");
+  await expect(page.getByText("No entries match")).toBeVisible();
+  await captureScreen(page, "home-filter-empty");
+});
+
+test("pending and deleted entry", async ({ openDevice }) => {
+  const { owner, nestId } = await createOwner();
+  await createTracker(owner, { nestId, name: "Feed" });
+  const page = await openDevice({ user: owner });
+  await expect(page.getByText("No activity yet")).toBeVisible();
+  await goOffline(page);
+  await pressButton(page, "Log Feed");
+  await pressButton(page, /^Feed, Alex/);
+  await expect(page.getByText("Feed logged")).toBeHidden();
+  await captureScreen(page, "entry-detail-pending");
+
+  await goOnline(page);
+  await expect(page.getByText("Saved on this phone")).toBeHidden();
+  const [entry] = await fetchHistory(owner, nestId);
+  await owner.api.delete("/entries/{entryId}", {
+    path: { entryId: entry!.id },
+  });
+  await expect(page.getByText("This entry is gone")).toBeVisible();
+  await captureScreen(page, "entry-detail-missing");
 });

@@ -1,4 +1,5 @@
 import { captureScreen } from "../support/captureScreen";
+import { pressButton } from "../support/controls";
 import { runSql } from "../support/database";
 import { goOffline } from "../support/device";
 import {
@@ -72,4 +73,24 @@ test("sign-in notices", async ({ openDevice }) => {
   await signedInPage.goto("/");
   await expect(signedInPage.getByText("been signed out")).toBeVisible();
   await captureScreen(signedInPage, "onboarding-welcome-expired");
+});
+
+test("sign-in in progress and refused", async ({ openDevice }) => {
+  const page = await openDevice({ devSettings: { appleSignIn: "failure" } });
+  await expect(page.getByText("Continue with Apple")).toBeVisible();
+  await captureScreen(page, "onboarding-welcome-apple");
+  await pressButton(page, "Continue with Apple");
+  await expect(page.getByText("with Apple didn’t work")).toBeVisible();
+  await captureScreen(page, "onboarding-welcome-apple-failed");
+
+  await page.reload();
+  await page.getByRole("textbox", { name: "E-mail address" }).fill("alex@");
+  await pressButton(page, "E-mail me a sign-in link");
+  await captureScreen(page, "onboarding-welcome-invalid");
+
+  const { link } = await requestSignInMail(page, createEmailAddress());
+  await page.route("**/auth/verify", () => {});
+  await page.goto(new URL(link).pathname);
+  await expect(page.getByText("Signing you in…")).toBeVisible();
+  await captureScreen(page, "onboarding-link-verifying");
 });

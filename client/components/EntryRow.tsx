@@ -12,7 +12,6 @@ import {
 } from "@/components/EntryStatusBadge";
 import { TrackerIcon } from "@/components/TrackerIcon";
 import { SIZES, SPACING } from "@/constants/theme";
-import { useIsCompact } from "@/hooks/useIsCompact";
 import { useTrackerPalette } from "@/hooks/useTheme";
 import { joinLabels } from "@/lib/joinLabels";
 
@@ -33,8 +32,6 @@ interface EntryRowProps {
   onPress?: () => void;
 }
 
-const MIN_TRAILING_VALUE_WIDTH = 300;
-
 export function EntryRow({
   tracker,
   title,
@@ -50,8 +47,7 @@ export function EntryRow({
   const { t } = useTranslation();
   const palette = useTrackerPalette(tracker.color);
 
-  const hasLargeText = useIsCompact(MIN_TRAILING_VALUE_WIDTH);
-  const isValueBelow = tracker.kind === "text" || hasLargeText;
+  const isValueBelow = tracker.kind === "text";
   const isBadgeBelow = Boolean(value);
   const label = joinLabels(
     title,
@@ -63,9 +59,9 @@ export function EntryRow({
   const badge = status && <EntryStatusBadge status={status} />;
   const valueText = value ? (
     <AppText
-      variant={tracker.kind === "text" ? "smallLabel" : "label"}
+      variant={isValueBelow ? "smallLabel" : "label"}
       numberOfLines={2}
-      style={[{ color: palette.solid }, !isValueBelow && styles.trailingValue]}
+      style={[styles.value, { color: palette.solid }]}
     >
       {value}
     </AppText>
@@ -74,8 +70,8 @@ export function EntryRow({
     <>
       {!isIconHidden && <TrackerIcon tracker={tracker} />}
       <View style={styles.body}>
-        <View style={[styles.summary, !isBadgeBelow && styles.wrapping]}>
-          <View style={isBadgeBelow ? styles.body : styles.besideBadge}>
+        <View style={styles.summary}>
+          <View style={styles.heading}>
             <AppText variant="label" numberOfLines={2}>
               {title}
             </AppText>
@@ -124,15 +120,16 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   body: { flex: 1 },
+  // A value or badge that does not fit beside the heading moves below it.
   summary: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
-  // A badge that does not fit beside the text moves below it.
-  wrapping: { flexWrap: "wrap", rowGap: SPACING.xs },
-  besideBadge: { flexGrow: 1, flexShrink: 1 },
-  trailingValue: { maxWidth: "45%", textAlign: "right" },
+  heading: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
   detail: { marginTop: SPACING.xs },
   thumbnails: { paddingBottom: SPACING.md },
   indented: { paddingLeft: SIZES.touchTarget + SPACING.md },

@@ -102,10 +102,12 @@ test("routine run and entry details", async ({ openDevice }) => {
   await pressButton(page, /^Log Morning/);
   await pressButton(page, "120 ml");
   await page.getByRole("radio", { name: "Yes" }).click();
+  await page.getByRole("checkbox", { name: /^Feed/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, "routine-form");
   await page.getByRole("textbox", { name: "Note" }).fill("Drank it all");
   await addCameraPhoto(page);
   await page.getByRole("radio", { name: "Bottle · Ivy" }).click();
+  await page.getByRole("button", { name: "Library" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "routine-form-attachments");
   await goOffline(page);
   await pressButton(page, "Save");

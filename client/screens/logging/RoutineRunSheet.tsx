@@ -127,7 +127,6 @@ export function RoutineRunSheet({
       </ListGroup>
       <TimeField control={form.control} name="time" />
       <NoteField control={form.control} name="note" />
-      <PhotoField picker={picker} photos={photos} onChange={setPhotos} />
       {hasAttachments && includedTrackers.length > 1 && (
         <AttachmentTargetField
           trackers={includedTrackers}
@@ -135,6 +134,7 @@ export function RoutineRunSheet({
           onChange={setChosenTargetId}
         />
       )}
+      <PhotoField picker={picker} photos={photos} onChange={setPhotos} />
     </EntryFormSheet>
   );
 }

@@ -8,6 +8,7 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { SPACING } from "@/constants/theme";
 import { useActiveMembers } from "@/hooks/useActiveMembers";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { useTheme } from "@/hooks/useTheme";
@@ -17,12 +18,14 @@ import { useOpenNestSwitcher } from "@/screens/nest/NestSwitcherProvider";
 import { MemberAvatar } from "@/screens/shared/MemberAvatar";
 
 const MAX_AVATAR_COUNT = 4;
+const COMPACT_AVATAR_SIZE = 32;
 
 export function NestSummaryCard(): ReactNode {
   const { t } = useTranslation(["nest", "members"]);
   const { colors } = useTheme();
   const { nest } = useNest();
   const getZoneCity = useZoneCity();
+  const isCompact = useIsCompact();
   const members = useActiveMembers();
   const { isOwner } = useNestAccess();
   const openSwitcher = useOpenNestSwitcher();
@@ -50,7 +53,11 @@ export function NestSummaryCard(): ReactNode {
       <View style={[styles.row, styles.memberRow]}>
         <View style={styles.row}>
           {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
-            <MemberAvatar key={member.userId} member={member} />
+            <MemberAvatar
+              key={member.userId}
+              member={member}
+              size={isCompact ? COMPACT_AVATAR_SIZE : undefined}
+            />
           ))}
         </View>
         {isOwner && (

@@ -27,10 +27,10 @@ def resolve_targets(
     subject_name = Counter(record.subject_name for record in group).most_common(1)[0][0]
     subject_filter = subject_name if has_subjects else None
     cells = [record.value_cell for record in group]
+    name, label_unit = split_label(label)
     if is_exact:
-        kind, full_label = infer_exact_kind(cells), label
+        kind, full_label = infer_exact_kind(cells, label_unit), label
     else:
-        name, label_unit = split_label(label)
         kind, unit = infer_kind(cells, label_unit)
         full_label = join_label(name, unit) if unit else label
     return (

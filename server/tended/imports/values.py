@@ -52,16 +52,24 @@ def infer_kind(cells: Iterable[str], label_unit: str | None) -> tuple[TrackerKin
     return TrackerKind.TEXT, None
 
 
-def infer_exact_kind(cells: Iterable[str]) -> TrackerKind:
+def infer_exact_kind(cells: Iterable[str], label_unit: str | None) -> TrackerKind:
     """Return the kind under which an export writes every cell as it is, such as text for `007`."""
     distinct_cells = set(cells)
     if distinct_cells == {""}:
         return TrackerKind.COMPLETION
     if distinct_cells <= {"yes", "no"}:
         return TrackerKind.YESNO
-    if all(EXPORTED_NUMBER.fullmatch(cell) for cell in distinct_cells):
-        return TrackerKind.NUMBER
-    return TrackerKind.TEXT
+    other_cells = {cell for cell in distinct_cells if not EXPORTED_NUMBER.fullmatch(cell)}
+    # A unit beside exported numbers shows that cells such as `90.0` were respelled afterwards.
+    is_respelled = (
+        label_unit and other_cells != distinct_cells and all(map(is_bare_number, other_cells))
+    )
+    return TrackerKind.NUMBER if is_respelled or not other_cells else TrackerKind.TEXT
+
+
+def is_bare_number(cell: str) -> bool:
+    quantity = parse_quantity(cell)
+    return quantity is not None and quantity.unit is None
 
 
 def read_value(

@@ -86,3 +86,9 @@ def test_respelled_number_stays_number(owner, nest, content):
     import_csv(owner, nest, content)
 
     assert [row[1:3] for row in list_entries(owner, nest)] == [("Bottle", 90.5)]
+
+
+def test_respelled_cell_among_numbers_with_unit_is_number(owner, nest):
+    import_csv(owner, nest, build_export("Bottle (ml),,90.5,,Sam", "Bottle (ml),,120.0,,Sam"))
+
+    assert {row[2] for row in list_entries(owner, nest)} == {90.5, 120}

@@ -262,3 +262,12 @@ def test_page_translates_author_of_deleted_account(anonymous, member, tracker, l
     text = read_text(anonymous.get(link["url"], headers={"Accept-Language": "de"}))
 
     assert "Ehemaliges Mitglied · heute" in text
+
+
+def test_form_shows_that_last_answer_was_no(anonymous, owner, create_visit):
+    tracker, url, _ = create_visit(kind="yesno")
+    create_entry(owner, tracker, valueBool=False, occurredAt=RECENTLY)
+
+    text = read_text(anonymous.get(f"{url}?tracker={tracker['id']}"))
+
+    assert "Last: Alex, 12 min ago · No" in text

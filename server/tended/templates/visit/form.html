@@ -1,5 +1,5 @@
 {% extends "visit/base.html" %}
-{% from "visit/macros.html" import format_label, render_submit_failure %}
+{% from "visit/macros.html" import format_label, format_value, render_submit_failure %}
 
 {% macro link_error(field_name) %}
 {% if field_name in errors %}aria-invalid="true" aria-describedby="{{ field_name }}-error"{% endif %}
@@ -22,6 +22,7 @@
       <p class="caption">
         {% if latest_entry %}
         {{ _("Last: %(name)s, %(age)s", name=latest_entry | format_author, age=latest_entry.occurred_at | format_age) }}
+        {% if tracker.kind in ("number", "yesno") %}· {{ format_value(latest_entry, tracker) }}{% endif %}
         {% else %}
         {{ _("Not in the last 24 hours") }}
         {% endif %}

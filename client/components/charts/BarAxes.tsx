@@ -1,11 +1,12 @@
 import { Fragment, type ReactNode } from "react";
-import Svg, { Line } from "react-native-svg";
+import { Line } from "react-native-svg";
 
 import {
   BAR_CHART_HEIGHT,
   type BarLayout,
   TICK_LABEL_GAP,
 } from "@/components/charts/barLayout";
+import { ChartCanvas } from "@/components/charts/ChartCanvas";
 import { ChartLabel } from "@/components/charts/ChartLabel";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -22,7 +23,7 @@ export function BarAxes({ layout, width, cursorX }: BarAxesProps): ReactNode {
   const { colors } = useTheme();
   const { plotLeft, baselineY } = layout;
   return (
-    <Svg width={width} height={BAR_CHART_HEIGHT}>
+    <ChartCanvas width={width} height={BAR_CHART_HEIGHT}>
       {layout.ticks.map(({ text, y }) => (
         <Fragment key={y}>
           <Line x1={plotLeft} x2={width} y1={y} y2={y} stroke={colors.border} />
@@ -58,6 +59,6 @@ export function BarAxes({ layout, width, cursorX }: BarAxesProps): ReactNode {
       {layout.axisLabels.map((label) => (
         <ChartLabel key={label.x} {...label} y={AXIS_LABEL_Y} />
       ))}
-    </Svg>
+    </ChartCanvas>
   );
 }

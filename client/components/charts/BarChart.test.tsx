@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { BarChart } from "@/components/charts/BarChart";
 import { renderWithTheme } from "@/testing/renderWithTheme";
@@ -57,4 +58,25 @@ describe("BarChart", () => {
 
     expect(screen.queryByText(/Wednesday/)).toBeNull();
   });
+});
+
+describe("text size", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    [1, 148],
+    [1.25, 185],
+    [2, 222],
+  ])(
+    "at fontScale=%d magnifies the chart to a height of %d",
+    (fontScale, height) => {
+      jest
+        .spyOn(Dimensions, "get")
+        .mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
+
+      renderWithTheme(buildChart([1, 2, 3]));
+
+      expect(getChart()).toHaveStyle({ height });
+    },
+  );
 });

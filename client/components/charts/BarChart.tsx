@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import Svg, { Rect } from "react-native-svg";
+import { Rect } from "react-native-svg";
 
 import type { TrackerColor } from "@/api/types";
 import { BarAxes } from "@/components/charts/BarAxes";
@@ -8,6 +8,7 @@ import {
   type BarSeries,
   computeBarLayout,
 } from "@/components/charts/barLayout";
+import { ChartCanvas } from "@/components/charts/ChartCanvas";
 import { ChartFrame } from "@/components/charts/ChartFrame";
 import { GrowIn } from "@/components/charts/GrowIn";
 import { useTheme, useTrackerPalette } from "@/hooks/useTheme";
@@ -67,7 +68,7 @@ export function BarChart({
               }
             />
             <GrowIn originY={layout.baselineY}>
-              <Svg width={width} height={BAR_CHART_HEIGHT}>
+              <ChartCanvas width={width} height={BAR_CHART_HEIGHT}>
                 {layout.shapes.map(
                   ({ barIndex, isDownwardSeries, x, y, height }) => (
                     <Rect
@@ -88,7 +89,7 @@ export function BarChart({
                     />
                   ),
                 )}
-              </Svg>
+              </ChartCanvas>
             </GrowIn>
           </>
         )

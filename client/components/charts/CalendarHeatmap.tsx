@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from "react";
-import Svg, { Rect } from "react-native-svg";
+import { Rect } from "react-native-svg";
 
 import type { TrackerColor } from "@/api/types";
 import { estimateLabelWidth, fitLabels } from "@/components/charts/axisLabels";
+import { ChartCanvas } from "@/components/charts/ChartCanvas";
 import { ChartFrame } from "@/components/charts/ChartFrame";
 import { ChartLabel } from "@/components/charts/ChartLabel";
 import { useTheme, useTrackerPalette } from "@/hooks/useTheme";
@@ -75,7 +76,7 @@ export function CalendarHeatmap({
     >
       {(selectedIndex) =>
         width > 0 && (
-          <Svg width={width} height={HEIGHT}>
+          <ChartCanvas width={width} height={HEIGHT}>
             {fitLabels(positionedMonths, width).map((label) => (
               <ChartLabel key={label.x} {...label} y={HEADER_HEIGHT / 2} />
             ))}
@@ -110,7 +111,7 @@ export function CalendarHeatmap({
                 strokeWidth={2}
               />
             ))}
-          </Svg>
+          </ChartCanvas>
         )
       }
     </ChartFrame>

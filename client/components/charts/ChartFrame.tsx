@@ -3,7 +3,9 @@ import { type AccessibilityActionEvent, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { ChartTooltip } from "@/components/charts/ChartTooltip";
+import { useChartScale } from "@/components/charts/useChartScale";
 
+/** Lengths and coordinates are in chart units. */
 interface ChartFrameProps {
   height: number;
   /** What a screen reader says in place of the drawing. */
@@ -32,21 +34,24 @@ export function ChartFrame({
   onWidthChange,
   children,
 }: ChartFrameProps): ReactNode {
+  const scale = useChartScale();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const clampIndex = (index: number): number =>
     Math.min(Math.max(index, 0), itemCount - 1);
+  const findIndexAt = (x: number, y: number): number =>
+    clampIndex(findItemIndex(x / scale, y / scale));
 
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart(({ x, y }) => {
-      const index = clampIndex(findItemIndex(x, y));
+      const index = findIndexAt(x, y);
       setSelectedIndex(index === selectedIndex ? null : index);
     });
   const scrub = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SCRUB_THRESHOLD, SCRUB_THRESHOLD])
     .failOffsetY([-SCRUB_THRESHOLD, SCRUB_THRESHOLD])
-    .onUpdate(({ x, y }) => setSelectedIndex(clampIndex(findItemIndex(x, y))));
+    .onUpdate(({ x, y }) => setSelectedIndex(findIndexAt(x, y)));
 
   function stepSelection({ nativeEvent }: AccessibilityActionEvent): void {
     const step = nativeEvent.actionName === "increment" ? 1 : -1;
@@ -65,8 +70,10 @@ export function ChartFrame({
         aria-valuetext={describeItem(selectedIndex ?? itemCount - 1)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={stepSelection}
-        onLayout={(event) => onWidthChange(event.nativeEvent.layout.width)}
-        style={{ height }}
+        onLayout={(event) =>
+          onWidthChange(event.nativeEvent.layout.width / scale)
+        }
+        style={{ height: height * scale }}
       >
         {children(selectedIndex)}
         {selectedIndex !== null && (

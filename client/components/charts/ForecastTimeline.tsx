@@ -5,6 +5,10 @@ import Svg, { Circle, Line, Rect } from "react-native-svg";
 
 import type { TrackerColor } from "@/api/types";
 import { AppText } from "@/components/AppText";
+import {
+  MAX_CHART_SCALE,
+  useChartScale,
+} from "@/components/charts/useChartScale";
 import { useTheme, useTrackerPalette } from "@/hooks/useTheme";
 import type { Forecast } from "@/lib/forecast/forecast";
 
@@ -22,7 +26,6 @@ const TRACK_HEIGHT = 32;
 const CENTER_Y = TRACK_HEIGHT / 2;
 const BAND_HEIGHT = 24;
 const LABEL_WIDTH = 120;
-const LABEL_MAX_FONT_SCALE = 1.2;
 /** The margins leave room for a label centred on either end. */
 const MARGIN_PERCENT = 12;
 
@@ -36,13 +39,14 @@ export function ForecastTimeline({
 }: ForecastTimelineProps): ReactNode {
   const { colors } = useTheme();
   const palette = useTrackerPalette(color);
+  const marginPercent = MARGIN_PERCENT * useChartScale();
 
   const bandStart = forecast.expectedAt - forecast.standardDeviationMs;
   const bandEnd = forecast.expectedAt + forecast.standardDeviationMs;
   const firstTime = Math.min(...times, now, bandStart);
   const span = Math.max(now, bandEnd) - firstTime || 1;
   const getPercent = (time: number): number =>
-    MARGIN_PERCENT + ((time - firstTime) / span) * (100 - 2 * MARGIN_PERCENT);
+    marginPercent + ((time - firstTime) / span) * (100 - 2 * marginPercent);
   const estimateX = `${getPercent(forecast.expectedAt)}%` as const;
   const nowX = `${getPercent(now)}%` as const;
 
@@ -50,7 +54,7 @@ export function ForecastTimeline({
     <Animated.View entering={FadeIn}>
       <AppText
         variant="caption"
-        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_CHART_SCALE}
         style={[styles.label, { left: estimateX, color: palette.solid }]}
       >
         {estimateLabel}
@@ -105,7 +109,7 @@ export function ForecastTimeline({
         <AppText
           variant="footnote"
           color="textSecondary"
-          maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CHART_SCALE}
           style={[styles.label, { left: nowX }]}
         >
           {nowLabel}

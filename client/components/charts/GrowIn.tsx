@@ -7,7 +7,10 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import { useChartScale } from "@/components/charts/useChartScale";
+
 interface GrowInProps {
+  /** In chart units. */
   originY: number;
   children: ReactNode;
 }
@@ -16,6 +19,7 @@ const DURATION_MS = 400;
 
 /** Scales `children` vertically from `originY` on mount. Reanimated skips the motion when the system reduces it. */
 export function GrowIn({ originY, children }: GrowInProps): ReactNode {
+  const chartScale = useChartScale();
   const scaleY = useSharedValue(0);
   useEffect(() => {
     scaleY.set(
@@ -33,7 +37,7 @@ export function GrowIn({ originY, children }: GrowInProps): ReactNode {
     <Animated.View
       style={[
         StyleSheet.absoluteFill,
-        { transformOrigin: [0, originY, 0] },
+        { transformOrigin: [0, originY * chartScale, 0] },
         animatedStyle,
       ]}
     >

@@ -40,6 +40,12 @@ describe("computeBarLayout", () => {
     ).toEqual(["2", "1"]);
   });
 
+  it("omits the zero above a downward bar", () => {
+    expect(
+      listTexts(layOutBars([{ value: 0, downwardValue: 1 }]).valueLabels),
+    ).toEqual(["1"]);
+  });
+
   it("has a finite baseline when every value is zero", () => {
     expect(layOutValues([0, 0]).baselineY).toBe(126);
   });

@@ -59,7 +59,9 @@ export function computeBarLayout(
   const formatLabel = (value: number): string =>
     formatValue(hasDownwardSeries ? Math.abs(value) : value);
   const points = bars.flatMap(({ value, downwardValue }, barIndex) => [
-    ...(value === null ? [] : [{ barIndex, value, isDownwardSeries: false }]),
+    ...(value === null || (value === 0 && downwardValue)
+      ? []
+      : [{ barIndex, value, isDownwardSeries: false }]),
     ...(downwardValue
       ? [{ barIndex, value: -downwardValue, isDownwardSeries: true }]
       : []),

@@ -1,4 +1,5 @@
 import type { Subject, Tracker } from "@/api/types";
+import { groupEntriesByTracker } from "@/lib/insights/selectEntries";
 import { applyOutbox } from "@/sync/outbox/applyOutbox";
 import type { OutboxItem } from "@/sync/outbox/items";
 import type {
@@ -50,12 +51,7 @@ function buildEntryView(cached: CachedNest, outbox: OutboxItem[]): EntryView {
     ({ nestId }) => nestId === cached.metadata.nest.id,
   );
   const entries = applyOutbox(cached.entries, items);
-  const entriesByTrackerId = new Map<string, LocalEntry[]>();
-  for (const entry of entries) {
-    const trackerEntries = entriesByTrackerId.get(entry.trackerId);
-    if (trackerEntries) trackerEntries.push(entry);
-    else entriesByTrackerId.set(entry.trackerId, [entry]);
-  }
+  const entriesByTrackerId = groupEntriesByTracker(entries);
   return { entries, entriesByTrackerId, completeFrom: cached.completeFrom };
 }
 

@@ -22,8 +22,9 @@ export function hasSelection({
   return [subjectIds, trackerIds, authorUserIds].some((ids) => ids?.length);
 }
 
-function isSelected(
-  selectedIds: string[] | undefined,
+/** An absent or empty selection includes every `id`. */
+export function isSelected(
+  selectedIds: readonly string[] | undefined,
   id: string | null | undefined,
 ): boolean {
   return (

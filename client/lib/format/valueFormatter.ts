@@ -1,10 +1,8 @@
 import type { TFunction } from "i18next";
 
-import type { Entry } from "@/api/types";
 import { LIMITS } from "@/constants/limits";
+import type { EntryValue } from "@/lib/entries/entryValue";
 import type { ValidationError } from "@/lib/validation";
-
-type EntryValue = Pick<Entry, "valueNumber" | "valueText" | "valueBool">;
 
 /** The `authorName` that the server stores on the entries of a deleted account. */
 const FORMER_MEMBER_NAME = "Former member";

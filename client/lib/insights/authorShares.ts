@@ -1,27 +1,34 @@
 import type { Entry } from "@/api/types";
 
 export interface AuthorShare {
-  /** The member's user id, or the name of a guest or an imported author. */
-  key: string;
   authorName: string;
-  count: number;
   /** From 0 to 1. */
   fraction: number;
 }
 
-/** Returns each author's share of `entries`, largest first. */
+/** Returns each author's share of `entries`, largest first. An imported entry counts for the member of its name. */
 export function computeAuthorShares(entries: readonly Entry[]): AuthorShare[] {
-  const authors = new Map<string, Omit<AuthorShare, "fraction">>();
+  const userIdsByName = new Map<string, string>();
   for (const { authorUserId, authorName } of entries) {
-    const key = authorUserId ?? authorName;
+    if (authorUserId !== null) userIdsByName.set(authorName, authorUserId);
+  }
+
+  const authors = new Map<string, { authorName: string; count: number }>();
+  for (const { authorUserId, guestLinkId, authorName } of entries) {
+    const userId =
+      authorUserId ?? (guestLinkId ? null : userIdsByName.get(authorName));
+    const key = userId ?? authorName;
     const author = authors.get(key);
     if (author) {
       author.count += 1;
     } else {
-      authors.set(key, { key, authorName, count: 1 });
+      authors.set(key, { authorName, count: 1 });
     }
   }
   return [...authors.values()]
-    .map((author) => ({ ...author, fraction: author.count / entries.length }))
-    .sort((first, second) => second.count - first.count);
+    .map(({ authorName, count }) => ({
+      authorName,
+      fraction: count / entries.length,
+    }))
+    .sort((first, second) => second.fraction - first.fraction);
 }

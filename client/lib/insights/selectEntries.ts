@@ -15,10 +15,10 @@ export function selectEntriesInRange(
 }
 
 /** Groups `entries` by `trackerId`, each group in its input order. */
-export function groupEntriesByTracker(
-  entries: readonly Entry[],
-): Map<string, Entry[]> {
-  const groups = new Map<string, Entry[]>();
+export function groupEntriesByTracker<Item extends Entry>(
+  entries: readonly Item[],
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
   for (const entry of entries) {
     const group = groups.get(entry.trackerId);
     if (group) {

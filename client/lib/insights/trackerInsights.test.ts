@@ -171,10 +171,19 @@ describe("author shares", () => {
   it("separates a guest from a member of the same name", () => {
     const { authorShares } = computeInNewYork([
       sam,
-      { authorUserId: null, authorName: "Sam" },
+      { authorUserId: null, guestLinkId: "link-1", authorName: "Sam" },
     ]);
 
     expect(authorShares).toHaveLength(2);
+  });
+
+  it("counts an imported entry for the member of its name", () => {
+    const { authorShares } = computeInNewYork([
+      { authorUserId: null, authorName: "Sam" },
+      sam,
+    ]);
+
+    expect(authorShares).toEqual([{ authorName: "Sam", fraction: 1 }]);
   });
 });
 

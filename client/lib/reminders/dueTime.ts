@@ -1,5 +1,6 @@
 import type { Entry, Reminder } from "@/api/types";
-import { HOUR_MS } from "@/lib/time/durations";
+import { parseClockTime } from "@/lib/time/clockTime";
+import { DAYS_PER_WEEK, HOUR_MS } from "@/lib/time/durations";
 import { getWeekday, getZonedDay, getZonedTime } from "@/lib/time/zonedDays";
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
@@ -17,18 +18,6 @@ interface DueTimeContext {
   now: number;
 }
 
-/** Converts `HH:mm` to minutes since midnight. */
-export function parseClockTime(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
-
-/** Converts minutes since midnight to `HH:mm`. */
-export function toClockTime(minuteOfDay: number): string {
-  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
-    .map((part) => String(part).padStart(2, "0"))
-    .join(":");
-}
-
 /** When the reminder fires next. An overdue reminder that has already fired has a time before `now`. */
 export function getDueTime(
   rule: ReminderRule,
@@ -43,7 +32,7 @@ export function getDueTime(
   const minuteOfDay = parseClockTime(rule.time);
   const today = getZonedDay(now, timeZone);
   const times = Array.from(
-    { length: ALL_WEEKDAYS.length + 1 },
+    { length: DAYS_PER_WEEK + 1 },
     (_, dayOffset) => today + dayOffset,
   )
     .filter((day) => (rule.weekdays ?? ALL_WEEKDAYS).includes(getWeekday(day)))

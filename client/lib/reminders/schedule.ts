@@ -1,10 +1,7 @@
 import type { Entry, Reminder } from "@/api/types";
-import {
-  ALL_WEEKDAYS,
-  getDueTime,
-  parseClockTime,
-} from "@/lib/reminders/dueTime";
-import { MINUTE_MS } from "@/lib/time/durations";
+import { ALL_WEEKDAYS, getDueTime } from "@/lib/reminders/dueTime";
+import { parseClockTime } from "@/lib/time/clockTime";
+import { DAYS_PER_WEEK, MINUTE_MS } from "@/lib/time/durations";
 import { getUtcOffset } from "@/lib/time/utcOffset";
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
@@ -38,7 +35,7 @@ export interface ScheduleItem<Input> {
 interface Schedule<Input> {
   /** Soonest first. */
   items: ScheduleItem<Input>[];
-  /** The number of notifications that did not fit the limit. They are scheduled when their turn is nearer. */
+  /** The number of notifications that did not fit the limit. They are scheduled once earlier ones have fired. */
   deferredCount: number;
 }
 
@@ -72,7 +69,7 @@ function listRepeatingSlots(
         ? { type: "daily", minuteOfDay }
         : {
             type: "weekly",
-            weekday: (weekday + dayShift + 7) % 7,
+            weekday: (weekday + dayShift + DAYS_PER_WEEK) % DAYS_PER_WEEK,
             minuteOfDay,
           };
     return { name: String(weekday ?? "daily"), trigger, nextTime };

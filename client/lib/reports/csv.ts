@@ -2,6 +2,7 @@ import Papa from "papaparse";
 
 import type { Entry } from "@/api/types";
 import type { ReportRow } from "@/lib/reports/reportRows";
+import { serializeClockTime } from "@/lib/time/clockTime";
 import { MINUTE_MS } from "@/lib/time/durations";
 import { getUtcOffset } from "@/lib/time/utcOffset";
 
@@ -78,10 +79,6 @@ function formatTimestamp(time: number, timeZone: string): string {
   const clockTime = new Date(time + offsetMinutes * MINUTE_MS)
     .toISOString()
     .slice(0, 19);
-  const hours = String(Math.floor(Math.abs(offsetMinutes) / 60)).padStart(
-    2,
-    "0",
-  );
-  const minutes = String(Math.abs(offsetMinutes) % 60).padStart(2, "0");
-  return `${clockTime}${offsetMinutes < 0 ? "-" : "+"}${hours}:${minutes}`;
+  const sign = offsetMinutes < 0 ? "-" : "+";
+  return `${clockTime}${sign}${serializeClockTime(Math.abs(offsetMinutes))}`;
 }

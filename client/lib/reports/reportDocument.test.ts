@@ -80,3 +80,14 @@ describe("buildReportDocument", () => {
     ]);
   });
 });
+
+describe("in German", () => {
+  beforeEach(() => i18n.changeLanguage("de"));
+  afterEach(() => i18n.changeLanguage("en"));
+
+  it("translates the author of a deleted account", () => {
+    const { entries } = buildTableCells({}, [{ authorName: "Former member" }]);
+
+    expect(entries[0].at(-1)).toBe("Ehemaliges Mitglied");
+  });
+});

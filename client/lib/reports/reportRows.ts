@@ -1,4 +1,5 @@
 import type { Entry, Subject, Tracker } from "@/api/types";
+import { isSelected } from "@/lib/entries/entryFilter";
 import { selectEntriesInRange } from "@/lib/insights/selectEntries";
 import type { DayRange } from "@/lib/time/dayRange";
 
@@ -28,9 +29,7 @@ export function selectReportTrackers(
 ): Tracker[] {
   return trackers.filter(
     ({ id, subjectId }) =>
-      (trackerIds.length === 0 || trackerIds.includes(id)) &&
-      (subjectIds.length === 0 ||
-        (subjectId !== null && subjectIds.includes(subjectId))),
+      isSelected(trackerIds, id) && isSelected(subjectIds, subjectId),
   );
 }
 

@@ -2,7 +2,7 @@ import MinusIcon from "lucide-react-native/icons/minus";
 import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -28,7 +28,10 @@ export function DurationField({
   const dateTime = formatDateTime(now + dayCount * DAY_MS, now);
 
   return (
-    <FormSection label={t("editor.duration")}>
+    <FormSection
+      label={t("editor.duration")}
+      hint={t("links.until", { dateTime })}
+    >
       <Card style={styles.stepper}>
         <IconButton
           icon={MinusIcon}
@@ -36,14 +39,14 @@ export function DurationField({
           disabled={dayCount === 1}
           onPress={() => onChange(dayCount - 1)}
         />
-        <View accessible aria-live="polite" style={styles.value}>
-          <AppText variant="title" align="center">
-            {t("editor.days", { count: dayCount })}
-          </AppText>
-          <AppText variant="footnote" color="textSecondary" align="center">
-            {t("links.until", { dateTime })}
-          </AppText>
-        </View>
+        <AppText
+          aria-live="polite"
+          variant="title"
+          align="center"
+          style={styles.value}
+        >
+          {t("editor.days", { count: dayCount })}
+        </AppText>
         <IconButton
           icon={PlusIcon}
           label={t("editor.moreDays")}

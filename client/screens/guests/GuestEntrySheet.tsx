@@ -11,6 +11,7 @@ import { Sheet } from "@/components/Sheet";
 import { TrackerIcon } from "@/components/TrackerIcon";
 import { LIMITS } from "@/constants/limits";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useFormatter } from "@/hooks/useFormatter";
 import { useNow } from "@/hooks/useNow";
 import { useToast } from "@/hooks/useToast";
 import { validateNote } from "@/lib/validation";
@@ -41,6 +42,7 @@ export function GuestEntrySheet({
   const { t } = useTranslation(["guests", "logging", "common"]);
   const getErrorMessage = useErrorMessage();
   const { showToast } = useToast();
+  const { formatAuthorName } = useFormatter();
   const now = useNow();
   const saving = useGuestEntrySaving(token, tracker);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
@@ -49,6 +51,7 @@ export function GuestEntrySheet({
     defaultValues: { value: "", note: "" },
   });
   const { isDirty, isValid } = formState;
+  const conflict = saving.data?.status === "conflict" && saving.data.entry;
 
   function handleSaved({ status }: SaveOutcome): void {
     if (status === "conflict") return;
@@ -104,8 +107,15 @@ export function GuestEntrySheet({
       </Sheet>
       <DuplicateWarningSheet
         recentEntries={
-          saving.data?.status === "conflict"
-            ? [{ ...saving.data.entry, tracker, trackerTitle: title }]
+          conflict
+            ? [
+                {
+                  occurredAt: conflict.occurredAt,
+                  authorName: formatAuthorName(conflict.authorName),
+                  tracker,
+                  trackerTitle: title,
+                },
+              ]
             : []
         }
         now={now}

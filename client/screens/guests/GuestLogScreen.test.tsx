@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { MINUTE_MS } from "@/lib/time/durations";
+import { i18n } from "@/locales/i18n";
 import { buildEntry, buildSession, buildTracker } from "@/testing/factories";
 import { FakeServer } from "@/testing/FakeServer";
 import { renderApp } from "@/testing/renderApp";
@@ -10,14 +11,18 @@ const VIEW_ROUTE = "GET /guest/{token}";
 const ENTRIES_ROUTE = "POST /guest/{token}/entries";
 const route = ["GuestLog", { token: "abc" }];
 
-async function renderGuestLog(trackerFields = {}, session = null) {
+async function renderGuestLog(
+  trackerFields = {},
+  session = null,
+  entries = [],
+) {
   const view = {
     nestName: "Cabin",
     timezone: "Europe/Berlin",
     guestName: "Maria",
     expiresAt: "2099-01-05T17:00:00.000Z",
     trackers: [{ ...buildTracker(), subjectName: "Biscuit", ...trackerFields }],
-    entries: [],
+    entries,
   };
   const server = new FakeServer();
   server.handle(VIEW_ROUTE, () => JSON.parse(JSON.stringify(view)));
@@ -42,7 +47,9 @@ async function saveForm() {
 it("shows the link's end in the nest's time zone", async () => {
   await renderGuestLog();
 
-  expect(screen.getByText(/Ends: Jan 5, 2099, 6:00\sPM/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/Link ends: Jan 5, 2099, 6:00\sPM/),
+  ).toBeOnTheScreen();
 });
 
 it("logs a completion with a note", async () => {
@@ -196,4 +203,29 @@ it("says so when an earlier attempt stored other input", async () => {
   await pressControl("Save");
 
   expect(await screen.findByText(/last change wasn’t saved/)).toBeOnTheScreen();
+});
+
+describe("a tracker's last entry", () => {
+  function renderWithEntry(trackerFields, entryFields) {
+    const occurredAt = new Date().toISOString();
+    return renderGuestLog(trackerFields, null, [
+      buildEntry({ occurredAt, ...entryFields }),
+    ]);
+  }
+
+  afterEach(() => act(() => i18n.changeLanguage("en")));
+
+  it("shows that the answer was No", async () => {
+    await renderWithEntry({ kind: "yesno" }, { valueBool: false });
+
+    expect(screen.getByText("Alex · just now · No")).toBeOnTheScreen();
+  });
+
+  it("has the author of a deleted account in the app's language", async () => {
+    await renderWithEntry({}, { authorName: "Former member" });
+
+    await act(() => i18n.changeLanguage("de"));
+
+    expect(screen.getAllByText(/^Ehemaliges Mitglied/)).toHaveLength(2);
+  });
 });

@@ -33,8 +33,9 @@ export function GuestVisit({
   view: { nestName, guestName, expiresAt, trackers, entries },
   staleSince,
 }: GuestVisitProps): ReactNode {
-  const { t } = useTranslation("guests");
+  const { t } = useTranslation(["guests", "logging"]);
   const {
+    formatAuthorName,
     formatClockTime,
     formatDateTime,
     formatEntryValue,
@@ -44,11 +45,21 @@ export function GuestVisit({
   const [openTracker, setOpenTracker] = useState<GuestTracker | null>(null);
   const dateTime = formatDateTime(Date.parse(expiresAt), now);
 
-  function describeLastEntry(tracker: GuestTracker): string {
+  function describeLastEntry(tracker: GuestTracker): string | undefined {
     const entry = entries.find(({ trackerId }) => trackerId === tracker.id);
-    if (!entry) return t("log.nothingRecent");
-    const time = Date.parse(entry.occurredAt);
-    return joinCaption(entry.authorName, formatRelativeTime(time, now));
+    if (!entry) return undefined;
+    return joinCaption(
+      formatAuthorName(entry.authorName),
+      formatRelativeTime(Date.parse(entry.occurredAt), now),
+      tracker.kind === "text" ? null : formatEntryValue(entry, tracker.unit),
+    );
+  }
+
+  function getSheetSubtitle(tracker: GuestTracker): string {
+    const caption = describeLastEntry(tracker);
+    return caption
+      ? t("logging:form.lastEntry", { caption })
+      : t("log.nothingRecent");
   }
 
   function renderEntry(entry: GuestEntry, index: number): ReactNode {
@@ -60,7 +71,10 @@ export function GuestVisit({
         key={entry.id}
         tracker={tracker}
         title={getTitle(tracker)}
-        caption={joinCaption(entry.authorName, formatDateTime(time, now))}
+        caption={joinCaption(
+          formatAuthorName(entry.authorName),
+          formatDateTime(time, now),
+        )}
         value={formatEntryValue(entry, tracker.unit)}
         note={entry.note}
         position={getCardPosition(index, entries.length)}
@@ -80,7 +94,7 @@ export function GuestVisit({
             {t("log.guest", { name: guestName })}
           </AppText>
           <AppText variant="secondary" color="textSecondary">
-            {t("links.until", { dateTime })}
+            {t("log.until", { dateTime })}
           </AppText>
         </View>
       </Card>
@@ -98,7 +112,7 @@ export function GuestVisit({
           <TrackerRow
             key={tracker.id}
             tracker={{ ...tracker, name: getTitle(tracker) }}
-            caption={describeLastEntry(tracker)}
+            caption={describeLastEntry(tracker) ?? t("log.nothingRecent")}
             onPress={() => setOpenTracker(tracker)}
             onLog={() => setOpenTracker(tracker)}
           />
@@ -115,7 +129,7 @@ export function GuestVisit({
           token={token}
           tracker={openTracker}
           title={getTitle(openTracker)}
-          subtitle={describeLastEntry(openTracker)}
+          subtitle={getSheetSubtitle(openTracker)}
           onClose={() => setOpenTracker(null)}
         />
       )}

@@ -74,7 +74,7 @@ export function ColumnRolesField({
             </View>
             <Chip
               hasMenu
-              selected={role !== "ignore"}
+              icon={ROLE_ICONS[role]}
               label={t(`roles.${role}.name`)}
               accessibilityLabel={joinLabels(
                 getColumnName(index),
@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

@@ -89,8 +89,8 @@ export function ColumnsStep({
           ...getCountOptions(preview.rowCount),
         })}
       />
-      {hasRole("date") && <DateFormatField {...fieldProps} />}
       <DecimalSeparatorField {...fieldProps} />
+      {hasRole("date") && <DateFormatField {...fieldProps} />}
       <HeaderRowField {...fieldProps} />
       <ColumnRolesField {...fieldProps} />
       {!hasRole("tracker") && (

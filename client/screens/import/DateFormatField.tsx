@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { useFormatter } from "@/hooks/useFormatter";
+import { preventWrapping } from "@/lib/preventWrapping";
 import { parseIsoDay } from "@/lib/time/zonedDays";
 import type { SettingsFieldProps } from "@/screens/import/types";
 
@@ -28,7 +29,7 @@ export function DateFormatField({
               ? t("dates.unreadable", { example })
               : t("dates.reading", {
                   example,
-                  date: formatDay(parseIsoDay(reading)),
+                  date: preventWrapping(formatDay(parseIsoDay(reading))),
                 })
           }
           selected={format === dateFormat}

@@ -4,14 +4,17 @@ import Undo2Icon from "lucide-react-native/icons/undo-2";
 import UploadIcon from "lucide-react-native/icons/upload";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { Illustration } from "@/components/Illustration";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { ProgressBar } from "@/components/ProgressBar";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { ImportLayout } from "@/screens/import/ImportLayout";
 import { PastImports } from "@/screens/import/PastImports";
 import { StepHeading } from "@/screens/import/StepHeading";
@@ -36,6 +39,7 @@ export function FileStep({
   const { t } = useTranslation("import");
   const { chooseFile, isBusy, progress, errorMessage } =
     useFileUpload(onUploaded);
+  const isCompact = useIsCompact();
   const progressLabel =
     progress &&
     t(progress.fraction < 1 ? "file.uploading" : "file.reading", {
@@ -68,6 +72,11 @@ export function FileStep({
         title={t("file.title")}
         message={t("file.message")}
       />
+      {!isCompact && !errorMessage && (
+        <View style={styles.illustration}>
+          <Illustration name="report" width={160} />
+        </View>
+      )}
       <ListGroup>
         {HINTS.map(({ name, icon }) => (
           <ListRow
@@ -82,3 +91,7 @@ export function FileStep({
     </ImportLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+});

@@ -60,7 +60,12 @@ export function ImportResult({
     >
       <View style={styles.summary}>
         <IconCircle icon={CheckIcon} variant="solid" size={72} />
-        <AppText role="heading" variant="title" align="center">
+        <AppText
+          role="heading"
+          variant="title"
+          align="center"
+          style={styles.title}
+        >
           {t("result.title", countOptions)}
         </AppText>
         <AppText color="textSecondary" align="center" style={styles.fileName}>
@@ -100,5 +105,6 @@ export function ImportResult({
 
 const styles = StyleSheet.create({
   summary: { alignItems: "center", gap: SPACING.sm, padding: SPACING.lg },
+  title: { marginTop: SPACING.sm },
   fileName: { maxWidth: "100%" },
 });

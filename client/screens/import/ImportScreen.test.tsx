@@ -123,7 +123,7 @@ it("drops the chosen roles when the header row changes", async () => {
   await pressControl(/^Note/, "radio");
   await pressWhenEnabled(/^Row 1/);
 
-  await pressControl(/^No such row/, "radio");
+  await pressControl(/^None/, "radio");
 
   expect(server.getBodies(PREVIEW_ROUTE).at(-1)).toEqual({
     headerRow: 0,

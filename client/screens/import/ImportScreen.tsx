@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/EmptyState";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { DraftSteps } from "@/screens/import/DraftSteps";
 import { FileStep } from "@/screens/import/FileStep";
@@ -10,8 +11,9 @@ import { RunStep } from "@/screens/import/RunStep";
 import type { CsvImport, ImportDraft } from "@/screens/import/types";
 
 export function ImportScreen(): ReactNode {
-  const { t } = useTranslation(["import", "errors"]);
+  const { t } = useTranslation(["import", "errors", "common"]);
   const { isOwner, isReadOnly } = useNestAccess();
+  const closeScreen = useCloseScreen();
   const [draft, setDraft] = useState<ImportDraft | null>(null);
   const [openImport, setOpenImport] = useState<CsvImport | null>(null);
 
@@ -29,6 +31,7 @@ export function ImportScreen(): ReactNode {
           message={t(
             isOwner ? "errors:codes.nest_read_only" : "locked.notOwner",
           )}
+          action={{ label: t("common:done"), onPress: closeScreen }}
         />
       </ImportLayout>
     );

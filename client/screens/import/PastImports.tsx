@@ -7,7 +7,6 @@ import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { SkeletonList } from "@/components/SkeletonList";
 import { useCountOptions } from "@/hooks/useCountOptions";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNest } from "@/hooks/useNest";
 import { useSession } from "@/hooks/useSession";
@@ -25,7 +24,6 @@ export function PastImports({ onOpen }: PastImportsProps): ReactNode {
   const nestId = useNest().nest.id;
   const { formatDate } = useFormatter();
   const getCountOptions = useCountOptions();
-  const getErrorMessage = useErrorMessage();
   const { data, error, refetch } = useQuery({
     queryKey: getImportsQueryKey(nestId),
     queryFn: () => api.get("/nests/{nestId}/imports", { path: { nestId } }),
@@ -40,9 +38,7 @@ export function PastImports({ onOpen }: PastImportsProps): ReactNode {
   if (error) {
     return (
       <Banner
-        tone="warning"
-        title={t("past.loadFailed")}
-        message={getErrorMessage(error)}
+        message={t("past.loadFailed")}
         action={{ label: t("common:retry"), onPress: () => void refetch() }}
       />
     );

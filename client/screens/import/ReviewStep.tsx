@@ -8,6 +8,7 @@ import { Button } from "@/components/Button";
 import { Illustration } from "@/components/Illustration";
 import { useCountOptions } from "@/hooks/useCountOptions";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useSession } from "@/hooks/useSession";
 import { ImportLayout } from "@/screens/import/ImportLayout";
 import { confirmImport } from "@/screens/import/importRequests";
@@ -32,6 +33,7 @@ export function ReviewStep({
   const { api } = useSession();
   const getCountOptions = useCountOptions();
   const getErrorMessage = useErrorMessage();
+  const isCompact = useIsCompact();
   const { preview } = draft;
   const { entryCount, duplicateCount } = preview;
   const outcome = entryCount > 0 ? "ready" : "nothing";
@@ -69,12 +71,13 @@ export function ReviewStep({
         />
       )}
       <ProblemRows preview={preview} />
-      {outcome === "ready" ? (
+      {outcome === "ready" && (
         <>
           <PlannedTrackers preview={preview} />
           <SampleEntries preview={preview} />
         </>
-      ) : (
+      )}
+      {outcome === "nothing" && !isCompact && (
         <View style={styles.illustration}>
           <Illustration name="search" />
         </View>

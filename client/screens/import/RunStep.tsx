@@ -50,7 +50,7 @@ export function RunStep({
       return (
         <ImportLayout onBack={onBack}>
           <EmptyState
-            illustration="report"
+            illustration="activity"
             title={t("undone.title")}
             message={t("undone.message", { fileName: csvImport.fileName })}
             action={{ label: t("common:done"), onPress: navigation.goBack }}

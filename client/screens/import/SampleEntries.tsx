@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { getCardPosition } from "@/components/CardSegment";
 import { EntryRow } from "@/components/EntryRow";
@@ -18,11 +18,11 @@ export function SampleEntries({
   preview: { sampleEntries, trackers },
 }: SampleEntriesProps): ReactNode {
   const { t } = useTranslation("import");
-  const { formatDateTime, formatEntryValue } = useFormatter();
+  const { formatAuthorName, formatDateTime, formatEntryValue } = useFormatter();
   const now = useNow();
 
   return (
-    <>
+    <View style={styles.section}>
       <SectionLabel>{t("review.samples")}</SectionLabel>
       <View>
         {sampleEntries.map((entry, index) => {
@@ -34,7 +34,7 @@ export function SampleEntries({
                 tracker={tracker}
                 title={joinCaption(tracker.name, tracker.subjectName)}
                 caption={joinCaption(
-                  entry.authorName,
+                  formatAuthorName(entry.authorName),
                   formatDateTime(Date.parse(entry.occurredAt), now),
                 )}
                 value={formatEntryValue(entry, tracker.unit)}
@@ -45,6 +45,8 @@ export function SampleEntries({
           );
         })}
       </View>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ section: { gap: 10 } });

@@ -10,31 +10,39 @@ interface ForecastNoticeProps {
   icon: LucideIcon;
   title: string;
   message: string;
-  trailing?: ReactNode;
+  badge?: ReactNode;
 }
 
 export function ForecastNotice({
   icon: Icon,
   title,
   message,
-  trailing,
+  badge,
 }: ForecastNoticeProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
       <Icon size={20} color={colors.textSecondary} />
       <View style={styles.text}>
-        <AppText variant="smallLabel">{title}</AppText>
+        <View style={styles.heading}>
+          <AppText variant="smallLabel">{title}</AppText>
+          {badge}
+        </View>
         <AppText variant="secondary" color="textSecondary">
           {message}
         </AppText>
       </View>
-      {trailing ? <View>{trailing}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+  },
   text: { flex: 1 },
 });

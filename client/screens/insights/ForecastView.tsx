@@ -13,6 +13,7 @@ import {
   FORECAST_MIN_ENTRY_COUNT,
   selectForecastWindow,
 } from "@/lib/forecast/forecast";
+import { preventWrapping } from "@/lib/preventWrapping";
 import { getZonedDay } from "@/lib/time/zonedDays";
 import { ForecastNotice } from "@/screens/insights/ForecastNotice";
 
@@ -68,8 +69,11 @@ export function ForecastView({
     );
   }
 
+  const deviation = t("forecast.deviation", {
+    duration: preventWrapping(formatDuration(forecast.standardDeviationMs)),
+  });
   return (
-    <View style={styles.container}>
+    <View>
       <ForecastTimeline
         times={times.slice(-TIMELINE_ENTRY_COUNT)}
         now={now}
@@ -78,8 +82,8 @@ export function ForecastView({
         estimateLabel={t("forecast.estimate")}
         nowLabel={t("forecast.now")}
       />
-      <View accessible style={styles.estimate}>
-        <AppText variant="smallLabel" style={styles.sentence}>
+      <AppText variant="secondary" style={styles.estimate}>
+        <AppText variant="smallLabel">
           {t(
             forecast.expectedAt < now
               ? "forecast.wasExpected"
@@ -88,11 +92,9 @@ export function ForecastView({
           )}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
-          {t("forecast.deviation", {
-            duration: formatDuration(forecast.standardDeviationMs),
-          })}
+          {` ${deviation}`}
         </AppText>
-      </View>
+      </AppText>
       {usualTime !== null && (
         <AppText variant="secondary" color="textSecondary">
           {t(
@@ -106,7 +108,5 @@ export function ForecastView({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.xs },
-  estimate: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
-  sentence: { flexShrink: 1 },
+  estimate: { marginTop: SPACING.sm },
 });

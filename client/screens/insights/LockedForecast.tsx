@@ -23,7 +23,7 @@ export function LockedForecast(): ReactNode {
       icon={SparklesIcon}
       title={title}
       message={message}
-      trailing={<ProBadge />}
+      badge={<ProBadge />}
     />
   );
   if (!isOwner) return notice;

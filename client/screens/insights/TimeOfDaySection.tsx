@@ -14,7 +14,7 @@ interface TimeOfDaySectionProps {
 }
 
 export function TimeOfDaySection({
-  insights: { days, hourCounts },
+  insights: { days, hourCounts, totals },
   color,
 }: TimeOfDaySectionProps): ReactNode {
   const { t } = useTranslation("insights");
@@ -27,10 +27,11 @@ export function TimeOfDaySection({
     start: formatHour(hour),
     end: formatHour(hour + 1),
   });
-  const summary = t(
-    "timeOfDay.busiest",
-    getHourBounds(hourCounts.indexOf(Math.max(...hourCounts))),
-  );
+  const maxCount = Math.max(...hourCounts);
+  const summary =
+    maxCount === 1 && totals.count > 1
+      ? t("timeOfDay.scattered")
+      : t("timeOfDay.busiest", getHourBounds(hourCounts.indexOf(maxCount)));
 
   return (
     <>

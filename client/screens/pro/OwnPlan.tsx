@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/Button";
-import { SkeletonList } from "@/components/SkeletonList";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNow } from "@/hooks/useNow";
 import { useServices } from "@/hooks/useServices";
@@ -16,6 +15,7 @@ import type { ProFeature } from "@/navigation/types";
 import { CheckoutNotice } from "@/screens/pro/CheckoutNotice";
 import { PaywallLayout } from "@/screens/pro/PaywallLayout";
 import { PlanOffer } from "@/screens/pro/PlanOffer";
+import { PlanSkeleton } from "@/screens/pro/PlanSkeleton";
 import { useCheckout } from "@/screens/pro/useCheckout";
 
 interface OwnPlanProps {
@@ -47,13 +47,7 @@ export function OwnPlan({ feature, coverage }: OwnPlanProps): ReactNode {
   const date = expiresAt && formatDate(Date.parse(expiresAt));
   const isBuying = pendingType === "purchase" || pendingType === "restore";
 
-  if (plans.isPending) {
-    return (
-      <PaywallLayout title={title} message={coverage}>
-        <SkeletonList rowCount={2} />
-      </PaywallLayout>
-    );
-  }
+  if (plans.isPending) return <PlanSkeleton title={title} message={coverage} />;
 
   if (isUserPro(state, now) && !isBuying) {
     return (

@@ -53,7 +53,9 @@ export function PaywallLayout({
     >
       <View style={styles.heading}>
         {!isCompact && (
-          <IconCircle icon={icon} variant="solid" size={children ? 56 : 88} />
+          <View style={styles.icon}>
+            <IconCircle icon={icon} variant="solid" size={children ? 56 : 88} />
+          </View>
         )}
         <AppText role="heading" variant="title" align="center">
           {title}
@@ -84,7 +86,8 @@ export function PaywallLayout({
 
 const styles = StyleSheet.create({
   content: { justifyContent: "center" },
-  heading: { alignItems: "center", gap: SPACING.sm },
+  heading: { alignItems: "center", gap: SPACING.sm, marginBottom: SPACING.xs },
+  icon: { marginBottom: SPACING.sm },
   feature: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   featureText: { flex: 1 },
 });

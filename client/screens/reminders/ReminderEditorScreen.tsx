@@ -22,9 +22,10 @@ import {
 } from "@/screens/reminders/ReminderFields";
 import {
   isValidOverdueHours,
-  toFormValues,
-  toRule,
+  buildFormValues,
+  buildRule,
 } from "@/screens/reminders/reminderForm";
+import { ReminderPreview } from "@/screens/reminders/ReminderPreview";
 import { useReminderSaving } from "@/screens/reminders/useReminderSaving";
 import { ConfirmRequestSheet } from "@/screens/shared/ConfirmRequestSheet";
 
@@ -51,9 +52,10 @@ export function ReminderEditorScreen({
     activeTrackers[0]?.id ??
     "";
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: toFormValues(trackerId, reminder),
+    defaultValues: buildFormValues(trackerId, reminder),
   });
   const { field: mode } = useController({ control, name: "mode" });
+  const isEnabled = reminder?.enabled ?? true;
   const saving = useReminderSaving(reminderId);
 
   return (
@@ -65,9 +67,9 @@ export function ReminderEditorScreen({
       error={saving.error ? getErrorMessage(saving.error) : undefined}
       onSave={handleSubmit((values) =>
         saving.mutate({
-          ...toRule(values),
+          ...buildRule(values),
           trackerId: values.trackerId,
-          enabled: reminder?.enabled ?? true,
+          enabled: isEnabled,
         }),
       )}
     >
@@ -99,6 +101,9 @@ export function ReminderEditorScreen({
         />
       ) : (
         <ClockTimeField control={control} />
+      )}
+      {isEnabled && (
+        <ReminderPreview control={control} createdAt={reminder?.createdAt} />
       )}
       {reminder && (
         <Button

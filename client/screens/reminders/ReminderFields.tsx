@@ -16,7 +16,7 @@ import { useNest } from "@/hooks/useNest";
 import { useServices } from "@/hooks/useServices";
 import { useTheme } from "@/hooks/useTheme";
 import { useZoneCity } from "@/hooks/useTimeZones";
-import { parseClockTime, toClockTime } from "@/lib/reminders/dueTime";
+import { parseClockTime, serializeClockTime } from "@/lib/time/clockTime";
 import { MINUTE_MS } from "@/lib/time/durations";
 import { getZonedMinuteOfDay } from "@/lib/time/zonedDays";
 import type { ReminderFormValues } from "@/screens/reminders/reminderForm";
@@ -126,7 +126,7 @@ export function ClockTimeField({ control }: FieldProps): ReactNode {
           value={PICKER_DAY_START + minuteOfDay * MINUTE_MS}
           isDark={scheme === "dark"}
           onChange={(time) =>
-            field.onChange(toClockTime(getZonedMinuteOfDay(time, "UTC")))
+            field.onChange(serializeClockTime(getZonedMinuteOfDay(time, "UTC")))
           }
           onDismiss={() => setIsPicking(false)}
         />

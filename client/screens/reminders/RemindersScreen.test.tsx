@@ -63,6 +63,17 @@ it("saves only the fields of the chosen mode", async () => {
   ]);
 });
 
+it("previews the reminder while it is edited", async () => {
+  jest.setSystemTime(Date.parse("2026-03-20T12:00:00-04:00"));
+  await renderReminders([]);
+  await pressControl("Add a reminder");
+
+  await pressControl("If missed", "radio");
+  await fillField("If not logged within (hours)", "4");
+
+  expect(screen.getByText("Next: Today, 4:00 PM")).toBeOnTheScreen();
+});
+
 it("requires a weekday", async () => {
   await renderReminders([buildReminder({ mode: "weekdays", weekdays: [0] })]);
   await pressControl(/^Sun at/);

@@ -11,7 +11,7 @@ export interface ReminderFormValues {
   overdueHours: string;
 }
 
-export function toFormValues(
+export function buildFormValues(
   trackerId: string,
   reminder?: Reminder,
 ): ReminderFormValues {
@@ -31,7 +31,16 @@ export function isValidOverdueHours(text: string): boolean {
   );
 }
 
-export function toRule({
+export function isRuleComplete({
+  mode,
+  weekdays,
+  overdueHours,
+}: ReminderFormValues): boolean {
+  if (mode === "overdue") return isValidOverdueHours(overdueHours);
+  return mode === "time" || weekdays.length > 0;
+}
+
+export function buildRule({
   mode,
   time,
   weekdays,

@@ -4,9 +4,9 @@ import { useFormatter } from "@/hooks/useFormatter";
 import {
   ALL_WEEKDAYS,
   WORKDAYS,
-  parseClockTime,
   type ReminderRule,
 } from "@/lib/reminders/dueTime";
+import { parseClockTime } from "@/lib/time/clockTime";
 import { HOUR_MS } from "@/lib/time/durations";
 
 interface ReminderText {

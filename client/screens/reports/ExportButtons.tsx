@@ -27,7 +27,6 @@ export function ExportButtons({ rows, scope }: ExportButtonsProps): ReactNode {
     rows,
     scope,
   );
-  const isEmpty = rows.length === 0;
   const isTooLongForPdf = rows.length > PDF_MAX_ROW_COUNT;
 
   if (isExporting) {
@@ -61,7 +60,6 @@ export function ExportButtons({ rows, scope }: ExportButtonsProps): ReactNode {
           icon={ShareIcon}
           label={t("export.csv")}
           accessibilityLabel={t("export.shareCsv")}
-          disabled={isEmpty}
           onPress={() => void startExport("csv")}
           style={styles.button}
         />
@@ -69,7 +67,7 @@ export function ExportButtons({ rows, scope }: ExportButtonsProps): ReactNode {
           icon={ShareIcon}
           label={t("export.pdf")}
           accessibilityLabel={t("export.sharePdf")}
-          disabled={isEmpty || isTooLongForPdf}
+          disabled={isTooLongForPdf}
           onPress={() => void startExport("pdf")}
           style={styles.button}
         />

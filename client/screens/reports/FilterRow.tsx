@@ -30,7 +30,6 @@ export function FilterRow({
         title={title}
         value={ids.length === 0 ? t("filters.all") : undefined}
         subtitle={joinLabels(...selectedLabels)}
-        disabled={options.length === 0}
         onPress={() => setIsOpen(true)}
       />
       <MultiPickerSheet

@@ -6,6 +6,7 @@ import { AppPressable } from "@/components/AppPressable";
 import { AppText } from "@/components/AppText";
 import { RADII, SPACING } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useServices } from "@/hooks/useServices";
 import { useTheme } from "@/hooks/useTheme";
 import { joinLabels } from "@/lib/joinLabels";
@@ -23,6 +24,7 @@ interface RangeFieldsProps {
 }
 
 const BOUNDS = ["firstDay", "lastDay"] as const;
+const MIN_ROW_WIDTH = 300;
 
 export function RangeFields({
   range,
@@ -33,11 +35,12 @@ export function RangeFields({
   const { colors, scheme } = useTheme();
   const { formatDay, timeZone } = useFormatter();
   const { DatePicker } = useServices();
+  const isStacked = useIsCompact(MIN_ROW_WIDTH);
   const [editedBound, setEditedBound] = useState<keyof DayRange | null>(null);
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.column : styles.row}>
         {BOUNDS.map((bound) => {
           const isEdited = bound === editedBound;
           return (
@@ -48,6 +51,7 @@ export function RangeFields({
               onPress={() => setEditedBound(isEdited ? null : bound)}
               style={[
                 styles.field,
+                !isStacked && styles.fieldInRow,
                 {
                   backgroundColor: colors.surface,
                   borderColor: isEdited ? colors.primary : colors.surface,
@@ -84,8 +88,9 @@ export function RangeFields({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.sm },
+  column: { gap: SPACING.sm },
+  fieldInRow: { flex: 1 },
   field: {
-    flex: 1,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderWidth: 2,

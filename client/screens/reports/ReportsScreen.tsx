@@ -50,7 +50,7 @@ export function ReportsScreen({ route }: ScreenProps<"Reports">): ReactNode {
   return (
     <Screen
       header={<BackHeader title={t("title")} onBack={closeScreen} />}
-      footer={<ExportButtons rows={rows} scope={scope} />}
+      footer={rows.length > 0 && <ExportButtons rows={rows} scope={scope} />}
       contentStyle={styles.content}
     >
       <RangePresets
@@ -58,7 +58,9 @@ export function ReportsScreen({ route }: ScreenProps<"Reports">): ReactNode {
         onChange={setPeriod}
       />
       <RangeFields range={range} today={today} onChange={setPeriod} />
-      <ReportFilters filter={filter} onChange={setFilter} />
+      {trackers.length > 0 && (
+        <ReportFilters filter={filter} onChange={setFilter} />
+      )}
       {state.status === "ready" ? (
         <ReportPreview rows={rows} />
       ) : (

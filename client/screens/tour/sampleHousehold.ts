@@ -2,7 +2,8 @@ import type { TFunction } from "i18next";
 
 import type { Entry, Subject, Tracker } from "@/api/types";
 import { formatTrackerTitle } from "@/lib/formatTrackerTitle";
-import { parseClockTime, type ReminderRule } from "@/lib/reminders/dueTime";
+import type { ReminderRule } from "@/lib/reminders/dueTime";
+import { parseClockTime } from "@/lib/time/clockTime";
 import { MINUTE_MS } from "@/lib/time/durations";
 import { getZonedDay, getZonedTime } from "@/lib/time/zonedDays";
 import {

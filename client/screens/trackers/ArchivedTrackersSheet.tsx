@@ -8,6 +8,7 @@ import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
 import { TrackerIcon } from "@/components/TrackerIcon";
 import { useEntryLabels } from "@/hooks/useEntryLabels";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { RestoreTrackerButton } from "@/screens/trackers/RestoreTrackerButton";
 
 interface ArchivedTrackersSheetProps {
@@ -21,6 +22,7 @@ export function ArchivedTrackersSheet({
 }: ArchivedTrackersSheetProps): ReactNode {
   const { t } = useTranslation("trackers");
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const { getTrackerTitle } = useEntryLabels();
 
   function openTracker(trackerId: string): void {
@@ -35,7 +37,7 @@ export function ArchivedTrackersSheet({
           <ListRow
             key={tracker.id}
             title={getTrackerTitle(tracker)}
-            leading={<TrackerIcon tracker={tracker} />}
+            leading={!isCompact && <TrackerIcon tracker={tracker} />}
             onPress={() => openTracker(tracker.id)}
             trailing={
               <RestoreTrackerButton tracker={tracker} onRestored={onClose} />

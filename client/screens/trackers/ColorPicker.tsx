@@ -48,7 +48,13 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.xs },
-  cell: { width: "16.6%", alignItems: "center", justifyContent: "center" },
+  // Six to a row even on the narrowest phone, where a cell is just under the usual minimum width.
+  cell: {
+    width: "16.6%",
+    minWidth: 0,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   swatch: {
     width: 36,
     height: 36,

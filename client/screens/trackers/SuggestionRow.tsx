@@ -61,6 +61,11 @@ export function SuggestionRow({
     });
   }
 
+  function describeSuggestion(): string {
+    if (suggestion.asksForMinInterval) return t("new.warnsOfSecondDose");
+    return unit ? t("numberIn", { unit }) : t(`kinds.${kind}.description`);
+  }
+
   function addSuggestion(): void {
     if (suggestion.asksForMinInterval) setIsAskingForInterval(true);
     else createTracker(null);
@@ -70,9 +75,7 @@ export function SuggestionRow({
     <>
       <ListRow
         title={name}
-        subtitle={
-          unit ? t("numberIn", { unit }) : t(`kinds.${kind}.description`)
-        }
+        subtitle={describeSuggestion()}
         leading={<TrackerIcon tracker={suggestion} />}
         disabled={creation.isPending}
         onPress={isAdded ? undefined : addSuggestion}

@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
 import { BackHeader } from "@/components/BackHeader";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import { SPACING } from "@/constants/theme";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
+import { useTrackerEntries } from "@/hooks/useEntries";
 import { useEntryHistory } from "@/hooks/useEntryHistory";
 import { useEntryLabels } from "@/hooks/useEntryLabels";
 import { useNest } from "@/hooks/useNest";
@@ -20,6 +20,7 @@ import { TrackerCharts } from "@/screens/insights/TrackerCharts";
 import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
 import { TrackerReminders } from "@/screens/reminders/TrackerReminders";
 import { ConnectionNotice } from "@/screens/shared/ConnectionNotice";
+import { HistoryHeading } from "@/screens/trackers/HistoryHeading";
 import { TrackerStatusCard } from "@/screens/trackers/TrackerStatusCard";
 
 export function TrackerDetailScreen({
@@ -30,6 +31,7 @@ export function TrackerDetailScreen({
   const { trackerId } = route.params;
   const tracker = useNest().trackersById.get(trackerId);
   const history = useEntryHistory({ trackerIds: [trackerId] });
+  const hasEntries = useTrackerEntries(trackerId).length > 0;
   const { getTrackerTitle } = useEntryLabels();
   const { isReadOnly } = useNestAccess();
   const closeScreen = useCloseScreen();
@@ -76,17 +78,15 @@ export function TrackerDetailScreen({
             <TrackerStatusCard tracker={tracker} />
             {!tracker.archived && <TrackerReminders tracker={tracker} />}
             <TrackerCharts tracker={tracker} />
-            <AppText
-              role="heading"
-              variant="heading"
-              style={styles.historyHeading}
-            >
-              {t("detail.history")}
-            </AppText>
+            {hasEntries && <HistoryHeading trackerId={trackerId} />}
           </View>
         }
         emptyState={
-          <AppText color="textSecondary">{t("detail.noHistory")}</AppText>
+          <EmptyState
+            illustration="insights"
+            title={t("detail.noHistoryTitle")}
+            message={t("detail.noHistoryMessage")}
+          />
         }
       />
     </Screen>
@@ -95,5 +95,4 @@ export function TrackerDetailScreen({
 
 const styles = StyleSheet.create({
   sections: { gap: SPACING.md },
-  historyHeading: { marginTop: SPACING.xs },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { EditorScreen } from "@/components/EditorScreen";
+import { TrackerIcon } from "@/components/TrackerIcon";
 import { useTrackerEntries } from "@/hooks/useEntries";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useNest } from "@/hooks/useNest";
@@ -16,8 +17,8 @@ import { selectChangedFields } from "@/lib/selectChangedFields";
 import type { ScreenProps } from "@/navigation/types";
 import {
   getNewTrackerFields,
-  toFormValues,
-  toTrackerFields,
+  buildFormValues,
+  buildTrackerFields,
   type TrackerFields,
 } from "@/screens/trackers/trackerForm";
 import {
@@ -46,7 +47,7 @@ export function TrackerEditorScreen({
     useState<TrackerFields | null>(null);
 
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: toFormValues(
+    defaultValues: buildFormValues(
       tracker ??
         getNewTrackerFields(route.params?.subjectId ?? null, activeTrackers),
     ),
@@ -68,11 +69,13 @@ export function TrackerEditorScreen({
   }
 
   const submitForm = handleSubmit((values) => {
-    const fields = toTrackerFields(values);
+    const fields = buildTrackerFields(values);
     if (hasEntries && fields.unit !== tracker?.unit)
       setFieldsWithNewUnit(fields);
     else saveFields(fields);
   });
+
+  const trackerIcon = tracker && <TrackerIcon tracker={tracker} size={72} />;
 
   return (
     <EditorScreen
@@ -99,6 +102,7 @@ export function TrackerEditorScreen({
       <ConfirmSheet
         visible={isConfirmingArchive && !archiving.isSuccess}
         intent="destructive"
+        icon={trackerIcon}
         title={t("editor.archiveTitle", { name: tracker?.name })}
         message={t("editor.archiveMessage")}
         confirmLabel={t("editor.archiveConfirm")}
@@ -109,6 +113,7 @@ export function TrackerEditorScreen({
       />
       {fieldsWithNewUnit && (
         <ConfirmSheet
+          icon={trackerIcon}
           title={t("editor.unitChangeTitle")}
           message={t("editor.unitChangeMessage")}
           confirmLabel={t("editor.unitChangeConfirm")}

@@ -81,5 +81,5 @@ export function TrackerGroupCard({
 const styles = StyleSheet.create({
   group: { gap: SPACING.xs },
   heading: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: SPACING.sm },
 });

@@ -12,6 +12,7 @@ import { useEntryLabels } from "@/hooks/useEntryLabels";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useIsCompact } from "@/hooks/useIsCompact";
 import { useLogging } from "@/hooks/useLogging";
+import { useNestAccess } from "@/hooks/useNestAccess";
 import { useNow } from "@/hooks/useNow";
 import { joinCaption } from "@/lib/joinCaption";
 import { TrackerForecast } from "@/screens/insights/TrackerForecast";
@@ -30,6 +31,7 @@ export function TrackerStatusCard({
     useFormatter();
   const { getShortAuthorName, getTrackerTitle } = useEntryLabels();
   const { logTracker } = useLogging();
+  const { isReadOnly } = useNestAccess();
   const isCompact = useIsCompact();
   const now = useNow();
 
@@ -44,7 +46,7 @@ export function TrackerStatusCard({
       }
     : {
         headline: t("detail.neverLogged"),
-        caption: t("detail.neverLoggedHint"),
+        caption: getTrackerTitle(tracker),
       };
 
   return (
@@ -58,7 +60,7 @@ export function TrackerStatusCard({
             {caption}
           </AppText>
         </View>
-        {!tracker.archived && (
+        {!tracker.archived && !isReadOnly && (
           <RoundAction
             tracker={tracker}
             size={52}
@@ -67,21 +69,22 @@ export function TrackerStatusCard({
           />
         )}
       </View>
-      {tracker.archived ? (
-        <View style={styles.row}>
-          <AppText variant="smallLabel" style={styles.text}>
+      {tracker.archived && (
+        <View style={[styles.row, styles.wrappingRow]}>
+          <AppText variant="smallLabel" style={styles.notice}>
             {t("detail.archived")}
           </AppText>
           <RestoreTrackerButton tracker={tracker} />
         </View>
-      ) : (
-        <TrackerForecast tracker={tracker} />
       )}
+      {!tracker.archived && lastEntry && <TrackerForecast tracker={tracker} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  wrappingRow: { flexWrap: "wrap" },
   text: { flex: 1 },
+  notice: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -107,3 +107,20 @@ describe("Tracker Detail", () => {
     expect(await screen.findByText("Tracker not found")).toBeOnTheScreen();
   });
 });
+
+it("opens a report for one tracker from its history", async () => {
+  await renderNest(["TrackerDetail", { trackerId: "tracker-1" }], {
+    trackers: [buildTracker(), buildTracker({ id: "walk", name: "Walk" })],
+    entries: ["tracker-1", "walk"].map((trackerId) =>
+      buildEntry({
+        id: trackerId,
+        trackerId,
+        occurredAt: new Date().toISOString(),
+      }),
+    ),
+  });
+
+  await pressControl("Report");
+
+  expect(await screen.findByText("Preview · 1 entry")).toBeOnTheScreen();
+});

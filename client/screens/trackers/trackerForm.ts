@@ -38,7 +38,7 @@ export function getNewTrackerFields(
   };
 }
 
-export function toFormValues(fields: TrackerFields): TrackerFormValues {
+export function buildFormValues(fields: TrackerFields): TrackerFormValues {
   const {
     name,
     subjectId,
@@ -61,7 +61,7 @@ export function toFormValues(fields: TrackerFields): TrackerFormValues {
   };
 }
 
-export function toTrackerFields(values: TrackerFormValues): TrackerFields {
+export function buildTrackerFields(values: TrackerFormValues): TrackerFields {
   const unit = values.kind === "number" ? values.unit.trim() : "";
   return { ...values, name: values.name.trim(), unit: unit || null };
 }

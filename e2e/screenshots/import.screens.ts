@@ -1,10 +1,13 @@
 import type { Page } from "@playwright/test";
 
+import { LIMITS } from "@/constants/limits";
+
 import { captureScreen } from "../support/captureScreen";
 import { openFromNestTab, openTab } from "../support/controls";
 import { goOffline, goOnline } from "../support/device";
 import { chooseCsv, confirmImport, continueToReview } from "../support/imports";
-import { createOwner } from "../support/nests";
+import { addMember, createOwner } from "../support/nests";
+import { delayRequests } from "../support/requests";
 import { expect, test } from "../support/test";
 
 const IMPORT_URL = /\/imports\/[^/]+$/;
@@ -36,7 +39,11 @@ test("import steps", async ({ openDevice }) => {
   await expect(page.getByText("Bring your history along")).toBeVisible();
   await captureScreen(page, "import-file");
 
+  const resumeUpload = await delayRequests(page, "**/nests/*/imports");
   await chooseCsv(page, SPREADSHEET, "Family log 2024.csv");
+  await expect(page.getByText(/^(Sending|Reading) Family/)).toBeVisible();
+  await captureScreen(page, "import-sending");
+  resumeUpload();
   await expect(
     page.getByText("Choose how the dates are written"),
   ).toBeVisible();
@@ -91,6 +98,10 @@ test("import refusals and questions", async ({ openDevice }) => {
 
   await goOnline(page);
   await page.getByRole("button", { name: "Try again" }).click();
+  await chooseCsv(page, Buffer.alloc(LIMITS.importMaxBytes + 1));
+  await expect(page.getByText(/too large/)).toBeVisible();
+  await captureScreen(page, "import-too-large");
+
   await chooseCsv(page, "Day;Steps\n2024-03-01;1.500\n2024-03-02;2.250");
   await expect(page.getByText("Choose how the numbers")).toBeVisible();
   await captureScreen(page, "import-numbers");
@@ -99,4 +110,17 @@ test("import refusals and questions", async ({ openDevice }) => {
   await chooseCsv(page, "Date,Tracker\n2024-03-01,\n2999-03-02,Walk");
   await continueToReview(page);
   await captureScreen(page, "import-nothing");
+});
+
+test("import after a transfer of ownership", async ({ openDevice }) => {
+  const { owner: alex, nestId } = await createOwner();
+  const sam = await addMember(alex, nestId, "Sam");
+  const page = await openDevice({ user: alex });
+  await openFromNestTab(page, "Import history");
+  await alex.api.post("/nests/{nestId}/transfer", {
+    path: { nestId },
+    body: { userId: sam.session.user.id },
+  });
+  await expect(page.getByText(/Only the nest’s owner/)).toBeVisible();
+  await captureScreen(page, "import-not-owner");
 });

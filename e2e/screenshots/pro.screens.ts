@@ -13,6 +13,7 @@ import {
   createTracker,
 } from "../support/nests";
 import { createRoutine, submitNewNest, switchNest } from "../support/pro";
+import { delayRequests } from "../support/requests";
 import { expect, test } from "../support/test";
 import { setProDays } from "../support/users";
 
@@ -25,14 +26,6 @@ async function captureWithText(
     page.getByText(text).filter({ visible: true }).first(),
   ).toBeVisible();
   await captureScreen(page, name);
-}
-
-/** Delays the matching requests until the returned function is called. */
-async function delayRequests(page: Page, pattern: string): Promise<() => void> {
-  let resume = () => {};
-  const resumed = new Promise<void>((resolve) => (resume = resolve));
-  await page.route(pattern, (route) => resumed.then(() => route.fallback()));
-  return resume;
 }
 
 async function createProNest() {
@@ -123,6 +116,18 @@ test("paywall", async ({ openDevice }) => {
   await captureWithText(page, "You have Tended Pro", "paywall-active");
 });
 
+test("unconfirmed purchase", async ({ openDevice }) => {
+  const page = await openDevice({ user: (await createOwner()).owner });
+  await page.route("**/dev/subscription", async (route) =>
+    route.fulfill({
+      response: await route.fetch({ postData: { expiresAt: null } }),
+    }),
+  );
+  await openFromNestTab(page, "Tended Pro");
+  await pressButton(page, "Purchase");
+  await captureWithText(page, /Pro isn’t on yet/, "paywall-unconfirmed");
+});
+
 test("paywall for a member and without plans", async ({ openDevice }) => {
   const { owner: alex, nestId } = await createOwner({
     nestName: "Maple Street",
@@ -151,6 +156,8 @@ test("read-only nest", async ({ openDevice }) => {
   await switchNest(page, "Cabin");
   await openTab(page, "Trackers");
   await captureWithText(page, "This nest is read-only", "read-only-trackers");
+  await pressButton(page, /^Feed the hens/);
+  await captureWithText(page, "Its history starts", "read-only-tracker-detail");
   await pressButton(page, "Renew Pro");
   await captureWithText(page, /Your plan ended/, "paywall-lapsed");
 });
@@ -204,10 +211,16 @@ test("guest links", async ({ openDevice }) => {
   await openFromNestTab(page, "Guest links");
   await captureWithText(page, "You’re offline", "guest-links-offline");
   await goOnline(page);
-  await pressButton(page, "Try again");
+  await pressButton(page, "Back");
+  const resumeLinks = await delayRequests(page, "**/nests/*/guest-links");
+  await openFromNestTab(page, "Guest links");
+  await captureScreen(page, "guest-links-loading");
+  resumeLinks();
   await captureWithText(page, "No guest links yet", "guest-links-empty");
   expireGuestLink(await createGuestLink(owner, nestId, trackerIds));
   await pressButton(page, "Create a guest link");
+  await pressButton(page, "Create");
+  await captureWithText(page, /at least one/, "guest-link-editor-invalid");
   await page.getByRole("textbox", { name: "Guest’s name" }).fill("Noor");
   await page.getByRole("checkbox", { name: /^Feed/ }).click();
   await page.getByRole("checkbox", { name: /^Bottle/ }).click();
@@ -252,8 +265,25 @@ test("guest log", async ({ openDevice }) => {
   );
 });
 
-test("sample tour", async ({ openDevice }) => {
+test("guest log without a connection", async ({ openDevice }) => {
+  const { owner, nestId, trackerIds } = await createProNest();
+  const link = await createGuestLink(owner, nestId, trackerIds);
   const page = await openDevice();
+  const resumeView = await delayRequests(page, "**/guest/*");
+  await page.goto(`/visit/${link.token}`);
+  await captureWithText(page, "Guest log", "guest-log-loading");
+  resumeView();
+  await expect(page.getByText("Logging as Maria")).toBeVisible();
+  await goOffline(page);
+  await page.getByText(/may be out of date/).waitFor({ timeout: 30_000 });
+  await captureScreen(page, "guest-log-stale");
+  await page.reload();
+  await captureWithText(page, "You’re offline", "guest-log-offline");
+});
+
+test("sample tour", async ({ openDevice }) => {
+  // A capture resizes the page, which would stop a sliding carousel between two pages.
+  const page = await openDevice({ reducedMotion: "reduce" });
   await pressButton(page, /sample tour/);
   await captureWithText(page, "Track what matters", "tour-1");
   for (const pageNumber of [2, 3, 4, 5]) {

@@ -30,6 +30,10 @@ test("reports", async ({ openDevice }) => {
   await page.getByRole("button", { name: "Try again" }).click();
   await expect(page.getByText("These dates need a connection")).toBeVisible();
   await captureScreen(page, "reports-offline");
+
+  await page.getByRole("radio", { name: "7 days" }).click();
+  await expect(page.getByText(/others logged since/)).toBeVisible();
+  await captureScreen(page, "reports-stale");
 });
 
 test("reports without entries", async ({ openDevice }) => {

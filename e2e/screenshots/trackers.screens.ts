@@ -23,6 +23,10 @@ test("trackers of a household", async ({ openDevice }) => {
   await captureScreen(page, "tracker-detail-history");
   await pressButton(page, "Edit tracker");
   await captureScreen(page, "tracker-editor");
+  await page
+    .getByText("Icon and color")
+    .evaluate((label) => label.scrollIntoView());
+  await captureScreen(page, "tracker-editor-options");
   await pressButton(page, /^Choose an icon/);
   await captureScreen(page, "tracker-editor-icons");
   await page.getByRole("radio", { name: "Baby" }).click();

@@ -1,4 +1,8 @@
-const HERMES_OPTIONS = { unstable_transformProfile: "hermes-stable" };
+// Jest mocks Reanimated, so nothing runs a worklet on another runtime.
+const HERMES_OPTIONS = {
+  unstable_transformProfile: "hermes-stable",
+  reanimated: false,
+};
 
 // Jest evaluates every imported module again for each test file. With lazy
 // imports it transforms and evaluates only those that the file's tests reach.

@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
   "@gorhom",
   "@shopify/flash-list",
   "expo",
+  "lucide-react-native",
   "p-limit",
   "uuid",
   "yocto-queue",
@@ -24,12 +25,15 @@ function createProject(platform, testMatch) {
     setupFilesAfterEnv: ["<rootDir>/client/testing/setup.ts"],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/client/$1",
-      // Lucide's React Native build is .mjs, which the preset does not transform.
-      "^lucide-react-native/icons/(.*)$":
-        "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    },
+    transform: {
+      "/lucide-react-native/.+/icons/":
+        "<rootDir>/client/testing/iconTransformer.js",
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`,
+      // Builds that Node runs as they are.
+      "/node_modules/.+/lib/commonjs/.+\\.js$",
     ],
   };
 }

@@ -10,7 +10,9 @@ async function createOwnerWithTracker() {
 async function addDailyReminder(page) {
   await page.getByRole("button", { name: "Add a reminder" }).click();
   await page.getByRole("button", { name: "Save" }).click();
-  await expect(page.getByText(/^Every day at 8:00/)).toBeVisible();
+  await expect(
+    page.getByRole("switch", { name: /Every day at 8:00/ }),
+  ).toBeVisible();
 }
 
 test("acceptance 10: adding a reminder without permission says that notifications are off", async ({

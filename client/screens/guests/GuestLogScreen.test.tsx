@@ -218,7 +218,7 @@ describe("a tracker's last entry", () => {
   it("shows that the answer was No", async () => {
     await renderWithEntry({ kind: "yesno" }, { valueBool: false });
 
-    expect(screen.getByText("Alex · just now · No")).toBeOnTheScreen();
+    expect(screen.getByText("Alex · No · just now")).toBeOnTheScreen();
   });
 
   it("has the author of a deleted account in the app's language", async () => {

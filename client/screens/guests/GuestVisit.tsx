@@ -33,7 +33,7 @@ export function GuestVisit({
   view: { nestName, guestName, expiresAt, trackers, entries },
   staleSince,
 }: GuestVisitProps): ReactNode {
-  const { t } = useTranslation(["guests", "logging"]);
+  const { t } = useTranslation(["guests", "logging", "common"]);
   const {
     formatAuthorName,
     formatClockTime,
@@ -50,8 +50,8 @@ export function GuestVisit({
     if (!entry) return undefined;
     return joinCaption(
       formatAuthorName(entry.authorName),
+      entry.valueBool === false ? t("common:no") : undefined,
       formatRelativeTime(Date.parse(entry.occurredAt), now),
-      tracker.kind === "text" ? null : formatEntryValue(entry, tracker.unit),
     );
   }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { MAX_CHART_SCALE } from "@/components/charts/useChartScale";
 import { RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -17,7 +18,11 @@ export function ChartTooltip({ text, position }: ChartTooltipProps): ReactNode {
     <View style={styles.row}>
       <View style={{ flexGrow: position }} />
       <View style={[styles.bubble, { backgroundColor: colors.text }]}>
-        <AppText variant="caption" color="background">
+        <AppText
+          variant="caption"
+          color="background"
+          maxFontSizeMultiplier={MAX_CHART_SCALE}
+        >
           {text}
         </AppText>
       </View>

@@ -7,16 +7,20 @@ import { Chip } from "@/components/Chip";
 import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/TabHeader";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useNest } from "@/hooks/useNest";
 import { useNestAccess } from "@/hooks/useNestAccess";
 import { InsightList } from "@/screens/insights/InsightList";
 import { ReadOnlyBanner } from "@/screens/pro/ReadOnlyBanner";
+
+const MIN_HEADER_WIDTH = 280;
 
 export function InsightsScreen(): ReactNode {
   const { t } = useTranslation("insights");
   const navigation = useNavigation();
   const { activeTrackers } = useNest();
   const { isReadOnly } = useNestAccess();
+  const hasLargeText = useIsCompact(MIN_HEADER_WIDTH);
   const hasTrackers = activeTrackers.length > 0;
   const createAction = {
     label: t("empty.action"),
@@ -33,6 +37,7 @@ export function InsightsScreen(): ReactNode {
             <Chip
               label={t("reports")}
               icon={FileTextIcon}
+              isLabelHidden={hasLargeText}
               onPress={() => navigation.navigate("Reports")}
             />
           }

@@ -44,6 +44,8 @@ module.exports = {
   maxWorkers: Math.min(availableParallelism(), 4),
   // With a cold cache, the first test that renders the app also transforms its modules.
   testTimeout: 120_000,
+  // A worker keeps memory from the files that it ran. At 2 GB it needs more than the 500 ms that Jest allows it to exit.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     createProject("ios", ["**/*.test.{ts,tsx}"]),
     createProject("android", ["**/*.test.tsx"]),

@@ -7,6 +7,9 @@ Object.defineProperty(globalThis, "navigator", {
   configurable: true,
 });
 
+// The preset's version is a mock function, which would record each of React's calls while it renders.
+performance.now = Date.now;
+
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/src/mock"),
 );

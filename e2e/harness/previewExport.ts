@@ -1,6 +1,7 @@
 import { execFile } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 
@@ -13,6 +14,7 @@ const SOURCE_PATTERNS = [
   "{assets,client,dev}/**",
   "{app.json,package-lock.json}",
   "!dev/{dist,node_modules}/**",
+  "!client/testing/**",
   "!**/*.test.*",
 ];
 
@@ -32,7 +34,13 @@ export async function exportPreview(): Promise<string> {
   if (!existsSync(stampPath)) {
     await promisify(execFile)(
       path.join(ROOT_DIRECTORY, "node_modules", ".bin", "expo"),
-      ["export", "--platform", "web", "--no-minify"],
+      [
+        "export",
+        "--platform=web",
+        "--no-minify",
+        // The default would leave one of two cores idle.
+        `--max-workers=${availableParallelism()}`,
+      ],
       {
         cwd: DEV_DIRECTORY,
         env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },

@@ -45,6 +45,10 @@ function runInProject(command: string, ...args: string[]): string {
   });
 }
 
+function readProjectFile(file: string): string {
+  return readFileSync(path.join(projectDirectory, file), "utf8");
+}
+
 function assertFileExists(file: string): void {
   assert.ok(
     existsSync(path.join(projectDirectory, file)),
@@ -54,7 +58,7 @@ function assertFileExists(file: string): void {
 
 /** Ignores the whitespace between XML tags. */
 function assertFileContains(file: string, expected: string): void {
-  const content = readFileSync(path.join(projectDirectory, file), "utf8");
+  const content = readProjectFile(file);
   assert.ok(
     content.replace(/>\s+</g, "><").includes(expected),
     `${file} lacks ${expected}`,
@@ -151,10 +155,7 @@ test("autolinking finds the widget bridge module", () => {
 });
 
 test("the iOS app declares only the expected permissions", () => {
-  const infoPlist = readFileSync(
-    path.join(projectDirectory, "ios/Tended/Info.plist"),
-    "utf8",
-  );
+  const infoPlist = readProjectFile("ios/Tended/Info.plist");
   assert.deepEqual(infoPlist.match(/NS\w+(?=UsageDescription)/g)?.sort(), [
     "NSCamera",
     // expo-dev-client adds this one, and removes it from a release build.
@@ -215,10 +216,7 @@ test("the Android app's own manifest requests only the expected permissions", as
 });
 
 test("the iOS app has no remote push entitlement", () => {
-  const entitlements = readFileSync(
-    path.join(projectDirectory, "ios/Tended/Tended.entitlements"),
-    "utf8",
-  );
+  const entitlements = readProjectFile("ios/Tended/Tended.entitlements");
 
   assert.doesNotMatch(entitlements, /aps-environment/);
 });

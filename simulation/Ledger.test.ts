@@ -7,7 +7,7 @@ const toTimestamp = (milliseconds) => new Date(milliseconds).toISOString();
 
 function findViolations(storedNote, edits) {
   const ledger = new Ledger();
-  const record = ledger.getRecord("a");
+  const record = ledger.getOrCreateRecord("a");
   record.edits = edits.map(([note, madeAt, updatedAt]) => ({
     note,
     madeAt: toTimestamp(madeAt),
@@ -38,7 +38,7 @@ test("an earlier edit from a clock that is ahead may lose to a later one", () =>
 
 test("a confirmed entry without its photo is reported", () => {
   const ledger = new Ledger();
-  const record = ledger.getRecord("a");
+  const record = ledger.getOrCreateRecord("a");
   record.isCreateConfirmed = true;
   record.photoIds = ["photo"];
 
@@ -52,9 +52,9 @@ test("a confirmed entry without its photo is reported", () => {
 describe("a run of two entries, of which the server has one", () => {
   function createRun() {
     const ledger = new Ledger();
-    ledger.getRecord("a").routineRunId = "run";
-    ledger.getRecord("b").routineRunId = "run";
-    const { marker } = ledger.getRecord("a");
+    ledger.getOrCreateRecord("a").routineRunId = "run";
+    ledger.getOrCreateRecord("b").routineRunId = "run";
+    const { marker } = ledger.getOrCreateRecord("a");
     const storedEntry = { id: "a", valueText: marker, routineRunId: "run" };
     return { ledger, storedEntry };
   }
@@ -69,7 +69,7 @@ describe("a run of two entries, of which the server has one", () => {
 
   test("is accepted if a user deleted the other", () => {
     const { ledger, storedEntry } = createRun();
-    ledger.getRecord("b").confirmedDeleteCount = 1;
+    ledger.getOrCreateRecord("b").confirmedDeleteCount = 1;
 
     const violations = ledger.findViolations([storedEntry]);
 

@@ -49,7 +49,7 @@ function hasLostPhoto(record: EntryRecord, entry: Entry): boolean {
 export class Ledger {
   private readonly records = new Map<string, EntryRecord>();
 
-  getRecord(entryId: string): EntryRecord {
+  getOrCreateRecord(entryId: string): EntryRecord {
     const record = this.records.get(entryId) ?? {
       marker: `marker ${this.records.size}`,
       isCreateConfirmed: false,

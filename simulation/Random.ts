@@ -14,19 +14,19 @@ export class Random {
   }
 
   /** From `minimum` to `maximum`, both included. */
-  getInteger(minimum: number, maximum: number): number {
+  drawInteger(minimum: number, maximum: number): number {
     return unsafeUniformIntDistribution(minimum, maximum, this.generator);
   }
 
   drawChance(probability: number): boolean {
     return (
-      this.getInteger(1, PROBABILITY_SCALE) <= probability * PROBABILITY_SCALE
+      this.drawInteger(1, PROBABILITY_SCALE) <= probability * PROBABILITY_SCALE
     );
   }
 
   pickItem<Item>(items: readonly Item[]): Item | undefined {
     return items.length > 0
-      ? items[this.getInteger(0, items.length - 1)]
+      ? items[this.drawInteger(0, items.length - 1)]
       : undefined;
   }
 }

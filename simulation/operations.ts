@@ -58,14 +58,15 @@ async function createEntries(
   const { app, nestId, trackerId, ledger } = context;
   const drafts = fieldsByEntry.map((fields) => {
     const id = randomUUID();
-    const record = ledger.getRecord(id);
+    const record = ledger.getOrCreateRecord(id);
     record.hasSkewedTimestamp = isClockSkewed(context);
     record.routineRunId = fields.routineRunId ?? null;
     record.photoIds = fields.photos?.map((photo) => photo.id) ?? [];
     return { ...fields, id, trackerId, valueText: record.marker };
   });
   const entries = await app.engine.entries.createEntries(nestId, drafts);
-  for (const { id } of entries) ledger.getRecord(id).isCreateConfirmed = true;
+  for (const { id } of entries)
+    ledger.getOrCreateRecord(id).isCreateConfirmed = true;
   return entries;
 }
 
@@ -102,7 +103,7 @@ async function changeDeletion<Result>(
   try {
     return await change();
   } catch (error) {
-    ledger.getRecord(entryId).isOutcomeOpen = true;
+    ledger.getOrCreateRecord(entryId).isOutcomeOpen = true;
     throw error;
   }
 }
@@ -113,14 +114,14 @@ async function createAndUndoEntry(context: OperationContext): Promise<void> {
     await changeDeletion(ledger, entry.id, () =>
       app.engine.entries.deleteEntries([entry]),
     );
-    ledger.getRecord(entry.id).confirmedDeleteCount += 1;
+    ledger.getOrCreateRecord(entry.id).confirmedDeleteCount += 1;
   }
 }
 
 async function editEntry(context: OperationContext): Promise<void> {
   const entry = pickEditableEntry(context);
   if (!entry) return;
-  const record = context.ledger.getRecord(entry.id);
+  const record = context.ledger.getOrCreateRecord(entry.id);
   const edit = {
     note: `edit ${record.edits.length}`,
     updatedAt: null as string | null,
@@ -145,7 +146,7 @@ async function deleteEntry(context: OperationContext): Promise<void> {
   const isUndone =
     random.drawChance(UNDO_PROBABILITY) &&
     (await changeDeletion(ledger, entry.id, undoDelete));
-  if (!isUndone) ledger.getRecord(entry.id).confirmedDeleteCount += 1;
+  if (!isUndone) ledger.getOrCreateRecord(entry.id).confirmedDeleteCount += 1;
 }
 
 /** Corrects or discards the entries that were rejected because they, or one of their run, lie in the future. */
@@ -157,7 +158,7 @@ export async function resolveFailedEntries(
     ({ syncState }) => syncState === "failed",
   )) {
     if (random.drawChance(DISCARD_PROBABILITY)) {
-      ledger.getRecord(entry.id).isOutcomeOpen = true;
+      ledger.getOrCreateRecord(entry.id).isOutcomeOpen = true;
       await app.engine.entries.discardEntryChanges(entry.id);
     } else {
       await app.engine.entries.editEntry(entry, {

@@ -67,7 +67,7 @@ export async function runRound(options: RoundOptions): Promise<RoundResult> {
 
   async function runOperation(device: Device): Promise<void> {
     if (faults.drawFault("clockSkew"))
-      device.skewClock(random.getInteger(-2 * HOUR_MS, 2 * HOUR_MS));
+      device.skewClock(random.drawInteger(-2 * HOUR_MS, 2 * HOUR_MS));
     if (random.drawChance(DUPLICATE_DELIVERY_PROBABILITY))
       await network.flushRequests();
     try {

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { parseClockTime, serializeClockTime } from "@/lib/time/clockTime";
 import {
   formatIsoDay,
   getZonedDay,
@@ -20,10 +21,7 @@ function formatInputValue(
   { mode, timeZone }: DatePickerProps,
 ): string {
   const date = formatIsoDay(getZonedDay(time, timeZone));
-  const minuteOfDay = getZonedMinuteOfDay(time, timeZone);
-  const clock = [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
-    .map((part) => String(part).padStart(2, "0"))
-    .join(":");
+  const clock = serializeClockTime(getZonedMinuteOfDay(time, timeZone));
   return { date, time: clock, datetime: `${date}T${clock}` }[mode];
 }
 
@@ -38,8 +36,11 @@ function parseInputValue(text: string, props: DatePickerProps): number {
     time: [currentDate, text],
     datetime: text.split("T"),
   }[props.mode];
-  const [hour, minute] = clock!.split(":").map(Number);
-  return getZonedTime(parseIsoDay(date!), hour! * 60 + minute!, props.timeZone);
+  return getZonedTime(
+    parseIsoDay(date!),
+    parseClockTime(clock!),
+    props.timeZone,
+  );
 }
 
 /** Like a device's picker, it reports no value outside `minimum` and `maximum`. */

@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
   compactTile: {
     gap: 2,
     paddingLeft: 10,
-    paddingRight: SPACING.xs,
+    paddingRight: SPACING.sm,
     paddingVertical: 10,
   },
   titleRow: { flexDirection: "row", alignItems: "center", gap: 5 },
@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
   compactCaption: {
     justifyContent: "center",
     minHeight: ACTION_SIZE,
-    paddingRight: ACTION_SIZE + SPACING.sm,
+    paddingRight: ACTION_SIZE + SPACING.xs,
   },
   headline: { letterSpacing: -0.3 },
   action: { position: "absolute", right: 6, bottom: SPACING.sm + 2 },

@@ -116,6 +116,7 @@ test("routine run and entry details", async ({ openDevice }) => {
   await captureScreen(page, "home-offline-run");
 
   await pressButton(page, /^Feed · Biscuit, Sam · 1\d min ago/);
+  await expect(page.getByText("Morning logged")).toBeHidden();
   await captureScreen(page, "entry-detail-duplicate");
 });
 
@@ -186,6 +187,7 @@ test("failed entries, read-only and lost nest", async ({ openDevice }) => {
     timeout: 15_000,
   });
   await expect(page.getByText(/read-only/).first()).toBeVisible();
+  await expect(page.getByText("greenhouse logged")).toBeHidden();
   await captureScreen(page, "home-read-only-failed");
   await pressButton(page, "Review");
   await captureScreen(page, "failed-entries");

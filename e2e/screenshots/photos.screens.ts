@@ -63,6 +63,7 @@ test("photos of an entry", async ({ openDevice }) => {
   await goOffline(page);
   await page.getByRole("button", { name: "Save" }).click();
   await expect(page.getByText("waiting to sync")).toBeVisible();
+  await expect(page.getByText("Walk logged")).toBeHidden();
   await captureScreen(page, "photos-feed-waiting");
 
   let releaseUploads = () => {};

@@ -30,9 +30,14 @@ export function FailedUploadBanner({
     <Banner
       tone="danger"
       title={t("uploadFailed", { count: failureCodes.length })}
-      message={t(`errors:codes.${firstCode}`, {
-        defaultValue: t("errors:unexpected"),
-      })}
+      message={
+        // The general sentence for this code asks the user to check a form.
+        firstCode === "invalid_request"
+          ? t("errors:unexpected")
+          : t(`errors:codes.${firstCode}`, {
+              defaultValue: t("errors:unexpected"),
+            })
+      }
       action={{
         label: t("retry"),
         onPress: () =>

@@ -4,6 +4,7 @@ import type { Session } from "@/api/types";
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 import type { PhotoFiles } from "@/services/photoFiles";
 import { AppRuntime, type ActiveSession } from "@/stores/AppRuntime";
+import { removeOrphanPhotos } from "@/sync/outbox/removeOrphanPhotos";
 import { CLOCK_OFFSET_KEY } from "@/sync/ServerClock";
 import { createMemoryStorage } from "@/testing/memoryStorage";
 
@@ -93,6 +94,7 @@ export class Device {
       },
       { adapter: network.createAdapter(() => appProcess.isAlive) },
     );
+    void removeOrphanPhotos({ storage, photoFiles: this.photoFiles });
     this.process = appProcess;
     return appProcess.runtime;
   }

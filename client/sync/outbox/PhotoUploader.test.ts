@@ -37,9 +37,22 @@ it("uploads no photo before its entry is accepted", async () => {
 it("uploads two photos at a time", async () => {
   server.handle(UPLOAD_ROUTE, () => new Promise(() => {}));
 
-  await logEntryWithPhotos("p1", "p2", "p3");
+  await Promise.all(
+    ["p1", "p2", "p3"].map((id) =>
+      device.logEntry({ id: `entry-${id}`, photos: [buildPhoto(id)] }),
+    ),
+  );
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(device.getState().uploadProgress).toEqual({ p1: 0, p2: 0 });
+});
+
+it("starts an entry's next photo only after the previous one", async () => {
+  server.handle(UPLOAD_ROUTE, () => new Promise(() => {}));
+
+  await logEntryWithPhotos("p1", "p2");
+
+  expect(device.getState().uploadProgress).toEqual({ p1: 0 });
 });
 
 it("removes the local file after the upload", async () => {

@@ -21,13 +21,24 @@ export class PhotoUploader {
     private readonly delivery: Delivery,
   ) {}
 
-  /** Attempts each photo once, and rejects if one failed transiently. Calls must not overlap. */
+  /** Makes one attempt for each entry, and rejects if a photo failed transiently. Calls must not overlap. */
   async uploadAll(): Promise<void> {
-    const uploads = selectUploadableItems(this.outbox.items).map((item) =>
-      this.limitConcurrency(() => this.uploadPhoto(item)),
+    const items = selectUploadableItems(this.outbox.items);
+    const entryIds = new Set(items.map(({ entryId }) => entryId));
+    const uploads = [...entryIds].map((entryId) =>
+      this.limitConcurrency(() =>
+        this.uploadInOrder(items.filter((item) => item.entryId === entryId)),
+      ),
     );
     await Promise.allSettled(uploads);
     await Promise.all(uploads);
+  }
+
+  /** The server lists an entry's photos in the order in which it received them. */
+  private async uploadInOrder(
+    items: ItemOfType<"photoUpload">[],
+  ): Promise<void> {
+    for (const item of items) await this.uploadPhoto(item);
   }
 
   private async uploadPhoto(item: ItemOfType<"photoUpload">): Promise<void> {

@@ -21,6 +21,7 @@ BOOLEANS = {
     **dict.fromkeys(CHECK_MARKS, True),
 }
 EXPORTED_NUMBER = re.compile(r"0|-?(0(?=\.)|[1-9]\d{0,5})(\.\d?[1-9])?|-?1000000")
+ZERO_PADDED_NUMBER = re.compile(r"-?(0|[1-9]\d{0,5})\.\d?0")
 
 
 class Value(NamedTuple):
@@ -62,14 +63,11 @@ def infer_exact_kind(cells: Iterable[str], label_unit: str | None) -> TrackerKin
     other_cells = {cell for cell in distinct_cells if not EXPORTED_NUMBER.fullmatch(cell)}
     # A unit beside exported numbers shows that cells such as `90.0` were respelled afterwards.
     is_respelled = (
-        label_unit and other_cells != distinct_cells and all(map(is_bare_number, other_cells))
+        label_unit
+        and other_cells != distinct_cells
+        and all(ZERO_PADDED_NUMBER.fullmatch(cell) for cell in other_cells)
     )
     return TrackerKind.NUMBER if is_respelled or not other_cells else TrackerKind.TEXT
-
-
-def is_bare_number(cell: str) -> bool:
-    quantity = parse_quantity(cell)
-    return quantity is not None and quantity.unit is None
 
 
 def read_value(

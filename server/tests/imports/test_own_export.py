@@ -92,3 +92,12 @@ def test_respelled_cell_among_numbers_with_unit_is_number(owner, nest):
     import_csv(owner, nest, build_export("Bottle (ml),,90.5,,Sam", "Bottle (ml),,120.0,,Sam"))
 
     assert {row[2] for row in list_entries(owner, nest)} == {90.5, 120}
+
+
+@pytest.mark.parametrize("cell", ["007", "12345678", "1.234", "1,5"])
+def test_digits_under_name_with_parentheses_stay_text(owner, nest, cell):
+    content = build_export("Code (gate),,42,,Sam", f'Code (gate),,"{cell}",,Sam')
+
+    import_csv(owner, nest, content)
+
+    assert {row[2] for row in list_entries(owner, nest)} == {"42", cell}

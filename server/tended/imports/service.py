@@ -63,8 +63,7 @@ def preview_import(
     nest, csv_import = get_import(user_id, import_id)
     plan = build_plan(nest, execution.get_content(csv_import), settings)
     preview = build_preview(plan, execution.get_owner_name(nest))
-    if not plan.blockers:
-        record_valid_settings(import_id, settings, plan)
+    record_checked_settings(import_id, settings, plan)
     return preview
 
 
@@ -78,7 +77,7 @@ def confirm_import(user_id: UUID, import_id: UUID, settings: schemas.ImportSetti
     if csv_import.state == ImportState.FAILED or csv_import.settings != settings_json:
         plan = build_plan(nest, execution.get_content(csv_import), settings)
         execution.require_no_blockers(plan)
-        record_valid_settings(import_id, settings, plan)
+        record_checked_settings(import_id, settings, plan)
 
     _, csv_import = lock_import(user_id, import_id)
     if csv_import.state in UNFINISHED_STATES:
@@ -89,12 +88,13 @@ def confirm_import(user_id: UUID, import_id: UUID, settings: schemas.ImportSetti
     return csv_import
 
 
-def record_valid_settings(import_id: UUID, settings: schemas.ImportSettings, plan: Plan) -> None:
-    """Keep settings that have no blocker, so that confirming them need not read the file."""
+def record_checked_settings(import_id: UUID, settings: schemas.ImportSettings, plan: Plan) -> None:
+    """Keep `settings` only while they have no blocker: confirming them then skips the file."""
+    valid_settings = {} if plan.blockers else settings.model_dump(mode="json")
     db.session.execute(
         update(Import)
         .where(Import.id == import_id, Import.state.in_(UNFINISHED_STATES))
-        .values(settings=settings.model_dump(mode="json"), entry_count=len(plan.entries))
+        .values(settings=valid_settings, entry_count=len(plan.entries))
     )
     db.session.commit()
 

@@ -3,6 +3,7 @@ from functools import partial
 
 import pytest
 
+from tended import limits
 from tended.imports import execution, service, tasks
 from tests.support.api_client import get_body, get_error
 from tests.support.concurrency import run_concurrently
@@ -138,6 +139,15 @@ def test_confirm_checks_settings_that_were_not_previewed(owner, draft_path):
     response = owner.post(f"{draft_path}/confirm", {"columnRoles": ["ignore"] * 3})
 
     assert get_error(response) == (422, "import_blocked")
+
+
+def test_confirm_is_refused_once_preview_has_blocker(owner, nest, draft_path, monkeypatch):
+    monkeypatch.setattr(limits, "TRACKERS_PER_NEST", 1)
+    owner.post(f"{draft_path}/preview", {})
+    create_tracker(owner, nest, name="Feed")
+    owner.post(f"{draft_path}/preview", {})
+
+    assert get_error(owner.post(f"{draft_path}/confirm", {})) == (422, "import_blocked")
 
 
 def test_import_makes_phones_reload(owner, nest):

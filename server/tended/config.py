@@ -4,7 +4,7 @@ from typing import Annotated, Any, Self
 from pydantic import AfterValidator, Field, model_validator
 from pydantic_core import from_json
 from pydantic_settings import BaseSettings, SettingsConfigDict
-from sqlalchemy import make_url
+from sqlalchemy import URL, make_url
 
 from tended import limits
 from tended.database import AUTOCOMMIT_BIND
@@ -13,15 +13,6 @@ DATABASE_CONNECT_TIMEOUT_SECONDS = 5
 # An import can hold its nest's lock for a minute. Writes that waited for it without a limit would
 # occupy every request thread, and so stop the other nests too.
 DATABASE_LOCK_TIMEOUT_SECONDS = 5
-ENGINE_OPTIONS = {
-    "connect_args": {
-        "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
-        "options": f"-c lock_timeout={DATABASE_LOCK_TIMEOUT_SECONDS}s",
-    },
-    # Parameters hold addresses and notes, which must not reach a logged exception.
-    "hide_parameters": True,
-    "json_deserializer": from_json,
-}
 
 BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
 
@@ -72,6 +63,7 @@ class Settings(BaseSettings):
     def build_flask_config(self) -> dict[str, Any]:
         database_url = make_url(self.DATABASE_URL).set(drivername="postgresql+psycopg")
         database_uri = database_url.render_as_string(hide_password=False)
+        engine_options = build_engine_options(database_url)
         return {
             **self.model_dump(),
             "MEDIA_DIRECTORY": self.MEDIA_DIRECTORY.resolve(),
@@ -80,13 +72,30 @@ class Settings(BaseSettings):
             # While Redis is down each process counts for itself, so that sign-in keeps working.
             "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
             "SQLALCHEMY_DATABASE_URI": database_uri,
-            "SQLALCHEMY_ENGINE_OPTIONS": ENGINE_OPTIONS,
+            "SQLALCHEMY_ENGINE_OPTIONS": engine_options,
             "SQLALCHEMY_BINDS": {
                 AUTOCOMMIT_BIND: {
-                    **ENGINE_OPTIONS,
+                    **engine_options,
                     "url": database_uri,
                     "isolation_level": "AUTOCOMMIT",
                     "skip_autocommit_rollback": True,
                 }
             },
         }
+
+
+def build_engine_options(database_url: URL) -> dict[str, Any]:
+    # `connect_args` replaces the URL's own `options`. They come last, so they take precedence.
+    server_options = [
+        f"-c lock_timeout={DATABASE_LOCK_TIMEOUT_SECONDS}s",
+        *database_url.normalized_query.get("options", ()),
+    ]
+    return {
+        "connect_args": {
+            "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+            "options": " ".join(server_options),
+        },
+        # Parameters hold addresses and notes, which must not reach a logged exception.
+        "hide_parameters": True,
+        "json_deserializer": from_json,
+    }

@@ -37,3 +37,11 @@ def test_broker_defaults_to_database():
     broker_url = Settings().build_flask_config()["CELERY_BROKER_URL"]
 
     assert broker_url == "sqla+postgresql+psycopg://tended:secret@db.example/tended"
+
+
+def test_server_options_of_database_url_are_kept(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "postgresql:///tended?options=-csearch_path%3Dtended")
+
+    engine_options = Settings().build_flask_config()["SQLALCHEMY_ENGINE_OPTIONS"]
+
+    assert engine_options["connect_args"]["options"] == "-c lock_timeout=5s -csearch_path=tended"

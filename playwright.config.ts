@@ -23,6 +23,12 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
-    { name: "screenshots", testMatch: "*.screens.ts", timeout: 240_000 },
+    {
+      name: "screenshots",
+      testMatch: "*.screens.ts",
+      timeout: 240_000,
+      // A capture resizes the page, which would stop a running animation midway.
+      use: { contextOptions: { reducedMotion: "reduce" } },
+    },
   ],
 });

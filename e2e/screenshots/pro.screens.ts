@@ -282,8 +282,7 @@ test("guest log without a connection", async ({ openDevice }) => {
 });
 
 test("sample tour", async ({ openDevice }) => {
-  // A capture resizes the page, which would stop a sliding carousel between two pages.
-  const page = await openDevice({ reducedMotion: "reduce" });
+  const page = await openDevice();
   await pressButton(page, /sample tour/);
   await captureWithText(page, "Track what matters", "tour-1");
   for (const pageNumber of [2, 3, 4, 5]) {

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.input - SPACING.xs,
   },

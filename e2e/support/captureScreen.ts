@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { setDeviceLanguages } from "./device";
 import { emulateScreen, SMALL_SCREEN, STANDARD_SCREEN } from "./phoneScreens";
@@ -72,4 +72,16 @@ export async function captureWebPage(page: Page, name: string): Promise<void> {
       fullPage: true,
     });
   }
+}
+
+/** Waits for `text` before the capture. */
+export async function captureWithText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  await expect(
+    page.getByText(text).filter({ visible: true }).first(),
+  ).toBeVisible();
+  await captureScreen(page, name);
 }
